@@ -1,0 +1,42 @@
+/** Everything that the app needs from the phone. The entry point passes an implementation to `App`. */
+import type { ComponentType } from 'react';
+
+import type { AudioAdapter } from './audio';
+import type { CrashReporterAdapter } from './crashReporter';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { DialogsAdapter } from './dialogs';
+import type { DocumentsAdapter } from './documents';
+import type { FilesAdapter } from './files';
+import type { GoogleSignInAdapter } from './googleSignIn';
+import type { HapticsAdapter } from './haptics';
+import type { HtmlEditorProps, HtmlViewProps } from './html';
+import type { DeviceLocale } from './locale';
+import type { PhotosAdapter } from './photos';
+import type { PushAdapter } from './push';
+import type { ScannerAdapter } from './scanner';
+import type { SecureStorageAdapter } from './secureStorage';
+import type { SharingAdapter } from './sharing';
+
+export interface DeviceAdapters {
+  audio: AudioAdapter;
+  crashReporter: CrashReporterAdapter;
+  dialogs: DialogsAdapter;
+  documents: DocumentsAdapter;
+  files: FilesAdapter;
+  googleSignIn: GoogleSignInAdapter;
+  haptics: HapticsAdapter;
+  photos: PhotosAdapter;
+  push: PushAdapter;
+  scanner: ScannerAdapter;
+  secureStorage: SecureStorageAdapter;
+  sharing: SharingAdapter;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Fills its parent and scrolls its own content. */
+  HtmlEditor: ComponentType<HtmlEditorProps>;
+  /** Fills its parent and scrolls its own content. */
+  HtmlView: ComponentType<HtmlViewProps>;
+  generateUuid: () => string;
+  getLocale: () => DeviceLocale;
+  /** Opens this app's page in the system settings, where a denied permission can be granted. */
+  openSystemSettings: () => Promise<void>;
+}

@@ -1,0 +1,84 @@
+/** Derives the theme from the workspace accent colour and the colour scheme. */
+
+import { applyAlpha, mixColors } from '../utils/color';
+import { ensureTextContrast, selectForegroundColor } from '../utils/contrast';
+import { BLACK, STATUS_COLORS, SURFACE_COLORS, WHITE } from './palette';
+
+export type ColorScheme = keyof typeof SURFACE_COLORS;
+export type ThemeMode = ColorScheme | 'system';
+export type Tone = keyof typeof STATUS_COLORS | 'accent';
+
+type SurfaceColors = (typeof SURFACE_COLORS)[ColorScheme];
+
+interface ToneColors {
+  /** Fill of buttons, bars and selected chips. */
+  solid: string;
+  /** Text and icons on `solid`. */
+  onSolid: string;
+  /** Translucent fill of badges, tiles and banners. */
+  tint: string;
+  /** Text and icons on the page, a card or `tint`, with a contrast of at least 4.5:1. */
+  text: string;
+}
+
+export interface Theme {
+  isDark: boolean;
+  colors: SurfaceColors;
+  tones: Record<Tone, ToneColors>;
+  header: {
+    gradient: readonly [string, string];
+    foreground: string;
+    buttonFill: string;
+    stripFill: string;
+    statusBarStyle: 'light' | 'dark';
+  };
+  /** Colours over a photo or the camera preview, which do not follow the colour scheme. */
+  media: { background: string; foreground: string; scrim: string };
+}
+
+const TINT_ALPHA = 0.125;
+
+function createToneColors(color: string, surfaces: SurfaceColors): ToneColors {
+  const backgrounds = [surfaces.page, surfaces.card].flatMap((surface) => [
+    surface,
+    mixColors(surface, color, TINT_ALPHA),
+  ]);
+  return {
+    solid: color,
+    onSolid: selectForegroundColor(color),
+    tint: applyAlpha(color, TINT_ALPHA),
+    text: ensureTextContrast(color, backgrounds, surfaces.text),
+  };
+}
+
+/** The gradient moves away from the foreground, so contrast is lowest at `accentColor` itself. */
+function createHeaderColors(accentColor: string): Theme['header'] {
+  const foreground = selectForegroundColor(accentColor);
+  const isForegroundWhite = foreground === WHITE;
+  return {
+    gradient: [accentColor, mixColors(accentColor, isForegroundWhite ? BLACK : WHITE, 0.35)],
+    foreground,
+    buttonFill: applyAlpha(foreground, 0.2),
+    stripFill: applyAlpha(foreground, 0.1),
+    statusBarStyle: isForegroundWhite ? 'light' : 'dark',
+  };
+}
+
+export function createTheme(accentColor: string, colorScheme: ColorScheme): Theme {
+  const colors = SURFACE_COLORS[colorScheme];
+  return {
+    isDark: colorScheme === 'dark',
+    colors,
+    tones: {
+      accent: createToneColors(accentColor, colors),
+      neutral: createToneColors(STATUS_COLORS.neutral, colors),
+      success: createToneColors(STATUS_COLORS.success, colors),
+      warning: createToneColors(STATUS_COLORS.warning, colors),
+      error: createToneColors(STATUS_COLORS.error, colors),
+      info: createToneColors(STATUS_COLORS.info, colors),
+      violet: createToneColors(STATUS_COLORS.violet, colors),
+    },
+    header: createHeaderColors(accentColor),
+    media: { background: BLACK, foreground: WHITE, scrim: applyAlpha(BLACK, 0.6) },
+  };
+}

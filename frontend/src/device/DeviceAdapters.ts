@@ -10,6 +10,7 @@ import type { FilesAdapter } from './files';
 import type { GoogleSignInAdapter } from './googleSignIn';
 import type { HapticsAdapter } from './haptics';
 import type { HtmlEditorProps, HtmlViewProps } from './html';
+import type { AppStateAdapter, NetworkAdapter, SplashAdapter } from './lifecycle';
 import type { DeviceLocale } from './locale';
 import type { PhotosAdapter } from './photos';
 import type { PushAdapter } from './push';
@@ -18,6 +19,7 @@ import type { SecureStorageAdapter } from './secureStorage';
 import type { SharingAdapter } from './sharing';
 
 export interface DeviceAdapters {
+  appState: AppStateAdapter;
   audio: AudioAdapter;
   crashReporter: CrashReporterAdapter;
   dialogs: DialogsAdapter;
@@ -25,11 +27,13 @@ export interface DeviceAdapters {
   files: FilesAdapter;
   googleSignIn: GoogleSignInAdapter;
   haptics: HapticsAdapter;
+  network: NetworkAdapter;
   photos: PhotosAdapter;
   push: PushAdapter;
   scanner: ScannerAdapter;
   secureStorage: SecureStorageAdapter;
   sharing: SharingAdapter;
+  splash: SplashAdapter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Fills its parent and scrolls its own content. */
   HtmlEditor: ComponentType<HtmlEditorProps>;

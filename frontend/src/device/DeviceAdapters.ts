@@ -39,6 +39,8 @@ export interface DeviceAdapters {
   HtmlEditor: ComponentType<HtmlEditorProps>;
   /** Fills its parent and scrolls its own content. */
   HtmlView: ComponentType<HtmlViewProps>;
+  /** SHA-256, in hexadecimal. */
+  createDigest: (text: string) => Promise<string>;
   generateUuid: () => string;
   getLocale: () => DeviceLocale;
   /** Opens this app's page in the system settings, where a denied permission can be granted. */

@@ -1,0 +1,2 @@
+/** Babel configuration for Metro and Jest. */
+module.exports = { presets: ['babel-preset-expo'] };

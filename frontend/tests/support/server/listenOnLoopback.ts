@@ -1,0 +1,9 @@
+/** Binds an HTTP server to a free loopback port and returns its URL. */
+import { once } from 'node:events';
+import type { Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+export async function listenOnLoopback(server: Server) {
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+}

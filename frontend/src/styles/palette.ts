@@ -43,3 +43,6 @@ export const ACCENT_SWATCHES = [
   { name: 'Teal', color: '#0E7490' },
   { name: 'Slate', color: '#475569' },
 ];
+
+/** Only what floats over content has a shadow: the floating button and the toast. */
+export const FLOATING_SHADOW = '0 4px 12px #00000040';

@@ -7,6 +7,7 @@ import { BLACK, STATUS_COLORS, SURFACE_COLORS, WHITE } from './palette';
 export type ColorScheme = keyof typeof SURFACE_COLORS;
 export type ThemeMode = ColorScheme | 'system';
 export type Tone = keyof typeof STATUS_COLORS | 'accent';
+export type ForegroundTone = Tone | 'primary' | 'secondary';
 
 type SurfaceColors = (typeof SURFACE_COLORS)[ColorScheme];
 
@@ -81,4 +82,10 @@ export function createTheme(accentColor: string, colorScheme: ColorScheme): Them
     header: createHeaderColors(accentColor),
     media: { background: BLACK, foreground: WHITE, scrim: applyAlpha(BLACK, 0.6) },
   };
+}
+
+export function getForegroundColor(theme: Theme, tone: ForegroundTone): string {
+  if (tone === 'primary') return theme.colors.text;
+  if (tone === 'secondary') return theme.colors.textSecondary;
+  return theme.tones[tone].text;
 }

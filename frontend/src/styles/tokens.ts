@@ -2,7 +2,7 @@
 
 import type { TextStyle } from 'react-native';
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const SPACING = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 24, full: 999 } as const;
 
@@ -28,3 +28,6 @@ export const TYPOGRAPHY = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** Bottom padding that lets the end of a list scroll clear of the floating button. */
+export const FLOATING_BUTTON_CLEARANCE = 88;

@@ -1,0 +1,48 @@
+/** A single choice among a few options, all visible as chips. */
+
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import Chip from './Chip';
+import FieldFrame from './FieldFrame';
+import type { FieldMessages } from './FieldFrame';
+import Row from './Row';
+import type { SelectOption } from './selectOption';
+
+interface ChipGroupProps<Value> extends FieldMessages {
+  label?: string;
+  options: readonly SelectOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  isDisabled?: boolean;
+}
+
+export default function ChipGroup<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  isDisabled,
+  ...frameProps
+}: ChipGroupProps<Value>): ReactElement {
+  return (
+    <FieldFrame {...frameProps}>
+      <Row wrap accessibilityRole="radiogroup" style={styles.chips}>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            accessibilityRole="radio"
+            label={option.label}
+            icon={option.icon}
+            isSelected={option.value === value}
+            isDisabled={isDisabled}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+});

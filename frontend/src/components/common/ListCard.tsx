@@ -1,0 +1,58 @@
+/** The standard list row: a card with an icon tile or avatar, title, subtitle and chevron. */
+
+import type { ReactElement, ReactNode } from 'react';
+
+import type { Tone } from '../../styles/theme';
+import AppText from './AppText';
+import Card from './Card';
+import Column from './Column';
+import Icon from './Icon';
+import type { IconName } from './Icon';
+import IconTile from './IconTile';
+import Row from './Row';
+
+interface ListCardProps {
+  title: string;
+  subtitle?: string | null;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the icon tile. */
+  leading?: ReactNode;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+  children?: ReactNode;
+}
+
+export default function ListCard({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
+  children,
+}: ListCardProps): ReactElement {
+  return (
+    <Card onPress={onPress} accessibilityLabel={onPress && accessibilityLabel}>
+      <Row gap="md">
+        {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+        <Column flex={1} gap="none">
+          <AppText variant="title" numberOfLines={2}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="bodySmall" tone="secondary" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </Column>
+        {trailing ?? (onPress && <Icon name="chevron-forward" size={18} />)}
+      </Row>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,139 @@
+/** A sheet for choosing among options. A long list is virtualized and has a search field. */
+
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { filterBySearchText } from '../../utils/search';
+import AppText from './AppText';
+import Button from './Button';
+import Column from './Column';
+import OptionRow from './OptionRow';
+import Row from './Row';
+import SearchField from './SearchField';
+import type { SelectOption } from './selectOption';
+import Sheet from './Sheet';
+
+interface PickerSheetProps<Value> {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  options: readonly SelectOption<Value>[];
+  selectedValues: readonly (Value | null)[];
+  /** Called with the pressed option, whether or not it was selected. */
+  onSelect: (value: Value) => void;
+  /** Shows checkboxes and keeps the sheet open until Done. */
+  isMultiple?: boolean;
+  /** Adds "Select all", which is called with the options that match the search. */
+  onSelectAll?: (values: Value[]) => void;
+  /** Adds "Clear". */
+  onClear?: () => void;
+  emptyText?: string;
+}
+
+interface SearchableOptionsProps<Value> {
+  options: readonly SelectOption<Value>[];
+  renderOption: (option: SelectOption<Value>) => ReactElement;
+  onSelectAll?: (values: Value[]) => void;
+}
+
+const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+
+function SearchableOptions<Value>({
+  options,
+  renderOption,
+  onSelectAll,
+}: SearchableOptionsProps<Value>): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const matchingOptions = filterBySearchText(
+    options,
+    searchText,
+    ({ label, description }) => `${label} ${description ?? ''}`,
+  );
+
+  return (
+    <>
+      <Row>
+        <Column flex={1}>
+          <SearchField label="Search" value={searchText} onChangeText={setSearchText} />
+        </Column>
+        {onSelectAll && (
+          <Button
+            variant="secondary"
+            size="small"
+            label="Select all"
+            onPress={() => onSelectAll(matchingOptions.map((option) => option.value))}
+          />
+        )}
+      </Row>
+      <BottomSheetFlatList<SelectOption<Value>>
+        data={matchingOptions}
+        keyExtractor={(option) => String(option.value)}
+        renderItem={({ item }) => renderOption(item)}
+        initialNumToRender={14}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <AppText tone="secondary" align="center">
+            No matches. Try other words.
+          </AppText>
+        }
+      />
+    </>
+  );
+}
+
+export default function PickerSheet<Value extends string | number | null>({
+  options,
+  selectedValues,
+  onSelect,
+  isMultiple = false,
+  onSelectAll,
+  onClear,
+  emptyText = 'Nothing to choose from yet.',
+  ...sheetProps
+}: PickerSheetProps<Value>): ReactElement {
+  const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
+
+  function renderOption(option: SelectOption<Value>): ReactElement {
+    return (
+      <OptionRow
+        key={String(option.value)}
+        option={option}
+        variant={isMultiple ? 'checkbox' : 'radio'}
+        isSelected={selectedValues.includes(option.value)}
+        onPress={() => {
+          if (!isMultiple) sheetProps.onClose();
+          onSelect(option.value);
+        }}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      {...sheetProps}
+      subtitle={isMultiple ? `${selectedValues.length} selected` : undefined}
+      variant={isSearchable ? 'list' : 'content'}
+    >
+      {options.length === 0 && <AppText tone="secondary">{emptyText}</AppText>}
+      {isSearchable ? (
+        <SearchableOptions
+          options={options}
+          renderOption={renderOption}
+          onSelectAll={onSelectAll}
+        />
+      ) : (
+        <View>{options.map(renderOption)}</View>
+      )}
+      {isMultiple && (
+        <Row>
+          {onClear && <Button variant="outline" label="Clear" onPress={onClear} />}
+          <Column flex={1}>
+            <Button label="Done" onPress={sheetProps.onClose} />
+          </Column>
+        </Row>
+      )}
+    </Sheet>
+  );
+}

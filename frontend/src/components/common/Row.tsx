@@ -1,0 +1,32 @@
+/** Lays its children out horizontally, with a gap from the spacing scale. */
+
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ViewProps, ViewStyle } from 'react-native';
+
+import { SPACING } from '../../styles/tokens';
+
+interface RowProps extends ViewProps {
+  gap?: keyof typeof SPACING;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  wrap?: boolean;
+}
+
+export default function Row({
+  gap = 'sm',
+  align = 'center',
+  justify,
+  wrap = false,
+  style,
+  ...viewProps
+}: RowProps): ReactElement {
+  const layoutStyle: ViewStyle = {
+    flexDirection: 'row',
+    flexWrap: wrap ? 'wrap' : 'nowrap',
+    alignItems: align,
+    justifyContent: justify,
+    gap: SPACING[gap],
+  };
+  return <View style={[layoutStyle, style]} {...viewProps} />;
+}

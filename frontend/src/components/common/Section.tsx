@@ -1,0 +1,50 @@
+/** A titled group of content on a screen, with an optional action beside the title. */
+
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../styles/tokens';
+import AppText from './AppText';
+import Button from './Button';
+import type { ButtonAction } from './Button';
+import Column from './Column';
+import Row from './Row';
+
+interface SectionProps {
+  title: string;
+  /** Short text at the end of the title row, such as a count. */
+  detail?: string;
+  action?: ButtonAction;
+  children?: ReactNode;
+}
+
+export default function Section({ title, detail, action, children }: SectionProps): ReactElement {
+  return (
+    <Column style={styles.section}>
+      <Row>
+        <AppText
+          accessibilityRole="header"
+          variant="overline"
+          tone="secondary"
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText variant="caption" tone="secondary">
+            {detail}
+          </AppText>
+        ) : null}
+        {action && <Button variant="ghost" size="small" style={styles.action} {...action} />}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingTop: SPACING.sm },
+  title: { flex: 1 },
+  // The touch target overflows the row, so that titles align with and without an action.
+  action: { marginVertical: -SPACING.lg, marginRight: -SPACING.md },
+});

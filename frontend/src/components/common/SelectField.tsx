@@ -1,0 +1,46 @@
+/** A field for choosing one option in a picker sheet. */
+
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+
+import PickerSheet from './PickerSheet';
+import type { SelectOption } from './selectOption';
+import SelectTrigger from './SelectTrigger';
+import type { SelectAppearance } from './SelectTrigger';
+
+interface SelectFieldProps<Value> extends SelectAppearance {
+  /** For an optional field, include an option whose value is null. */
+  options: readonly SelectOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  emptyText?: string;
+}
+
+export default function SelectField<Value extends string | number | null>({
+  options,
+  value,
+  onChange,
+  emptyText,
+  ...appearance
+}: SelectFieldProps<Value>): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <SelectTrigger
+        {...appearance}
+        valueText={options.find((option) => option.value === value)?.label}
+        isOpen={isOpen}
+        onPress={() => setIsOpen(true)}
+      />
+      <PickerSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={appearance.label}
+        options={options}
+        selectedValues={[value]}
+        onSelect={onChange}
+        emptyText={emptyText}
+      />
+    </>
+  );
+}

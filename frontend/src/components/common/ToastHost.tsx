@@ -1,0 +1,77 @@
+/** Renders the toasts of `showToast` above every screen and sheet. */
+
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import type { ToastConfig } from 'react-native-toast-message';
+
+import { useTheme } from '../../context/WorkspaceThemeContext';
+import { createStylesHook } from '../../hooks/createStylesHook';
+import { FLOATING_SHADOW } from '../../styles/palette';
+import { RADIUS, SPACING } from '../../styles/tokens';
+import type { ToastTone } from '../../utils/toast';
+import AppText from './AppText';
+import Column from './Column';
+import Icon from './Icon';
+import { NOTICE_ICONS } from './noticeIcons';
+
+interface ToastCardProps {
+  tone: ToastTone;
+  isVisible: boolean;
+  text1?: string;
+  text2?: string;
+}
+
+/** Toasts appear below the header's toolbar, so that they do not cover the back button. */
+const TOOLBAR_HEIGHT = 68;
+
+const TOAST_CONFIG: ToastConfig = {
+  success: (params) => <ToastCard tone="success" {...params} />,
+  info: (params) => <ToastCard tone="info" {...params} />,
+  warning: (params) => <ToastCard tone="warning" {...params} />,
+  error: (params) => <ToastCard tone="error" {...params} />,
+};
+
+function ToastCard({ tone, isVisible, text1, text2 }: ToastCardProps): ReactElement {
+  const { tones } = useTheme();
+  const styles = useStyles();
+  return (
+    <View aria-hidden={!isVisible} style={[styles.card, { borderLeftColor: tones[tone].solid }]}>
+      <View style={[styles.icon, { backgroundColor: tones[tone].tint }]}>
+        <Icon name={NOTICE_ICONS[tone]} tone={tone} />
+      </View>
+      <Column flex={1} gap="none">
+        <AppText weight="600">{text1}</AppText>
+        {text2 ? (
+          <AppText variant="bodySmall" tone="secondary">
+            {text2}
+          </AppText>
+        ) : null}
+      </Column>
+    </View>
+  );
+}
+
+export default function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOOLBAR_HEIGHT} />;
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: SPACING.md,
+    marginHorizontal: SPACING.lg,
+    padding: SPACING.md,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+    borderLeftWidth: 4,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: FLOATING_SHADOW,
+  },
+  icon: { padding: SPACING.sm, borderRadius: RADIUS.full },
+}));

@@ -1,0 +1,68 @@
+/** Material-style tabs below the header. They scroll when the labels do not fit. */
+
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { createStylesHook } from '../../hooks/createStylesHook';
+import { MIN_TARGET_SIZE, SPACING } from '../../styles/tokens';
+import AppText from './AppText';
+import PressableScale from './PressableScale';
+
+interface TopTabsProps<Value> {
+  tabs: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export default function TopTabs<Value extends string>({
+  tabs,
+  value,
+  onChange,
+}: TopTabsProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessibilityRole="tablist" style={styles.bar}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tabs}
+      >
+        {tabs.map((tab) => {
+          const isSelected = tab.value === value;
+          return (
+            <PressableScale
+              key={tab.value}
+              accessibilityRole="tab"
+              accessibilityLabel={tab.label}
+              aria-selected={isSelected}
+              onPress={() => onChange(tab.value)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+            >
+              <AppText
+                tone={isSelected ? 'accent' : 'secondary'}
+                weight={isSelected ? '600' : '500'}
+              >
+                {tab.label}
+              </AppText>
+            </PressableScale>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, tones }) => ({
+  bar: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  tabs: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  tab: {
+    flexGrow: 1,
+    minHeight: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderBottomWidth: 2,
+    borderBottomColor: 'transparent',
+  },
+  selectedTab: { borderBottomColor: tones.accent.text },
+}));

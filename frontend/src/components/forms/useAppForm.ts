@@ -1,0 +1,47 @@
+/** TanStack Form with the app's bound fields and its validation timing. */
+
+import { createFormHook, revalidateLogic } from '@tanstack/react-form';
+
+import { showToast } from '../../utils/toast';
+import {
+  BoundChipGroup,
+  BoundDateTimeField,
+  BoundDecimalField,
+  BoundMultiSelectField,
+  BoundSelectField,
+  BoundSwitchRow,
+  BoundTextField,
+} from './boundFields';
+import { fieldContext, formContext } from './formContext';
+import SubmitButton from './SubmitButton';
+
+interface ValidationOptions<Schema> {
+  validationLogic: ReturnType<typeof revalidateLogic>;
+  validators: { onDynamic: Schema };
+  onSubmitInvalid: () => void;
+}
+
+export const { useAppForm } = createFormHook({
+  fieldContext,
+  formContext,
+  fieldComponents: {
+    ChipGroup: BoundChipGroup,
+    DateTimeField: BoundDateTimeField,
+    DecimalField: BoundDecimalField,
+    MultiSelectField: BoundMultiSelectField,
+    SelectField: BoundSelectField,
+    SwitchRow: BoundSwitchRow,
+    TextField: BoundTextField,
+  },
+  formComponents: { SubmitButton },
+});
+
+/** Validates with `schema` on submit, and on every change after the first attempt. */
+export function createValidationOptions<Schema>(schema: Schema): ValidationOptions<Schema> {
+  return {
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: schema },
+    // The invalid field may be scrolled out of view.
+    onSubmitInvalid: () => showToast('info', 'Check the highlighted fields'),
+  };
+}

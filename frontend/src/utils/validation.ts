@@ -1,0 +1,27 @@
+/** The server's input limits, and form schemas that report them before a request is sent. */
+
+import * as v from 'valibot';
+
+export const MAX_NAME_LENGTH = 120;
+export const MAX_TEXT_LENGTH = 10_000;
+
+type TextSchema = v.GenericSchema<string>;
+
+export function createOptionalTextSchema(maxLength = MAX_TEXT_LENGTH): TextSchema {
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.maxLength(maxLength, `Use ${maxLength.toLocaleString('en')} characters or fewer.`),
+  );
+}
+
+export function createRequiredTextSchema(
+  emptyMessage: string,
+  maxLength = MAX_TEXT_LENGTH,
+): TextSchema {
+  return v.pipe(createOptionalTextSchema(maxLength), v.nonEmpty(emptyMessage));
+}
+
+export function createNameSchema(emptyMessage = 'Enter a name.'): TextSchema {
+  return createRequiredTextSchema(emptyMessage, MAX_NAME_LENGTH);
+}

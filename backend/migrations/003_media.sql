@@ -1,0 +1,18 @@
+-- Uploaded photos and voice notes. Rows are insert-only; the files are in the media store.
+
+create type media_type as enum ('image', 'audio');
+create type photo_source as enum ('camera', 'library');
+
+create table media (
+  workspace_id uuid not null,
+  key uuid not null,
+  type media_type not null,
+  content_type text not null,
+  byte_count integer not null,
+  duration_ms integer,
+  source photo_source,
+  created_by uuid not null,
+  created_at timestamptz not null,
+  primary key (workspace_id, key),
+  foreign key (workspace_id, created_by) references members on delete cascade
+);

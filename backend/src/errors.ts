@@ -1,0 +1,69 @@
+/** The API's error codes, their HTTP statuses, and the exception that carries one. */
+
+export const ERROR_STATUSES = {
+  MALFORMED_REQUEST: 400,
+
+  UNAUTHENTICATED: 401,
+
+  FORBIDDEN: 403,
+  MEMBERSHIP_REQUIRED: 403,
+  MEMBER_REMOVED: 403,
+
+  NOT_FOUND: 404,
+  TASK_NOT_FOUND: 404,
+
+  ALREADY_EXISTS: 409,
+  ASSIGNEE_CHANGED: 409,
+  INVALID_STATUS: 409,
+  QUERY_ALREADY_RESOLVED: 409,
+  SUBMISSION_CHANGED: 409,
+
+  PAYLOAD_TOO_LARGE: 413,
+
+  RANGE_NOT_SATISFIABLE: 416,
+
+  AUDIO_TOO_LONG: 422,
+  CHECKLIST_INCOMPLETE: 422,
+  INVALID_REFERENCE: 422,
+  LIMIT_EXCEEDED: 422,
+  MEDIA_NOT_FOUND: 422,
+  MEMBER_NOT_ACTIVE: 422,
+  MENTION_NOT_ALLOWED: 422,
+  NUMBER_OUT_OF_RANGE: 422,
+  UNSUPPORTED_MEDIA: 422,
+  VALIDATION_FAILED: 422,
+
+  INTERNAL_ERROR: 500,
+
+  DATABASE_UNAVAILABLE: 503,
+  MEDIA_STORE_UNAVAILABLE: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+interface ApiErrorOptions extends ErrorOptions {
+  /** A message for each invalid field, keyed by its path in the request. */
+  fields?: Record<string, string>;
+  retryAfterSeconds?: number;
+}
+
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly fields: Record<string, string> | undefined;
+  readonly retryAfterSeconds: number | undefined;
+
+  constructor(code: ErrorCode, message: string, options: ApiErrorOptions = {}) {
+    super(message, options);
+    this.code = code;
+    this.fields = options.fields;
+    this.retryAfterSeconds = options.retryAfterSeconds;
+  }
+}
+
+export function createFieldError(code: ErrorCode, field: string, message: string): ApiError {
+  return new ApiError(code, message, { fields: { [field]: message } });
+}
+
+export function createNotFoundError(resourceName: string, id: string): ApiError {
+  return new ApiError('NOT_FOUND', `${resourceName} ${id} was not found`);
+}

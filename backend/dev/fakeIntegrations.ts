@@ -1,0 +1,20 @@
+/** Stand-ins for the external senders. Each records what it was given and prints one line. */
+import type { Integrations } from '../src/integrations/types.js';
+
+export interface FakeIntegrations extends Integrations {
+  smsMessages: { phone: string; text: string }[];
+}
+
+export function createFakeIntegrations(printLine: (line: string) => void): FakeIntegrations {
+  const smsMessages: FakeIntegrations['smsMessages'] = [];
+  return {
+    smsMessages,
+    smsSender: {
+      send(phone, text) {
+        smsMessages.push({ phone, text });
+        printLine(`SMS to ${phone}: ${text}`);
+        return Promise.resolve();
+      },
+    },
+  };
+}

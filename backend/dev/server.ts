@@ -1,0 +1,29 @@
+/** The development entry point: the production server with fake senders and a demo workspace. */
+import { fileURLToPath } from 'node:url';
+
+import { parseConfig } from '../src/config.js';
+import { startServer } from '../src/startServer.js';
+import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases.js';
+import { createFakeIntegrations } from './fakeIntegrations.js';
+
+const config = parseConfig({
+  DATABASE_URL: DEV_DATABASE_URL,
+  SESSION_SECRET: 'development-only-session-secret-value',
+  MEDIA_DIRECTORY: fileURLToPath(new URL('../.media', import.meta.url)),
+  CORS_ORIGINS: '*',
+  LOG_LEVEL: 'warn',
+  ...process.env,
+});
+
+try {
+  await createDatabaseIfMissing(config.DATABASE_URL);
+} catch (error) {
+  const { message, code } = error as NodeJS.ErrnoException;
+  console.error(
+    `Cannot use PostgreSQL (${message || code}). Start it, or set DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/stepwell_dev`,
+  );
+  process.exit(1);
+}
+
+const server = await startServer(config, createFakeIntegrations(console.log));
+console.log(`Stepwell API listening on http://localhost:${server.port}`);

@@ -1,0 +1,35 @@
+/** Writes src/db/tables.generated.ts from a temporary database with every migration applied. */
+import { Cli } from 'kysely-codegen';
+
+import { createMigratedDatabase, dropDatabase } from '../dev/databases.js';
+
+/** The TypeScript type of each jsonb column, as `<file in src/schemas>.<exported type>`. */
+const JSON_COLUMN_TYPES: Record<string, string> = {
+  'checklist_templates.items': 'checklists.ChecklistItemDefinition[]',
+  'task_events.changes': 'taskEvents.FieldChange[]',
+  'tasks.recurrence_rule': 'recurrence.RecurrenceRule | null',
+};
+
+const columns = Object.fromEntries(
+  Object.entries(JSON_COLUMN_TYPES).map(([column, type]) => [
+    column,
+    type.replace(/(\w+)\./, "import('../schemas/$1.js')."),
+  ]),
+);
+
+const url = await createMigratedDatabase();
+try {
+  await new Cli().generate({
+    url,
+    dialect: 'postgres',
+    outFile: 'src/db/tables.generated.ts',
+    includePattern: 'public.*',
+    camelCase: true,
+    dateParser: 'string',
+    numericParser: 'number',
+    typeMapping: { int8: 'number', numeric: 'number', timestamptz: 'Date' },
+    overrides: { columns },
+  });
+} finally {
+  await dropDatabase(url);
+}

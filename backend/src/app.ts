@@ -1,0 +1,33 @@
+/** The Express application factory. */
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+
+import { handleError, handleUnknownRoute } from './http/errorHandler.js';
+import { createRequestLogger } from './http/requestLogger.js';
+import { routes } from './routes/index.js';
+import type { Dependencies } from './services/context.js';
+
+export function createApp(dependencies: Dependencies): Express {
+  const { config, logger } = dependencies;
+  const app = express();
+  app.set('etag', false);
+  app.use(createRequestLogger(logger));
+  app.use(helmet());
+  if (config.CORS_ORIGINS) {
+    const origin = config.CORS_ORIGINS.includes('*') ? '*' : config.CORS_ORIGINS;
+    app.use(cors({ origin, exposedHeaders: ['Retry-After', 'Content-Disposition'] }));
+  }
+  app.use(compression({ threshold: '8kb' }));
+
+  for (const route of routes) {
+    app[route.contract.method](route.contract.path, (request, response) =>
+      route.handleRequest(dependencies, request, response),
+    );
+  }
+
+  app.use(handleUnknownRoute);
+  app.use(handleError);
+  return app;
+}

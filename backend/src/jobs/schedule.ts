@@ -1,0 +1,14 @@
+/** The background jobs. Each is one idempotent service call. */
+import type { Dependencies } from '../services/context.js';
+import { markOverdueTasks } from '../services/tasks/markOverdueTasks.js';
+
+export interface JobDefinition {
+  name: string;
+  /** A cron expression in UTC. A job without one runs when a service enqueues it. */
+  cron?: string;
+  run(dependencies: Dependencies, payload: unknown): Promise<void>;
+}
+
+export const JOBS: JobDefinition[] = [
+  { name: 'mark_overdue_tasks', cron: '* * * * *', run: markOverdueTasks },
+];

@@ -1,0 +1,18 @@
+/** Every route of the API. */
+import type { Route } from '../http/defineRoute.js';
+import { collaborationRoutes } from './collaboration.js';
+import { healthRoutes } from './health.js';
+import { mediaRoutes } from './media.js';
+import { taskActionRoutes } from './taskActions.js';
+import { taskAnswerRoutes } from './taskAnswers.js';
+import { taskRoutes } from './tasks.js';
+
+// Express matches in order, so the most frequent requests come first.
+export const routes: Route[] = [
+  ...taskAnswerRoutes,
+  ...taskRoutes,
+  ...collaborationRoutes,
+  ...taskActionRoutes,
+  ...mediaRoutes,
+  ...healthRoutes,
+];

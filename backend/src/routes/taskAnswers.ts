@@ -1,0 +1,58 @@
+/** The work recorded on a task: checklist answers and attachments. */
+import { defineRoute } from '../http/defineRoute.js';
+import {
+  attachmentInputSchema,
+  attachmentParamsSchema,
+  attachmentResultSchema,
+} from '../schemas/attachments.js';
+import {
+  answerInputSchema,
+  answerResultSchema,
+  checklistItemParamsSchema,
+} from '../schemas/checklists.js';
+import { idParamsSchema } from '../schemas/common.js';
+import { taskSchema } from '../schemas/tasks.js';
+import { answerChecklistItem } from '../services/checklists/answerChecklistItem.js';
+import { addAttachment, removeAttachment } from '../services/tasks/attachments.js';
+
+export const taskAnswerRoutes = [
+  defineRoute(
+    {
+      method: 'patch',
+      path: '/tasks/:id/checklist-items/:itemId',
+      operationId: 'answerChecklistItem',
+      summary: "Save the given fields of a checklist item's answer",
+      isIdempotent: true,
+      params: checklistItemParamsSchema,
+      body: answerInputSchema,
+      response: answerResultSchema,
+    },
+    (context, { params, body }) => answerChecklistItem(context, params.id, params.itemId, body),
+  ),
+  defineRoute(
+    {
+      method: 'post',
+      path: '/tasks/:id/attachments',
+      operationId: 'addAttachment',
+      summary: 'Attach uploaded media to a task',
+      isIdempotent: true,
+      params: idParamsSchema,
+      body: attachmentInputSchema,
+      status: 201,
+      response: attachmentResultSchema,
+    },
+    (context, { params, body }) => addAttachment(context, params.id, body),
+  ),
+  defineRoute(
+    {
+      method: 'delete',
+      path: '/tasks/:id/attachments/:attachmentId',
+      operationId: 'removeAttachment',
+      summary: 'Remove an attachment',
+      isIdempotent: true,
+      params: attachmentParamsSchema,
+      response: taskSchema,
+    },
+    (context, { params }) => removeAttachment(context, params.id, params.attachmentId),
+  ),
+];

@@ -1,0 +1,23 @@
+/** Schemas of a task's recurrence. */
+import { z } from 'zod';
+
+/** An ISO weekday: Monday is 1. */
+const weekdaySchema = z.int().min(1).max(7);
+
+export const recurrenceSchema = z
+  .enum(['none', 'daily', 'weekly', 'monthly'])
+  .meta({ id: 'Recurrence' });
+
+export const recurrenceRuleSchema = z
+  .strictObject({
+    weekdays: z.array(weekdaySchema).min(1).max(7).optional(),
+    weekday: weekdaySchema.optional(),
+    dayOfMonth: z.int().min(1).max(31).optional(),
+    interval: z.int().min(1).max(60).optional(),
+  })
+  .meta({ id: 'RecurrenceRule' });
+
+/** Whether an edit or a deletion applies to one occurrence, or to it and all later ones. */
+export const seriesScopeSchema = z.enum(['this', 'future']).meta({ id: 'SeriesScope' });
+
+export type RecurrenceRule = z.output<typeof recurrenceRuleSchema>;

@@ -1,0 +1,12 @@
+/** The production entry point. */
+import { ConfigError, parseConfig } from './config.js';
+import { startServer } from './startServer.js';
+
+try {
+  const server = await startServer(parseConfig(process.env), {});
+  server.dependencies.logger.info({ port: server.port }, 'listening');
+  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void server.stop());
+} catch (error) {
+  console.error(error instanceof ConfigError ? error.message : error);
+  process.exit(1);
+}

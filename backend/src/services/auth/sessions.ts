@@ -1,0 +1,96 @@
+/** Sessions and their bearer tokens. A token is the session id and its HMAC-SHA256 signature. */
+import { createHmac, timingSafeEqual } from 'node:crypto';
+
+import { millisecondsInDay } from 'date-fns/constants';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+
+import { ApiError } from '../../errors.js';
+import type { AccountContext, Dependencies, MemberContext } from '../context.js';
+
+export const SESSION_LIFETIME_MS = 90 * millisecondsInDay;
+
+function signSessionId(secret: string, sessionId: string): string {
+  return `${sessionId}.${createHmac('sha256', secret).update(sessionId).digest('base64url')}`;
+}
+
+function verifyToken(secret: string, token: string): string {
+  const [sessionId = ''] = token.split('.', 1);
+  const actual = Buffer.from(token);
+  const expected = Buffer.from(signSessionId(secret, sessionId));
+  if (actual.length !== expected.length || !timingSafeEqual(actual, expected)) {
+    throw new ApiError('UNAUTHENTICATED', 'bearer token is missing or has an invalid signature');
+  }
+  return sessionId;
+}
+
+export async function createSession(
+  { db, clock, config }: Dependencies,
+  accountId: string,
+): Promise<{ token: string }> {
+  const session = await db
+    .insertInto('sessions')
+    .values({ accountId, lastUsedAt: clock.now() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return { token: signSessionId(config.SESSION_SECRET, session.id) };
+}
+
+/** Reads the session and the active membership in one query, so a removal takes effect at once. */
+export async function authenticateAccount(
+  dependencies: Dependencies,
+  token: string,
+): Promise<AccountContext> {
+  const { db, clock, config } = dependencies;
+  const sessionId = verifyToken(config.SESSION_SECRET, token);
+  const row = await db
+    .selectFrom('sessions')
+    .select((eb) => [
+      'accountId',
+      'isMemberRemoved',
+      'lastUsedAt',
+      eb
+        .selectFrom('members')
+        .select((member) =>
+          jsonBuildObject({
+            id: member.ref('members.id'),
+            workspaceId: member.ref('workspaceId'),
+            displayName: member.ref('displayName'),
+            appRole: member.ref('appRole'),
+            managerId: member.ref('managerId'),
+            jobRoleId: member.ref('jobRoleId'),
+          }).as('member'),
+        )
+        .whereRef('authUid', '=', 'sessions.accountId')
+        .where((member) => member.ref('active'))
+        .as('caller'),
+    ])
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+
+  const now = clock.now();
+  if (!row || now.getTime() - row.lastUsedAt.getTime() > SESSION_LIFETIME_MS) {
+    throw new ApiError('UNAUTHENTICATED', 'session is expired or revoked');
+  }
+  if (row.isMemberRemoved) {
+    throw new ApiError('MEMBER_REMOVED', "the session's member was removed from the workspace");
+  }
+  if (now.getTime() - row.lastUsedAt.getTime() > millisecondsInDay) {
+    await db.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', sessionId).execute();
+  }
+  return {
+    ...dependencies,
+    session: { id: sessionId, accountId: row.accountId },
+    caller: row.caller,
+  };
+}
+
+export async function authenticateMember(
+  dependencies: Dependencies,
+  token: string,
+): Promise<MemberContext> {
+  const context = await authenticateAccount(dependencies, token);
+  if (!context.caller) {
+    throw new ApiError('MEMBERSHIP_REQUIRED', 'account has no active workspace membership');
+  }
+  return { ...context, caller: context.caller };
+}

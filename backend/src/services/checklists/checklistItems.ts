@@ -1,0 +1,52 @@
+/** Reads and writes the rows of a task's checklist. */
+import { randomUUID } from 'node:crypto';
+
+import { sql } from 'kysely';
+
+import type { Database } from '../../db/database.js';
+import { toJsonb } from '../../db/expressions.js';
+import { EMPTY_ANSWER } from '../../policies/checklist.js';
+import type { ChecklistItem, ChecklistItemInput } from '../../schemas/checklists.js';
+import type { TaskKey } from '../tasks/writeTask.js';
+
+export function createUnansweredItem(input: ChecklistItemInput, order: number): ChecklistItem {
+  return {
+    ...input,
+    ...EMPTY_ANSWER,
+    id: input.id ?? randomUUID(),
+    order,
+    isKpiSource: false,
+    photoSource: null,
+  };
+}
+
+export function listChecklistItems(db: Database, task: TaskKey): Promise<ChecklistItem[]> {
+  return db
+    .selectFrom('checklistItems')
+    .selectAll()
+    .where('workspaceId', '=', task.workspaceId)
+    .where('taskId', '=', task.id)
+    .orderBy('order')
+    .execute();
+}
+
+export async function insertChecklistItems(
+  db: Database,
+  task: TaskKey,
+  items: ChecklistItem[],
+): Promise<void> {
+  if (items.length === 0) return;
+  await sql`
+    insert into checklist_items (
+      workspace_id, task_id, id, "order", label, kind, required, min, max, expected_min,
+      expected_max, unit, options, is_kpi_source, checked, number_value, text_value, result, note,
+      photo_key, photo_source
+    )
+    select ${task.workspaceId}, ${task.id}, item.*
+    from jsonb_to_recordset(${toJsonb(items)}) as item (
+      id uuid, "order" integer, label text, kind checklist_item_kind, required boolean, min numeric,
+      max numeric, "expectedMin" numeric, "expectedMax" numeric, unit text, options text[],
+      "isKpiSource" boolean, checked boolean, "numberValue" numeric, "textValue" text,
+      result check_result, note text, "photoKey" uuid, "photoSource" photo_source
+    )`.execute(db);
+}

@@ -1,0 +1,108 @@
+/** Lists and posts the comments on a task. */
+import { z } from 'zod';
+
+import { isAnyOf } from '../../db/expressions.js';
+import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
+import { createFieldError } from '../../errors.js';
+import type { Comment, CommentInput } from '../../schemas/comments.js';
+import type { PageQuery } from '../../schemas/common.js';
+import type { TaskVersions } from '../../schemas/taskWrites.js';
+import type { MemberContext } from '../context.js';
+import { generateResourceId } from '../idempotency.js';
+import { getTaskAudience } from '../tasks/recordTaskEvent.js';
+import { assertTaskVisible, canSeeTask } from '../tasks/taskAccess.js';
+import {
+  applyTaskChange,
+  findRepeatedResult,
+  writeTask,
+  type TaskWrite,
+} from '../tasks/writeTask.js';
+
+/** Lists the comments in order of arrival, so that a reply always follows its parent. */
+export async function listComments(
+  context: MemberContext,
+  taskId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Comment>> {
+  await assertTaskVisible(context, taskId);
+  const comments = await context.db
+    .selectFrom('comments')
+    .selectAll()
+    .where('workspaceId', '=', context.caller.workspaceId)
+    .where('taskId', '=', taskId)
+    .where('taskVersion', '>', cursor ? decodeCursor(cursor, z.int32()) : 0)
+    .orderBy('taskVersion')
+    .limit(limit + 1)
+    .execute();
+  return createPage(comments, limit, (comment) => comment.taskVersion);
+}
+
+async function assertMentionsAllowed({ db, task }: TaskWrite, mentionIds: string[]): Promise<void> {
+  if (mentionIds.length === 0) return;
+  const members = await db
+    .selectFrom('members')
+    .select(['id', 'workspaceId', 'appRole'])
+    .where('workspaceId', '=', task.workspaceId)
+    .where(isAnyOf('id', mentionIds))
+    .execute();
+  for (const mentionId of mentionIds) {
+    const member = members.find(({ id }) => id === mentionId);
+    if (!member || (task.isPrivate && !(await canSeeTask(db, member, task.id)))) {
+      throw createFieldError(
+        'MENTION_NOT_ALLOWED',
+        'mentionIds',
+        `mentionIds: ${mentionId} is not a member who may see task ${task.id}`,
+      );
+    }
+  }
+}
+
+/** Threads have one level, so a reply to a reply joins the thread of its parent. */
+async function getThreadId({ db, task }: TaskWrite, parentId: string): Promise<string> {
+  const parent = await db
+    .selectFrom('comments')
+    .select('parentId')
+    .where((eb) => eb.and({ workspaceId: task.workspaceId, taskId: task.id, id: parentId }))
+    .executeTakeFirstOrThrow(() =>
+      createFieldError(
+        'INVALID_REFERENCE',
+        'parentId',
+        `parentId ${parentId} is not a comment on task ${task.id}`,
+      ),
+    );
+  return parent.parentId ?? parentId;
+}
+
+export async function createComment(
+  context: MemberContext,
+  taskId: string,
+  input: CommentInput,
+): Promise<(Comment & TaskVersions) | undefined> {
+  const { id = generateResourceId(context), body, mentionIds } = input;
+  const result = await writeTask(context, taskId, input, async (write) => {
+    const { db, caller, task, eventPublisher, performedAt } = write;
+    await assertMentionsAllowed(write, mentionIds);
+    const parentId = input.parentId && (await getThreadId(write, input.parentId));
+
+    const versions = await applyTaskChange(write, {}, { type: 'commented', subjectId: id });
+    const comment = { id, parentId, authorId: caller.id, body, mentionIds, createdAt: performedAt };
+    await db
+      .insertInto('comments')
+      .values({ ...comment, workspaceId: task.workspaceId, taskId, taskVersion: versions.version })
+      .execute();
+    write.afterCommit(() => {
+      eventPublisher.publish(getTaskAudience(task), 'comment:created', {
+        taskId,
+        version: versions.version,
+        commentId: id,
+      });
+    });
+    return { ...comment, ...versions };
+  });
+  return (
+    result ??
+    findRepeatedResult(context, taskId, (task) =>
+      task.comments.find((comment) => comment.id === id),
+    )
+  );
+}

@@ -1,0 +1,47 @@
+/** Who manages whom, and checks on the members that a request names. */
+import { sql, type RawBuilder } from 'kysely';
+
+import { isAnyOf } from '../../db/expressions.js';
+import { createFieldError } from '../../errors.js';
+import type { Caller } from '../../policies/members.js';
+import type { MemberContext } from '../context.js';
+
+export type Viewer = Pick<Caller, 'id' | 'workspaceId' | 'appRole'>;
+
+/** SQL: `viewer` is an Admin, or a Manager above the member whose id is in `memberIdColumn`. */
+export function isManagedBy(
+  viewer: Viewer,
+  memberIdColumn: `${string}.${string}`,
+): RawBuilder<boolean> {
+  if (viewer.appRole !== 'manager') return sql.lit(viewer.appRole === 'admin');
+  return sql<boolean>`exists (
+    select from members managed
+    where managed.workspace_id = ${viewer.workspaceId}
+      and managed.id = ${sql.ref(memberIdColumn)}
+      and managed.manager_chain_ids @> array[${viewer.id}::uuid]
+  )`;
+}
+
+/** Throws a 422 for `field` unless every id is an active member of the caller's workspace. */
+export async function assertActiveMembers(
+  { db, caller }: MemberContext,
+  field: string,
+  memberIds: string[],
+): Promise<void> {
+  if (memberIds.length === 0) return;
+  const members = await db
+    .selectFrom('members')
+    .select('id')
+    .where('workspaceId', '=', caller.workspaceId)
+    .where(isAnyOf('id', memberIds))
+    .where('active', '=', true)
+    .execute();
+  const invalidId = memberIds.find((id) => !members.some((member) => member.id === id));
+  if (invalidId) {
+    throw createFieldError(
+      'MEMBER_NOT_ACTIVE',
+      field,
+      `${field}: ${invalidId} is not an active member`,
+    );
+  }
+}

@@ -1,0 +1,48 @@
+/** Approves or returns a submitted task. */
+import { ApiError } from '../../errors.js';
+import { assertTaskPermission } from '../../policies/taskPermissions.js';
+import { assertStatusAllows } from '../../policies/taskStatus.js';
+import type { ReviewTaskInput } from '../../schemas/taskActions.js';
+import type { Task } from '../../schemas/tasks.js';
+import type { MemberContext } from '../context.js';
+import { findTask } from './getTask.js';
+import { applyTaskChange, writeTask, type TaskWrite } from './writeTask.js';
+
+async function applyReview(
+  write: TaskWrite,
+  status: 'approved' | 'returned',
+  { expectedSubmittedAt, note }: ReviewTaskInput,
+): Promise<void> {
+  const { caller, task, performedAt } = write;
+  assertTaskPermission(caller, task, 'canReview');
+  assertStatusAllows(task, 'review');
+  if (expectedSubmittedAt && expectedSubmittedAt.getTime() !== task.submittedAt?.getTime()) {
+    throw new ApiError(
+      'SUBMISSION_CHANGED',
+      `expectedSubmittedAt ${expectedSubmittedAt.toISOString()} is not the submittedAt of task ${task.id}`,
+    );
+  }
+  await applyTaskChange(
+    write,
+    { status, reviewerId: caller.id, reviewedAt: performedAt, reviewNote: note },
+    { type: status, note },
+  );
+}
+
+export async function approveTask(
+  context: MemberContext,
+  taskId: string,
+  input: ReviewTaskInput,
+): Promise<Task | undefined> {
+  await writeTask(context, taskId, input, (write) => applyReview(write, 'approved', input));
+  return findTask(context, taskId);
+}
+
+export async function returnTask(
+  context: MemberContext,
+  taskId: string,
+  input: ReviewTaskInput,
+): Promise<Task | undefined> {
+  await writeTask(context, taskId, input, (write) => applyReview(write, 'returned', input));
+  return findTask(context, taskId);
+}

@@ -1,0 +1,99 @@
+/** Edits a task's fields, checklist and followers. */
+import type { Updateable } from 'kysely';
+
+import type { Tasks } from '../../db/tables.generated.js';
+import { ApiError } from '../../errors.js';
+import { diffFields } from '../../policies/fieldMerge.js';
+import { assertTaskPermission } from '../../policies/taskPermissions.js';
+import { assertStatusAllows } from '../../policies/taskStatus.js';
+import type { UpdateTaskInput, UpdateTaskResult } from '../../schemas/tasks.js';
+import { replaceChecklist } from '../checklists/replaceChecklist.js';
+import { replaceFollowers } from '../collaboration/followers.js';
+import type { MemberContext } from '../context.js';
+import { findTask } from './getTask.js';
+import { findSopVersion } from './startTask.js';
+import { assertCanAssignTo } from './taskAccess.js';
+import { findOverwrittenFields } from './taskHistory.js';
+import { applyTaskChange, writeTask, type TaskWrite } from './writeTask.js';
+
+const EDITABLE_COLUMNS = [
+  'title',
+  'description',
+  'assigneeId',
+  'dueAt',
+  'isPrivate',
+  'sopId',
+  'assetId',
+] as const;
+
+async function assertValuesAllowed(
+  write: TaskWrite,
+  { assigneeId, isPrivate }: Updateable<Tasks>,
+): Promise<void> {
+  const { task } = write;
+  if (task.kpiId && (assigneeId || isPrivate === false)) {
+    throw new ApiError(
+      'FORBIDDEN',
+      `assigneeId and isPrivate of KPI task ${task.id} cannot change`,
+    );
+  }
+  if (assigneeId) {
+    assertStatusAllows(task, 'changeAssignee');
+    await assertCanAssignTo(write, assigneeId);
+  }
+}
+
+/** Returns the columns that change as a consequence of the edited ones. */
+async function getDerivedValues(
+  write: TaskWrite,
+  { dueAt, sopId }: Updateable<Tasks>,
+): Promise<Updateable<Tasks>> {
+  const { task, clock } = write;
+  const values: Updateable<Tasks> = {};
+  if (task.status === 'overdue' && dueAt && dueAt > clock.now()) {
+    values.status = task.startedAt ? 'in_progress' : 'open';
+  }
+  if (sopId !== undefined && task.startedAt) values.sopVersion = await findSopVersion(write, sopId);
+  return values;
+}
+
+/** Returns the overwritten fields. */
+async function applyEdit(write: TaskWrite, input: UpdateTaskInput): Promise<string[]> {
+  const { caller, task } = write;
+  assertTaskPermission(caller, task, 'canEdit');
+  assertStatusAllows(task, 'edit');
+
+  const columnDiff = diffFields(task, input, EDITABLE_COLUMNS);
+  await assertValuesAllowed(write, columnDiff.values);
+  const checklistDiff =
+    input.checklistItems && (await replaceChecklist(write, input.checklistItems));
+  const followerIds = input.followerIds ?? task.followerIds;
+  const followerChanges = await replaceFollowers(write, followerIds);
+
+  const changes = [...columnDiff.changes, ...(checklistDiff?.changes ?? []), ...followerChanges];
+  if (changes.length === 0) return [];
+
+  const overwrittenFields = await findOverwrittenFields(write, {
+    baseVersion: input.baseVersion,
+    changes,
+  });
+  const derivedValues = await getDerivedValues(write, columnDiff.values);
+  await applyTaskChange(
+    { ...write, task: { ...task, followerIds } },
+    { ...columnDiff.values, ...checklistDiff?.values, ...derivedValues },
+    { type: 'edited', changes },
+  );
+  return overwrittenFields;
+}
+
+export async function updateTask(
+  context: MemberContext,
+  taskId: string,
+  input: UpdateTaskInput,
+): Promise<UpdateTaskResult | undefined> {
+  const overwrittenFields = await writeTask(context, taskId, input, (write) =>
+    applyEdit(write, input),
+  );
+  const task = await findTask(context, taskId);
+  return task && { ...task, overwrittenFields: overwrittenFields ?? [] };
+}

@@ -1,5 +1,6 @@
 /** The state of an operating system permission. */
 
+/** `undetermined` means that `requestPermission` may still show a prompt. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
 export interface PermissionAdapter {

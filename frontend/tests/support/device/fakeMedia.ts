@@ -9,8 +9,8 @@ import type { PhotosAdapter, PhotoSource } from '../../../src/device/photos';
 import { createMock } from './createMock';
 import type { FakeFiles } from './fakeFiles';
 
-const PHOTO = readFileSync(join(__dirname, '../fixtures/photo.jpg'));
-const VOICE_NOTE = readFileSync(join(__dirname, '../fixtures/voice-note.m4a'));
+const PHOTO = readFileSync(join(__dirname, '../../../dev/samples/photo.jpg'));
+const VOICE_NOTE = readFileSync(join(__dirname, '../../../dev/samples/voice-note.m4a'));
 const VOICE_NOTE_DURATION_MS = 2000;
 
 export function createFakePhotos(files: FakeFiles) {

@@ -36,3 +36,5 @@ export function BottomSheetModal({ ref, children, onDismiss }: BottomSheetModalP
 
   return isPresented ? children : null;
 }
+
+export const useBottomSheetInternal = () => null;

@@ -1,10 +1,7 @@
 /** The shared real server as a test sees it: its address, and what its fake senders printed. */
-import { setTimeout as delay } from 'node:timers/promises';
-
 import axios from 'axios';
 
-const POLL_INTERVAL_MS = 50;
-const MAX_POLL_COUNT = 300;
+import { extractSmsCode, waitForLine } from './serverOutput';
 
 async function fetchServerState(linePrefix: string) {
   const { data } = await axios.get<{ apiUrl: string; lines: string[] } | { error: string }>(
@@ -25,18 +22,13 @@ export async function listServerLines(linePrefix: string) {
 }
 
 /** Waits for a line that starts with `linePrefix`, and returns the rest of the latest one. */
-export async function waitForServerLine(linePrefix: string) {
-  for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {
-    const line = (await listServerLines(linePrefix)).at(-1);
-    if (line !== undefined) return line.slice(linePrefix.length).trim();
-    await delay(POLL_INTERVAL_MS);
-  }
-  throw new Error(`The server printed no line that starts with "${linePrefix}"`);
+export function waitForServerLine(linePrefix: string) {
+  return waitForLine(listServerLines, linePrefix);
 }
 
 /** `phone` is in E.164 format. */
 export async function readSmsCode(phone: string) {
-  return /\b\d{6}\b/.exec(await waitForServerLine(`SMS to ${phone}:`))![0];
+  return extractSmsCode(await waitForServerLine(`SMS to ${phone}:`));
 }
 
 export function readEmailLink(email: string) {

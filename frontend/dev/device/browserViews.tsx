@@ -1,0 +1,94 @@
+/** Browser versions of the scanner, the HTML view and the HTML editor. */
+import { useImperativeHandle, useState, type ReactElement } from 'react';
+
+import type { HtmlEditorProps, HtmlViewProps, RichTextFormat } from '../../src/device/html';
+import type { ScannerViewProps } from '../../src/device/scanner';
+
+/** `execCommand` is deprecated but has no successor. The phone's editor runs the same commands. */
+const editableDocument: { execCommand: (name: string, showUi: false, value?: string) => boolean } =
+  document;
+
+const FORMAT_COMMANDS: Record<RichTextFormat, { name: string; value?: string }> = {
+  heading: { name: 'formatBlock', value: 'h2' },
+  subheading: { name: 'formatBlock', value: 'h3' },
+  bold: { name: 'bold' },
+  italic: { name: 'italic' },
+  bulletList: { name: 'insertUnorderedList' },
+  numberedList: { name: 'insertOrderedList' },
+};
+
+/** In place of a camera: type the text of a QR code and press Enter. */
+export function BrowserScannerView({ onCodeScanned }: ScannerViewProps): ReactElement {
+  return (
+    <input
+      autoFocus
+      aria-label="QR code text"
+      style={{
+        position: 'absolute',
+        inset: 0,
+        border: 0,
+        outline: 0,
+        background: 'black',
+        color: 'white',
+        textAlign: 'center',
+      }}
+      onKeyDown={({ key, currentTarget }) => {
+        if (key === 'Enter') onCodeScanned(currentTarget.value);
+      }}
+    />
+  );
+}
+
+export function BrowserHtmlView({ html, accessibilityLabel }: HtmlViewProps): ReactElement {
+  return (
+    <iframe
+      title={accessibilityLabel}
+      sandbox="allow-popups allow-popups-to-escape-sandbox"
+      srcDoc={`${html}<base target="_blank">`}
+      style={{ flex: 1, border: 0 }}
+    />
+  );
+}
+
+export function BrowserHtmlEditor({
+  ref,
+  initialHtml,
+  accessibilityLabel,
+  colors,
+  onChange,
+}: HtmlEditorProps): ReactElement {
+  const [initialContent] = useState({ __html: initialHtml });
+
+  useImperativeHandle(ref, () => ({
+    toggleFormat: (format) => {
+      const { name, value } = FORMAT_COMMANDS[format];
+      editableDocument.execCommand(name, false, value);
+    },
+    insertLink: (text, url) => {
+      const link = Object.assign(document.createElement('a'), {
+        href: url,
+        textContent: text || url,
+      });
+      editableDocument.execCommand('insertHTML', false, link.outerHTML);
+    },
+  }));
+
+  return (
+    <div
+      contentEditable
+      role="textbox"
+      aria-label={accessibilityLabel}
+      dangerouslySetInnerHTML={initialContent}
+      onInput={({ currentTarget }) => onChange(currentTarget.innerHTML)}
+      style={{
+        flex: 1,
+        overflowY: 'auto',
+        padding: 16,
+        outline: 0,
+        font: '16px/1.5 Roboto, sans-serif',
+        background: colors.background,
+        color: colors.text,
+      }}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+/** User actions on the screen. Each waits until its control is there and enabled. */
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+type Name = string | RegExp;
+
+export async function pressControl(role: string, name: Name) {
+  // The last match is the topmost: a sheet is rendered after the screen that it covers.
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  await fireEventAsync.press(controls.at(-1)!);
+}
+
+export function pressButton(name: Name) {
+  return pressControl('button', name);
+}
+
+/** Replaces the text of a field, then leaves the field. */
+export async function fillField(label: Name, text: string) {
+  const field = (await screen.findAllByLabelText(label)).at(-1)!;
+  await fireEventAsync(field, 'focus');
+  await fireEventAsync.changeText(field, text);
+  await fireEventAsync(field, 'blur');
+}

@@ -13,6 +13,7 @@ import {
   BoundTextField,
 } from './boundFields';
 import { fieldContext, formContext } from './formContext';
+import SaveFooter from './SaveFooter';
 import SubmitButton from './SubmitButton';
 
 interface ValidationOptions<Schema> {
@@ -33,7 +34,7 @@ export const { useAppForm } = createFormHook({
     SwitchRow: BoundSwitchRow,
     TextField: BoundTextField,
   },
-  formComponents: { SubmitButton },
+  formComponents: { SaveFooter, SubmitButton },
 });
 
 /** Validates with `schema` on submit, and on every change after the first attempt. */

@@ -1,0 +1,59 @@
+/** The bottom tab navigator. */
+
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Icon from '../components/common/Icon';
+import { useTheme } from '../context/WorkspaceThemeContext';
+import { TYPOGRAPHY } from '../styles/tokens';
+import { TABS } from './tabs';
+import type { TabParamList } from './types';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+const TAB_BAR_HEIGHT = 58;
+
+export default function MainTabs(): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarAllowFontScaling: false,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, borderTopWidth: 1 },
+      }}
+    >
+      {TABS.map(({ name, label, icon, selectedIcon, component }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: label,
+            tabBarAccessibilityLabel: label,
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? selectedIcon : icon} size={24} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin cancels the item's padding, so that "Notifications" fits a 360 wide phone.
+  label: {
+    ...TYPOGRAPHY.caption,
+    fontWeight: '500',
+    letterSpacing: -0.2,
+    marginHorizontal: -6,
+    maxWidth: 96,
+  },
+});

@@ -1,0 +1,33 @@
+/** The drawer's sections, and the app roles that see each. */
+
+import type { AppRole } from '../api';
+import type { IconName } from '../components/common/Icon';
+import type { MenuRouteName } from './types';
+
+interface DrawerSection {
+  title: string;
+  appRoles: AppRole[];
+  items: { label: string; icon: IconName; route: MenuRouteName }[];
+}
+
+const DRAWER_SECTIONS: DrawerSection[] = [
+  {
+    title: 'Work',
+    appRoles: ['employee', 'manager', 'admin'],
+    items: [],
+  },
+  {
+    title: 'Team',
+    appRoles: ['manager', 'admin'],
+    items: [],
+  },
+  {
+    title: 'Admin',
+    appRoles: ['admin'],
+    items: [],
+  },
+];
+
+export function getDrawerSections(appRole: AppRole): DrawerSection[] {
+  return DRAWER_SECTIONS.filter(({ appRoles }) => appRoles.includes(appRole));
+}

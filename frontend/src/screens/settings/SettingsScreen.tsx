@@ -1,0 +1,64 @@
+/** This phone's preferences, and sign-out. */
+
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+
+import AppText from '../../components/common/AppText';
+import Icon from '../../components/common/Icon';
+import Screen from '../../components/common/Screen';
+import ScreenHeader from '../../components/common/ScreenHeader';
+import ScrollContent from '../../components/common/ScrollContent';
+import type { SelectOption } from '../../components/common/selectOption';
+import SettingsGroup from '../../components/common/SettingsGroup';
+import SettingsRow from '../../components/common/SettingsRow';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useSignOut } from '../../hooks/useSignOut';
+import { saveThemeMode, selectThemeMode } from '../../store/slices/settingsSlice';
+import type { ThemeMode } from '../../styles/theme';
+
+const THEME_OPTIONS: SelectOption<ThemeMode>[] = [
+  { value: 'dark', label: 'Dark', icon: 'moon-outline' },
+  { value: 'light', label: 'Light', icon: 'sunny-outline' },
+  { value: 'system', label: 'System', icon: 'phone-portrait-outline' },
+];
+
+export default function SettingsScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const themeMode = useAppSelector(selectThemeMode);
+  const signOut = useSignOut();
+
+  return (
+    <Screen>
+      <ScreenHeader title="Settings" />
+      <ScrollContent>
+        <SettingsGroup title="Appearance">
+          {THEME_OPTIONS.map(({ value, label, icon }) => (
+            <SettingsRow
+              key={value}
+              accessibilityRole="radio"
+              aria-checked={value === themeMode}
+              title={label}
+              icon={icon}
+              trailing={
+                value === themeMode && <Icon name="checkmark-circle" size={24} tone="accent" />
+              }
+              onPress={() => void dispatch(saveThemeMode(value))}
+            />
+          ))}
+        </SettingsGroup>
+        <SettingsGroup title="Account">
+          <SettingsRow
+            title="Sign out"
+            icon="log-out-outline"
+            tone="error"
+            trailing={false}
+            onPress={() => void signOut()}
+          />
+        </SettingsGroup>
+        <AppText variant="caption" tone="secondary" align="center">
+          Stepwell {Constants.expoConfig?.version}
+        </AppText>
+      </ScrollContent>
+    </Screen>
+  );
+}

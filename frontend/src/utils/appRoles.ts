@@ -1,6 +1,6 @@
 /** The names of the app roles on screen. */
 
-import type { AppRole } from '../api';
+import type { AppRole } from '../services/accountTypes';
 
 export const APP_ROLE_LABELS: Record<AppRole, string> = {
   admin: 'Admin',

@@ -13,6 +13,7 @@ import SettingsGroup from '../../components/common/SettingsGroup';
 import SettingsRow from '../../components/common/SettingsRow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useSignOut } from '../../hooks/useSignOut';
+import type { ScreenProps } from '../../navigation/types';
 import { saveThemeMode, selectThemeMode } from '../../store/slices/settingsSlice';
 import type { ThemeMode } from '../../styles/theme';
 
@@ -22,7 +23,7 @@ const THEME_OPTIONS: SelectOption<ThemeMode>[] = [
   { value: 'system', label: 'System', icon: 'phone-portrait-outline' },
 ];
 
-export default function SettingsScreen(): ReactElement {
+export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const dispatch = useAppDispatch();
   const themeMode = useAppSelector(selectThemeMode);
   const signOut = useSignOut();
@@ -45,6 +46,14 @@ export default function SettingsScreen(): ReactElement {
               onPress={() => void dispatch(saveThemeMode(value))}
             />
           ))}
+        </SettingsGroup>
+        <SettingsGroup title="This phone">
+          <SettingsRow
+            title="Sync"
+            subtitle="Work that has not been sent yet"
+            icon="cloud-upload-outline"
+            onPress={() => navigation.navigate('Sync')}
+          />
         </SettingsGroup>
         <SettingsGroup title="Account">
           <SettingsRow

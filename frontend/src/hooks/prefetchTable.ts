@@ -1,0 +1,5 @@
+/** What the app downloads in the background for use offline, besides tasks. */
+import type { Prefetcher } from '../sync/cache/ReferencePrefetcher';
+import { prefetchMembers } from './useMembers';
+
+export const PREFETCH_TABLE: readonly Prefetcher[] = [prefetchMembers];

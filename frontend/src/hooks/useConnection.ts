@@ -1,0 +1,9 @@
+/** Whether the app can reach the server. */
+import { useSyncExternalStore } from 'react';
+
+import { useSessionManager } from '../context/SessionContext';
+
+export function useIsOnline(): boolean {
+  const { connection } = useSessionManager().dependencies;
+  return useSyncExternalStore(connection.subscribe, connection.isOnline);
+}

@@ -1,0 +1,87 @@
+/** The Socket.IO connection of a member, with a room for each task that is open on screen. */
+import { io, type Socket } from 'socket.io-client';
+
+interface TaskVersionEvent {
+  taskId: string;
+  version: number;
+}
+
+export interface ServerEvents {
+  'task:updated': (event: TaskVersionEvent & { isDeleted?: true }) => void;
+  'comment:created': (event: TaskVersionEvent) => void;
+  'query:changed': (event: TaskVersionEvent) => void;
+  'notification:new': () => void;
+}
+
+interface ClientEvents {
+  'task:join': (taskId: string) => void;
+  'task:leave': (taskId: string) => void;
+}
+
+/** How long a refetch waits for the socket on a network that drops WebSocket requests. */
+const CONNECT_WAIT_MS = 2000;
+
+export class RealtimeClient {
+  readonly socket: Socket<ServerEvents, ClientEvents>;
+  private readonly subscriberCounts = new Map<string, number>();
+  private readonly connectWaiters = new Set<() => void>();
+
+  constructor(apiUrl: string, token: string) {
+    // Socket.IO would read a path in `apiUrl` as a namespace.
+    const { origin, pathname } = new URL(apiUrl);
+    this.socket = io(origin, {
+      path: `${pathname.replace(/\/$/, '')}/socket.io`,
+      auth: { token },
+      transports: ['websocket'],
+      autoConnect: false,
+      forceNew: true,
+      reconnectionDelayMax: 30_000,
+    });
+    this.socket.on('connect', () => {
+      for (const taskId of this.subscriberCounts.keys()) this.socket.emit('task:join', taskId);
+      this.releaseConnectWaiters();
+    });
+    this.socket.on('connect_error', () => this.releaseConnectWaiters());
+  }
+
+  /** Skips the reconnection delay. Resolves on success, on failure or after `CONNECT_WAIT_MS`. */
+  connect(): Promise<void> {
+    if (this.socket.connected) return Promise.resolve();
+    return new Promise((resolve) => {
+      const release = (): void => {
+        clearTimeout(timer);
+        this.connectWaiters.delete(release);
+        resolve();
+      };
+      const timer = setTimeout(release, CONNECT_WAIT_MS);
+      this.connectWaiters.add(release);
+      this.socket.disconnect().connect();
+    });
+  }
+
+  disconnect(): void {
+    this.socket.disconnect();
+    this.releaseConnectWaiters();
+  }
+
+  /** Returns the function that leaves the room. */
+  joinTaskRoom(taskId: string): () => void {
+    this.changeSubscriberCount(taskId, 1);
+    return () => this.changeSubscriberCount(taskId, -1);
+  }
+
+  private changeSubscriberCount(taskId: string, difference: 1 | -1): void {
+    const previousCount = this.subscriberCounts.get(taskId) ?? 0;
+    const count = previousCount + difference;
+    if (count === 0) this.subscriberCounts.delete(taskId);
+    else this.subscriberCounts.set(taskId, count);
+
+    if (!this.socket.connected) return;
+    if (previousCount === 0) this.socket.emit('task:join', taskId);
+    if (count === 0) this.socket.emit('task:leave', taskId);
+  }
+
+  private releaseConnectWaiters(): void {
+    for (const release of this.connectWaiters) release();
+  }
+}

@@ -1,0 +1,11 @@
+/** Endpoints of the current session. */
+import type { Me } from '../services/accountTypes';
+import type { ApiClient } from './apiClient';
+
+export async function getMe(api: ApiClient): Promise<Me> {
+  return (await api.get<Me>('/me')).data;
+}
+
+export async function logOut(api: ApiClient): Promise<void> {
+  await api.post('/auth/logout');
+}

@@ -1,0 +1,164 @@
+/** Opens and connects everything that belongs to one signed-in member on this phone. */
+import type { ApiClient } from '../services/apiClient';
+import { RealtimeClient } from '../services/RealtimeClient';
+import type { AppDependencies } from './appDependencies';
+import { createFileStorage, type FileStorage } from './cache/fileStorage';
+import { MediaCache } from './cache/MediaCache';
+import { prefetchTasks } from './cache/prefetchTasks';
+import { TASK_DERIVED_KEY, WORKING_SET_KEY } from './cache/queryKeys';
+import { QueryPersistence } from './cache/QueryPersistence';
+import { ReferencePrefetcher } from './cache/ReferencePrefetcher';
+import { TaskCache } from './cache/TaskCache';
+import { getMemberDirectories, type MemberDirectories } from './directories';
+import { DraftStore } from './DraftStore';
+import { deliverOperation } from './outbox/deliverOperation';
+import { MediaUploader } from './outbox/MediaUploader';
+import { Outbox } from './outbox/Outbox';
+import { OutboxSender } from './outbox/OutboxSender';
+import { TaskWriter } from './outbox/TaskWriter';
+import { handleRealtimeEvents } from './realtimeEvents';
+import { Synchronizer } from './Synchronizer';
+
+interface MemberSession {
+  memberId: string;
+  token: string;
+  createClient: (signal: AbortSignal) => ApiClient;
+  refreshSession: () => Promise<void>;
+}
+
+interface MemberStores {
+  directories: MemberDirectories;
+  storage: FileStorage;
+  persistence: QueryPersistence;
+  taskCache: TaskCache;
+  mediaCache: MediaCache;
+  drafts: DraftStore;
+  outbox: Outbox;
+  uploader: MediaUploader;
+  writer: TaskWriter;
+}
+
+interface BackgroundSync {
+  realtime: RealtimeClient;
+  synchronize: () => Promise<void>;
+  stop: () => Promise<void>;
+}
+
+export interface MemberRuntime extends MemberStores, Omit<BackgroundSync, 'stop'> {
+  memberId: string;
+  close: () => Promise<void>;
+}
+
+type SessionContext = AppDependencies & MemberSession & { api: ApiClient };
+
+const DERIVED_REFETCH_DEBOUNCE_MS = 200;
+
+async function openStores(context: SessionContext): Promise<MemberStores> {
+  const { api, device, memberId, queryClient, reportError } = context;
+  const directories = getMemberDirectories(memberId);
+  const outbox = new Outbox(device.files, directories);
+  const drafts = new DraftStore(device.files, directories.drafts);
+  await Promise.all([outbox.loadOperations(), drafts.loadDrafts()]);
+
+  queryClient.clear();
+  const storage = createFileStorage(device, directories.queries);
+  const persistence = new QueryPersistence(queryClient, storage, reportError);
+  const taskCache = new TaskCache(api, queryClient, persistence, outbox);
+  await taskCache.restoreLists();
+
+  return {
+    directories,
+    storage,
+    persistence,
+    taskCache,
+    drafts,
+    outbox,
+    mediaCache: new MediaCache(device.files, directories.downloads, context),
+    uploader: new MediaUploader(api, device.files, outbox),
+    writer: new TaskWriter(outbox, taskCache, context.connection, device.generateUuid),
+  };
+}
+
+async function refetchAll(
+  context: SessionContext & MemberStores,
+  prefetcher: ReferencePrefetcher,
+): Promise<void> {
+  const { queryClient, refreshSession, taskCache } = context;
+  void queryClient.invalidateQueries({
+    predicate: (query) => query.queryKey[0] !== WORKING_SET_KEY[0],
+  });
+  const [workingSet] = await Promise.all([taskCache.refreshWorkingSet(), refreshSession()]);
+  prefetcher.startPrefetchers();
+  await prefetchTasks(context, workingSet.items);
+  await context.persistence.deleteExpiredQueries();
+}
+
+function startBackgroundSync(context: SessionContext & MemberStores): BackgroundSync {
+  const { apiUrl, token, device, prefetchers, queryClient, reportError } = context;
+
+  let debounceTimer: ReturnType<typeof setTimeout> | undefined;
+  function refetchDerivedQueries(): void {
+    clearTimeout(debounceTimer);
+    debounceTimer = setTimeout(() => {
+      void queryClient.invalidateQueries({ queryKey: TASK_DERIVED_KEY });
+    }, DERIVED_REFETCH_DEBOUNCE_MS);
+  }
+
+  const sender = new OutboxSender({
+    ...context,
+    deliverOperation: async (operation) => {
+      await deliverOperation(context, operation);
+      const { change, checklistCounts } = operation;
+      if (change.type !== 'answerItem' || checklistCounts?.flaggedItemCount)
+        refetchDerivedQueries();
+    },
+  });
+  const realtime = new RealtimeClient(apiUrl, token);
+  handleRealtimeEvents({ ...context, realtime, sender, refetchDerivedQueries });
+
+  const prefetcher = new ReferencePrefetcher(prefetchers, context, reportError);
+  const synchronizer = new Synchronizer({
+    ...context,
+    appState: device.appState,
+    realtime,
+    sender,
+    refetchAll: () => refetchAll(context, prefetcher),
+  });
+  const stopSynchronizer = synchronizer.start();
+
+  return {
+    realtime,
+    synchronize: synchronizer.synchronize,
+    stop: async () => {
+      stopSynchronizer();
+      await sender.stop();
+      clearTimeout(debounceTimer);
+    },
+  };
+}
+
+export async function openMemberRuntime(
+  dependencies: AppDependencies,
+  session: MemberSession,
+): Promise<MemberRuntime> {
+  // The client is bound to this member's token, so the outbox is never sent as someone else.
+  const abortController = new AbortController();
+  const context = {
+    ...dependencies,
+    ...session,
+    api: session.createClient(abortController.signal),
+  };
+  const stores = await openStores(context);
+  const { stop, ...backgroundSync } = startBackgroundSync({ ...context, ...stores });
+
+  return {
+    ...stores,
+    ...backgroundSync,
+    memberId: session.memberId,
+    close: async () => {
+      abortController.abort();
+      await stop();
+      await stores.persistence.close();
+    },
+  };
+}

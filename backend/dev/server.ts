@@ -1,9 +1,10 @@
 /** The development entry point: the production server with fake senders and a demo workspace. */
+import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
 import { parseConfig } from '../src/config.js';
 import { startServer } from '../src/startServer.js';
-import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases.js';
+import { createDatabaseIfMissing, DEV_DATABASE_URL, dropDatabase } from './databases.js';
 import { createFakeIntegrations } from './fakeIntegrations.js';
 
 const config = parseConfig({
@@ -27,3 +28,10 @@ try {
 
 const server = await startServer(config, createFakeIntegrations(console.log));
 console.log(`Stepwell API listening on http://localhost:${server.port}`);
+
+// The app's tests pass --ephemeral. Standard input closes when they end, even if they are killed.
+if (process.argv.includes('--ephemeral')) {
+  await once(process.stdin.resume(), 'end');
+  await server.stop();
+  await dropDatabase(config.DATABASE_URL);
+}

@@ -35,7 +35,7 @@ export async function startDevServer({ isSeeded }: { isSeeded: boolean }): Promi
       DATABASE_URL: createDatabaseUrl(),
       MEDIA_DIRECTORY: mediaDirectory,
     },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['pipe', 'pipe', 'inherit'],
   });
   const cleanup = once(child, 'close').then(() =>
     rm(mediaDirectory, { recursive: true, force: true }),
@@ -57,7 +57,7 @@ export async function startDevServer({ isSeeded }: { isSeeded: boolean }): Promi
     apiUrl: `http://127.0.0.1:${port}`,
     outputLines,
     stop: async () => {
-      child.kill('SIGTERM');
+      child.stdin.end();
       await cleanup;
     },
   };

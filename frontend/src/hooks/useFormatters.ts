@@ -14,6 +14,8 @@ interface Formatters {
   formatDateTime: (input: DateInput) => string;
   /** "1,250.5 kg" */
   formatNumber: (value: number, unit?: string | null) => string;
+  /** "0 to 5 °C", "up to 5 °C", "0 °C or more", or null without a bound. */
+  formatRange: (min: number | null, max: number | null, unit?: string | null) => string | null;
 }
 
 export function useLocale(): DeviceLocale {
@@ -21,17 +23,25 @@ export function useLocale(): DeviceLocale {
   return useMemo(() => getLocale(), [getLocale]);
 }
 
+function createFormatters({ languageTag, uses24HourClock }: DeviceLocale): Formatters {
+  const formatNumber: Formatters['formatNumber'] = (value, unit) => {
+    const text = value.toLocaleString(languageTag, { maximumFractionDigits: 6 });
+    return unit ? `${text} ${unit}` : text;
+  };
+
+  return {
+    formatTime: (input) => formatClockTime(input, uses24HourClock),
+    formatDateTime: (input) => `${formatDay(input)}, ${formatClockTime(input, uses24HourClock)}`,
+    formatNumber,
+    formatRange: (min, max, unit) => {
+      if (min === null) return max === null ? null : `up to ${formatNumber(max, unit)}`;
+      if (max === null) return `${formatNumber(min, unit)} or more`;
+      return `${formatNumber(min)} to ${formatNumber(max, unit)}`;
+    },
+  };
+}
+
 export function useFormatters(): Formatters {
-  const { languageTag, uses24HourClock } = useLocale();
-  return useMemo<Formatters>(
-    () => ({
-      formatTime: (input) => formatClockTime(input, uses24HourClock),
-      formatDateTime: (input) => `${formatDay(input)}, ${formatClockTime(input, uses24HourClock)}`,
-      formatNumber: (value, unit) => {
-        const text = value.toLocaleString(languageTag, { maximumFractionDigits: 6 });
-        return unit ? `${text} ${unit}` : text;
-      },
-    }),
-    [languageTag, uses24HourClock],
-  );
+  const locale = useLocale();
+  return useMemo(() => createFormatters(locale), [locale]);
 }

@@ -19,7 +19,7 @@ export default function MainDrawer(): ReactElement {
         headerShown: false,
         drawerType: 'front',
         drawerStyle: { width: 280, backgroundColor: colors.page },
-        overlayColor: media.scrim,
+        overlayStyle: { backgroundColor: media.scrim },
         overlayAccessibilityLabel: 'Close menu',
       }}
     >

@@ -5,6 +5,10 @@ export interface NumberRange {
   max?: number | null;
 }
 
+/** The largest magnitude that the server accepts. */
+export const MAX_DECIMAL = 1e12;
+export const NUMBER_TOO_LARGE_MESSAGE = 'This number is too large.';
+
 /** Code points of the digit zero in the Arabic, Indic, South-East Asian and full-width forms. */
 const ZERO_CODE_POINTS = [
   0x0660, 0x06f0, 0x0966, 0x09e6, 0x0a66, 0x0ae6, 0x0b66, 0x0be6, 0x0c66, 0x0ce6, 0x0d66, 0x0e50,
@@ -65,7 +69,9 @@ export function getNumberError(
 ): string | undefined {
   if (value === null) return undefined;
   if (Number.isNaN(value)) return 'Enter a number.';
-  if (value >= (min ?? -Infinity) && value <= (max ?? Infinity)) return undefined;
+  if (value >= (min ?? -Infinity) && value <= (max ?? Infinity)) {
+    return Math.abs(value) > MAX_DECIMAL ? NUMBER_TOO_LARGE_MESSAGE : undefined;
+  }
 
   const minText = min === null ? '' : formatDecimal(min, decimalSeparator);
   const maxText = max === null ? '' : formatDecimal(max, decimalSeparator);

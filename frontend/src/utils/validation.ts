@@ -2,6 +2,8 @@
 
 import * as v from 'valibot';
 
+import { MAX_DECIMAL, NUMBER_TOO_LARGE_MESSAGE } from './decimal';
+
 export const MAX_NAME_LENGTH = 120;
 export const MAX_TEXT_LENGTH = 10_000;
 
@@ -25,3 +27,8 @@ export function createRequiredTextSchema(
 export function createNameSchema(emptyMessage = 'Enter a name.'): TextSchema {
   return createRequiredTextSchema(emptyMessage, MAX_NAME_LENGTH);
 }
+
+export const DECIMAL_SCHEMA = v.pipe(
+  v.number('Enter a number.'),
+  v.check((value) => Math.abs(value) <= MAX_DECIMAL, NUMBER_TOO_LARGE_MESSAGE),
+);

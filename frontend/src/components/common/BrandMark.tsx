@@ -23,8 +23,7 @@ export default function BrandMark({ size = 44 }: BrandMarkProps): ReactElement {
       {STEPS.map(({ offset, length, radius, opacity }) => (
         <Rect
           key={offset}
-          x={offset}
-          y={offset}
+          transform={`translate(${offset} ${offset})`}
           width={length}
           height={length}
           rx={radius}

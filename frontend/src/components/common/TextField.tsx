@@ -37,7 +37,7 @@ export default function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors, tones, isDark } = useTheme();
+  const { tones, isDark } = useTheme();
   const styles = useStyles();
   const [focusedTarget, setFocusedTarget] = useState<number | null>(null);
   useSheetKeyboardTarget(focusedTarget);

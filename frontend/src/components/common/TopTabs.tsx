@@ -14,7 +14,7 @@ interface TopTabsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export default function TopTabs<Value extends string>({
+export default function TopTabs<Value extends string | number>({
   tabs,
   value,
   onChange,

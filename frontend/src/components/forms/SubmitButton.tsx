@@ -1,6 +1,6 @@
 /** Submits the enclosing form, and is busy while its `onSubmit` or the given mutation is pending. */
 
-import { useStore } from '@tanstack/react-form';
+import { useSelector } from '@tanstack/react-form';
 import type { ComponentProps, ReactElement } from 'react';
 
 import Button from '../common/Button';
@@ -13,7 +13,7 @@ export default function SubmitButton({
   ...buttonProps
 }: SubmitButtonProps): ReactElement {
   const form = useFormContext();
-  const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
+  const isSubmitting = useSelector(form.store, (state) => state.isSubmitting);
   return (
     <Button
       {...buttonProps}

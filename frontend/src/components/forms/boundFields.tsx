@@ -9,6 +9,7 @@ import MultiSelectField from '../common/MultiSelectField';
 import SelectField from '../common/SelectField';
 import SwitchRow from '../common/SwitchRow';
 import TextField from '../common/TextField';
+import WeekdayPicker from '../common/WeekdayPicker';
 import { useFieldBinding } from './formContext';
 
 type UnboundProps<Input extends ElementType> = Omit<ComponentProps<Input>, 'value' | 'onChange'>;
@@ -52,4 +53,8 @@ export function BoundDateTimeField(props: UnboundProps<typeof DateTimeField>): R
 export function BoundSwitchRow(props: UnboundProps<typeof SwitchRow>): ReactElement {
   const { value, onChange } = useFieldBinding<boolean>();
   return <SwitchRow {...props} value={value} onChange={onChange} />;
+}
+
+export function BoundWeekdayPicker(props: UnboundProps<typeof WeekdayPicker>): ReactElement {
+  return <WeekdayPicker {...props} {...useFieldBinding<number[]>()} />;
 }

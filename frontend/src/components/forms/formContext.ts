@@ -1,6 +1,6 @@
 /** The contexts through which bound fields and the submit button reach their form. */
 
-import { createFormHookContexts, useStore } from '@tanstack/react-form';
+import { createFormHookContexts, useSelector } from '@tanstack/react-form';
 
 interface FieldBinding<Value> {
   value: Value;
@@ -16,8 +16,8 @@ type FieldError = string | { message: string } | undefined;
 
 export function useFieldBinding<Value>(): FieldBinding<Value> {
   const field = useFieldContext<Value>();
-  const value = useStore(field.store, (state) => state.value);
-  const firstError = useStore(field.store, (state) => state.meta.errors[0] as FieldError);
+  const value = useSelector(field.store, (state) => state.value);
+  const firstError = useSelector(field.store, (state) => state.meta.errors[0] as FieldError);
   return {
     value,
     onChange: field.handleChange,

@@ -11,6 +11,7 @@ import {
   BoundSelectField,
   BoundSwitchRow,
   BoundTextField,
+  BoundWeekdayPicker,
 } from './boundFields';
 import { fieldContext, formContext } from './formContext';
 import SaveFooter from './SaveFooter';
@@ -22,7 +23,7 @@ interface ValidationOptions<Schema> {
   onSubmitInvalid: () => void;
 }
 
-export const { useAppForm } = createFormHook({
+export const { useAppForm, withForm } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: {
@@ -33,6 +34,7 @@ export const { useAppForm } = createFormHook({
     SelectField: BoundSelectField,
     SwitchRow: BoundSwitchRow,
     TextField: BoundTextField,
+    WeekdayPicker: BoundWeekdayPicker,
   },
   formComponents: { SaveFooter, SubmitButton },
 });

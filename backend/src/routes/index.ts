@@ -1,5 +1,6 @@
 /** Every route of the API. */
 import type { Route } from '../http/defineRoute.js';
+import { checklistTemplateRoutes } from './checklistTemplates.js';
 import { collaborationRoutes } from './collaboration.js';
 import { healthRoutes } from './health.js';
 import { mediaRoutes } from './media.js';
@@ -14,5 +15,6 @@ export const routes: Route[] = [
   ...collaborationRoutes,
   ...taskActionRoutes,
   ...mediaRoutes,
+  ...checklistTemplateRoutes,
   ...healthRoutes,
 ];

@@ -1,5 +1,6 @@
 /** What the app downloads in the background for use offline, besides tasks. */
 import type { Prefetcher } from '../sync/cache/ReferencePrefetcher';
+import { prefetchChecklistTemplates } from './useChecklistTemplates';
 import { prefetchMembers } from './useMembers';
 
-export const PREFETCH_TABLE: readonly Prefetcher[] = [prefetchMembers];
+export const PREFETCH_TABLE: readonly Prefetcher[] = [prefetchMembers, prefetchChecklistTemplates];

@@ -14,7 +14,7 @@ const DRAWER_SECTIONS: DrawerSection[] = [
   {
     title: 'Work',
     appRoles: ['employee', 'manager', 'admin'],
-    items: [],
+    items: [{ label: 'All tasks', icon: 'albums-outline', route: 'AllTasks' }],
   },
   {
     title: 'Team',
@@ -24,7 +24,7 @@ const DRAWER_SECTIONS: DrawerSection[] = [
   {
     title: 'Admin',
     appRoles: ['admin'],
-    items: [],
+    items: [{ label: 'Checklist templates', icon: 'list-outline', route: 'ChecklistTemplates' }],
   },
 ];
 

@@ -14,6 +14,7 @@ import {
 export type ChecklistItemDraft = ChecklistItemDefinition & { id?: string; isKpiSource?: boolean };
 
 export const MAX_CHECKLIST_ITEM_COUNT = 500;
+export const CHECKLIST_LIMIT_MESSAGE = `A checklist holds up to ${MAX_CHECKLIST_ITEM_COUNT} items.`;
 const MAX_OPTION_COUNT = 50;
 
 const NO_BOUNDS = { min: null, max: null, expectedMin: null, expectedMax: null };
@@ -114,6 +115,11 @@ export const CHECKLIST_ITEM_SCHEMA = v.variant('kind', [
   NUMBER_ITEM_SCHEMA,
   CHOICE_ITEM_SCHEMA,
 ]);
+
+export const CHECKLIST_SCHEMA = v.pipe(
+  v.custom<ChecklistItemDraft[]>(Array.isArray),
+  v.maxLength(MAX_CHECKLIST_ITEM_COUNT, CHECKLIST_LIMIT_MESSAGE),
+);
 
 type ChecklistItemFormValues = Omit<ChecklistItemDefinition, 'unit' | 'options'> & {
   unit: string;

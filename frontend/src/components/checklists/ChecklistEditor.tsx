@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 
 import type { ChecklistItemDefinition } from '../../api';
 import { moveItem, removeItemAt } from '../../utils/arrays';
-import { MAX_CHECKLIST_ITEM_COUNT } from '../../utils/checklistItemForm';
+import { CHECKLIST_LIMIT_MESSAGE, MAX_CHECKLIST_ITEM_COUNT } from '../../utils/checklistItemForm';
 import type { ChecklistItemDraft } from '../../utils/checklistItemForm';
 import Button from '../common/Button';
 import type { ButtonAction } from '../common/Button';
@@ -126,10 +126,7 @@ export default function ChecklistEditor({
             .map((item, offset) => renderItem(item, startIndex + offset))}
         </SettingsGroup>
       )}
-      <FieldFrame
-        error={error}
-        hint={isFull ? `A checklist holds up to ${MAX_CHECKLIST_ITEM_COUNT} items.` : hint}
-      >
+      <FieldFrame error={error} hint={isFull ? CHECKLIST_LIMIT_MESSAGE : hint}>
         <Row gap="md" align="stretch">
           <Column flex={1}>
             <Button

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { isConnectionError, isNotFoundError } from '../../services/ApiError';
 import { getErrorMessage } from '../../services/errorMessages';
 import EmptyState from './EmptyState';
+import NotFoundState from './NotFoundState';
 import Skeleton from './Skeleton';
 
 interface QueryBoundaryProps<Data> {
@@ -18,20 +19,13 @@ interface QueryBoundaryProps<Data> {
 export default function QueryBoundary<Data>({
   query,
   skeleton,
-  notFoundTitle = 'This is no longer available',
+  notFoundTitle,
   children,
 }: QueryBoundaryProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
 
-  if (isNotFoundError(query.error)) {
-    return (
-      <EmptyState
-        icon="trash-outline"
-        title={notFoundTitle}
-        hint="It was deleted, or you no longer have access to it."
-      />
-    );
-  }
+  if (isNotFoundError(query.error)) return <NotFoundState title={notFoundTitle} />;
+
   const retryAction = { label: 'Try again', onPress: (): void => void query.refetch() };
   if (isConnectionError(query.error)) {
     return (

@@ -1,14 +1,95 @@
-/** The home tab: the member's tasks. */
+/** The home tab: the member's tasks for today and this week, recurring and delegated. */
 
+import { format } from 'date-fns/format';
+import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 
+import ChipBar from '../../components/common/ChipBar';
+import FilterChip from '../../components/common/FilterChip';
+import FloatingButton from '../../components/common/FloatingButton';
+import OfflineBanner from '../../components/common/OfflineBanner';
+import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
+import StatStrip from '../../components/common/StatStrip';
+import TopTabs from '../../components/common/TopTabs';
+import NoMatchingTasks from '../../components/tasks/NoMatchingTasks';
+import TasksEmptyState from '../../components/tasks/TasksEmptyState';
+import { TASK_STATUS_OPTIONS } from '../../components/tasks/taskStatuses';
+import TaskTabList from '../../components/tasks/TaskTabList';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useCurrentMember } from '../../hooks/useSession';
+import { useWorkingSet } from '../../hooks/useTaskLists';
+import { countTasks, deriveTaskLists, filterTasks, groupTasksByDay } from '../../utils/taskLists';
+import type { TaskFilters, TaskTab } from '../../utils/taskLists';
+
+const TASK_TABS: { value: TaskTab; label: string }[] = [
+  { value: 'today', label: 'Today' },
+  { value: 'week', label: 'This week' },
+  { value: 'recurring', label: 'Recurring' },
+  { value: 'delegated', label: 'Delegated by me' },
+];
+
+const NO_FILTERS: TaskFilters = { status: null, assetId: null };
 
 export default function TasksScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const member = useCurrentMember();
+  const now = useCurrentTime();
+  const workingSetQuery = useWorkingSet();
+  const [tab, setTab] = useState<TaskTab>('today');
+  const [filters, setFilters] = useState(NO_FILTERS);
+
+  const workingSet = workingSetQuery.data;
+  const lists = useMemo(
+    () => deriveTaskLists(workingSet ?? [], member.id, now),
+    [workingSet, member.id, now],
+  );
+  const visibleTasks = filterTasks(lists[tab], filters);
+  const counts = workingSet && countTasks(lists[tab]);
+  const emptyState =
+    lists[tab].length > 0 ? (
+      <NoMatchingTasks onClearFilters={() => setFilters(NO_FILTERS)} />
+    ) : (
+      <TasksEmptyState variant={workingSet?.length ? tab : 'all'} />
+    );
+
   return (
     <Screen>
-      <ScreenHeader variant="tab" title="Tasks" />
+      <ScreenHeader variant="tab" title="Tasks" subtitle={format(now, 'EEEE d MMMM')}>
+        <StatStrip
+          stats={[
+            { label: 'To do', value: counts?.toDoCount ?? '–' },
+            { label: 'Overdue', value: counts?.overdueCount ?? '–' },
+            { label: 'Finished', value: counts?.finishedCount ?? '–' },
+          ]}
+        />
+      </ScreenHeader>
+      <OfflineBanner message="You are offline. Your work will sync when you reconnect." />
+      <TopTabs tabs={TASK_TABS} value={tab} onChange={setTab} />
+      {lists[tab].length > 0 && (
+        <ChipBar>
+          <FilterChip
+            label="Status"
+            clearLabel="Any status"
+            options={TASK_STATUS_OPTIONS}
+            value={filters.status}
+            onChange={(status) => setFilters({ ...filters, status })}
+          />
+        </ChipBar>
+      )}
+      <QueryBoundary query={workingSetQuery}>
+        {() => (
+          <TaskTabList
+            key={tab}
+            rows={tab === 'week' ? groupTasksByDay(visibleTasks, now) : visibleTasks}
+            now={now}
+            emptyState={emptyState}
+          />
+        )}
+      </QueryBoundary>
+      <FloatingButton label="New task" onPress={() => navigation.navigate('TaskEditor')} />
     </Screen>
   );
 }

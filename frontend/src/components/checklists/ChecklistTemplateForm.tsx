@@ -1,0 +1,100 @@
+/** The name and items of a checklist template, with Save and Delete. */
+
+import { useSelector } from '@tanstack/react-form';
+import type { ReactElement } from 'react';
+import * as v from 'valibot';
+
+import type { ChecklistTemplate } from '../../api';
+import { useDevice } from '../../context/DeviceContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import {
+  useDeleteChecklistTemplate,
+  useSaveChecklistTemplate,
+} from '../../hooks/useChecklistTemplates';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { CHECKLIST_SCHEMA } from '../../utils/checklistItemForm';
+import { showToast } from '../../utils/toast';
+import { createNameSchema } from '../../utils/validation';
+import Button from '../common/Button';
+import ErrorBanner from '../common/ErrorBanner';
+import FormContent from '../common/FormContent';
+import { createValidationOptions, useAppForm } from '../forms/useAppForm';
+import ChecklistEditor from './ChecklistEditor';
+
+interface ChecklistTemplateFormProps {
+  template?: ChecklistTemplate;
+}
+
+const TEMPLATE_SCHEMA = v.object({
+  name: createNameSchema(),
+  items: v.pipe(CHECKLIST_SCHEMA, v.nonEmpty('Add at least one item.')),
+});
+
+export default function ChecklistTemplateForm({
+  template,
+}: ChecklistTemplateFormProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { dialogs } = useDevice();
+  const saveMutation = useSaveChecklistTemplate(template?.id);
+  const deleteMutation = useDeleteChecklistTemplate();
+  const form = useAppForm({
+    defaultValues: { name: template?.name ?? '', items: template?.items ?? [] },
+    ...createValidationOptions(TEMPLATE_SCHEMA),
+    onSubmit: ({ value }) =>
+      saveMutation.mutate(value, { onSuccess: () => closeEditor('Template saved') }),
+  });
+  const { disableGuard } = useUnsavedChangesGuard(
+    useSelector(form.store, (state) => !state.isDefaultValue),
+  );
+
+  function closeEditor(toastTitle: string): void {
+    showToast('success', toastTitle);
+    disableGuard();
+    navigation.goBack();
+  }
+
+  async function confirmDeletion({ id, name }: ChecklistTemplate): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: `Delete "${name}"?`,
+      message: 'Tasks and repeating tasks made from it keep their own copy of the checklist.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      deleteMutation.mutate(id, { onSuccess: () => closeEditor('Template deleted') });
+  }
+
+  return (
+    <FormContent
+      footer={
+        <form.AppForm>
+          <form.SaveFooter label="Save template" mutation={saveMutation} />
+        </form.AppForm>
+      }
+    >
+      <form.AppField name="name">
+        {(field) => <field.TextField label="Name" placeholder="Forklift check" />}
+      </form.AppField>
+      <form.AppField name="items">
+        {(field) => (
+          <ChecklistEditor
+            value={field.state.value}
+            onChange={field.handleChange}
+            error={field.state.meta.errors[0]?.message}
+            hint={template && 'Tasks that already use this template do not change.'}
+          />
+        )}
+      </form.AppField>
+      <ErrorBanner error={deleteMutation.error} />
+      {template && (
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label="Delete template"
+          isBusy={deleteMutation.isPending}
+          onPress={() => void confirmDeletion(template)}
+        />
+      )}
+    </FormContent>
+  );
+}

@@ -1,0 +1,78 @@
+/** A task in a list: title, status, due time, asset, assignee, sync state and checklist progress. */
+
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { TaskSummary } from '../../api';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import AppText from '../common/AppText';
+import Badge from '../common/Badge';
+import Card from '../common/Card';
+import Column from '../common/Column';
+import IconLabel from '../common/IconLabel';
+import IconTile from '../common/IconTile';
+import ProgressBar from '../common/ProgressBar';
+import Row from '../common/Row';
+import TaskStatusBadge from './TaskStatusBadge';
+import { getStatusAppearance } from './taskStatuses';
+import { useTaskCardContent } from './useTaskCardContent';
+
+interface TaskCardProps {
+  task: TaskSummary;
+  /** Further content at the bottom of the card. It must contain no control. */
+  children?: ReactNode;
+}
+
+export default function TaskCard({ task, children }: TaskCardProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { icon, details, badges } = useTaskCardContent(task);
+  const hasProgress = task.checklistItemCount > 0 && !task.isNotDone;
+  const progressLabel = `${task.filledItemCount} of ${task.checklistItemCount}`;
+  const spokenLabels = [getStatusAppearance(task), ...details, ...badges].map(({ label }) => label);
+
+  return (
+    <Card
+      accessibilityLabel={[task.title, ...spokenLabels].join(', ')}
+      aria-valuetext={hasProgress ? `Checklist ${progressLabel}` : undefined}
+      onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+    >
+      <Row gap="md" align="flex-start">
+        <IconTile icon={icon} />
+        <Column flex={1} gap="xs">
+          <Row align="flex-start">
+            <AppText variant="title" numberOfLines={3} style={styles.title}>
+              {task.title}
+            </AppText>
+            <TaskStatusBadge task={task} />
+          </Row>
+          <Row wrap gap="md" style={styles.details}>
+            {details.map((detail) => (
+              <IconLabel key={detail.icon} {...detail} />
+            ))}
+          </Row>
+        </Column>
+      </Row>
+      {badges.length > 0 && (
+        <Row wrap>
+          {badges.map((badge) => (
+            <Badge key={badge.icon} {...badge} />
+          ))}
+        </Row>
+      )}
+      {hasProgress && (
+        <ProgressBar
+          label="Checklist"
+          valueLabel={progressLabel}
+          fraction={task.filledItemCount / task.checklistItemCount}
+          tone={task.filledItemCount === task.checklistItemCount ? 'success' : 'accent'}
+        />
+      )}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1, paddingTop: 2 },
+  details: { rowGap: 4 },
+});

@@ -1,0 +1,56 @@
+/** The workspace's checklist templates, held whole so that tasks can be created offline. */
+
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+
+import type { ChecklistTemplate, ChecklistTemplateInput } from '../api';
+import {
+  createChecklistTemplate,
+  deleteChecklistTemplate,
+  listChecklistTemplates,
+  replaceChecklistTemplate,
+} from '../services/checklistTemplateService';
+import type { PrefetchContext } from '../sync/cache/ReferencePrefetcher';
+import { useApi } from './useApi';
+
+const TEMPLATES_KEY = ['checklistTemplates'];
+
+export function prefetchChecklistTemplates({
+  api,
+  queryClient,
+}: PrefetchContext): Promise<ChecklistTemplate[]> {
+  return queryClient.query({
+    queryKey: TEMPLATES_KEY,
+    queryFn: () => listChecklistTemplates(api),
+  });
+}
+
+export function useChecklistTemplates(): UseQueryResult<ChecklistTemplate[]> {
+  const api = useApi();
+  return useQuery({ queryKey: TEMPLATES_KEY, queryFn: () => listChecklistTemplates(api) });
+}
+
+/** Creates a template when `templateId` is undefined. */
+export function useSaveChecklistTemplate(
+  templateId: string | undefined,
+): UseMutationResult<ChecklistTemplate, Error, ChecklistTemplateInput> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input) =>
+      templateId
+        ? replaceChecklistTemplate(api, templateId, input)
+        : createChecklistTemplate(api, input),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: TEMPLATES_KEY }),
+  });
+}
+
+export function useDeleteChecklistTemplate(): UseMutationResult<void, Error, string> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (templateId) => deleteChecklistTemplate(api, templateId),
+    // Not awaited, because the refetch unmounts the editor before its own callback could run.
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: TEMPLATES_KEY }),
+  });
+}

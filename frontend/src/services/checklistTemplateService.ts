@@ -1,0 +1,31 @@
+/** Endpoints of checklist templates. */
+
+import type { ChecklistTemplate, ChecklistTemplateInput } from '../api';
+import type { ApiClient } from './apiClient';
+import { fetchAllPages, type Page } from './pagination';
+
+export function listChecklistTemplates(api: ApiClient): Promise<ChecklistTemplate[]> {
+  return fetchAllPages(
+    async (params) =>
+      (await api.get<Page<ChecklistTemplate>>('/checklist-templates', { params })).data,
+  );
+}
+
+export async function createChecklistTemplate(
+  api: ApiClient,
+  input: ChecklistTemplateInput,
+): Promise<ChecklistTemplate> {
+  return (await api.post<ChecklistTemplate>('/checklist-templates', input)).data;
+}
+
+export async function replaceChecklistTemplate(
+  api: ApiClient,
+  templateId: string,
+  input: ChecklistTemplateInput,
+): Promise<ChecklistTemplate> {
+  return (await api.put<ChecklistTemplate>(`/checklist-templates/${templateId}`, input)).data;
+}
+
+export async function deleteChecklistTemplate(api: ApiClient, templateId: string): Promise<void> {
+  await api.delete(`/checklist-templates/${templateId}`);
+}

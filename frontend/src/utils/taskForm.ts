@@ -1,0 +1,181 @@
+/** The task editor's values: their defaults, validation, and conversion to a create or an edit. */
+
+import { addHours } from 'date-fns/addHours';
+import { getISODay } from 'date-fns/getISODay';
+import { set } from 'date-fns/set';
+import * as v from 'valibot';
+
+import type { RecurrenceRule, Task } from '../api';
+import type { TaskInput } from '../sync/outbox/taskActions';
+import { CHECKLIST_SCHEMA, extractItemDefinition } from './checklistItemForm';
+import { createOptionalTextSchema, MAX_NAME_LENGTH } from './validation';
+
+const MIN_TITLE_LENGTH = 3;
+const MAX_FOLLOWER_COUNT = 200;
+const MAX_ASSET_COUNT = 200;
+
+export const TASK_FORM_SCHEMA = v.pipe(
+  v.object({
+    title: v.pipe(
+      createOptionalTextSchema(MAX_NAME_LENGTH),
+      v.minLength(MIN_TITLE_LENGTH, `Enter a title of at least ${MIN_TITLE_LENGTH} characters.`),
+    ),
+    description: createOptionalTextSchema(),
+    assigneeId: v.string(),
+    dueAt: v.pipe(
+      v.date(),
+      v.check((date) => date.getFullYear() > 2000 && date.getFullYear() < 2199, 'Check the year.'),
+    ),
+    recurrence: v.picklist(['none', 'daily', 'weekly', 'monthly']),
+    weekdays: v.array(v.number()),
+    // `weekday` and `dayOfMonth` are null while they follow `dueAt`.
+    weekday: v.nullable(v.number()),
+    dayOfMonth: v.nullable(v.number()),
+    interval: v.number(),
+    sopId: v.nullable(v.string()),
+    assetIds: v.pipe(
+      v.array(v.string()),
+      v.maxLength(MAX_ASSET_COUNT, `Choose up to ${MAX_ASSET_COUNT} assets at a time.`),
+    ),
+    followerIds: v.pipe(
+      v.array(v.string()),
+      v.maxLength(MAX_FOLLOWER_COUNT, `Choose up to ${MAX_FOLLOWER_COUNT} followers.`),
+    ),
+    isPrivate: v.boolean(),
+    checklistItems: CHECKLIST_SCHEMA,
+  }),
+  v.forward(
+    v.check(
+      ({ recurrence, weekdays }) => recurrence !== 'daily' || weekdays.length > 0,
+      'Choose at least one day.',
+    ),
+    ['weekdays'],
+  ),
+);
+
+export type TaskFormValues = v.InferInput<typeof TASK_FORM_SCHEMA>;
+
+export const EMPTY_TASK_VALUES: TaskFormValues = {
+  title: '',
+  description: '',
+  assigneeId: '',
+  dueAt: new Date(0),
+  recurrence: 'none',
+  weekdays: [1, 2, 3, 4, 5, 6, 7],
+  weekday: null,
+  dayOfMonth: null,
+  interval: 1,
+  sopId: null,
+  assetIds: [],
+  followerIds: [],
+  isPrivate: false,
+  checklistItems: [],
+};
+
+/** Returns 17:00 today, or the end of today once 17:00 is less than an hour away. */
+function getDefaultDueAt(now: Date): Date {
+  const endOfWorkday = set(now, { hours: 17, minutes: 0, seconds: 0, milliseconds: 0 });
+  return addHours(now, 1) <= endOfWorkday
+    ? endOfWorkday
+    : set(endOfWorkday, { hours: 23, minutes: 59 });
+}
+
+export function createNewTaskValues(
+  assigneeId: string,
+  assetId: string | undefined,
+  now: Date,
+): TaskFormValues {
+  return {
+    ...EMPTY_TASK_VALUES,
+    assigneeId,
+    dueAt: getDefaultDueAt(now),
+    assetIds: assetId ? [assetId] : [],
+  };
+}
+
+export function createEditedTaskValues(task: Task): TaskFormValues {
+  const {
+    title,
+    description,
+    assigneeId,
+    recurrence,
+    sopId,
+    followerIds,
+    isPrivate,
+    checklistItems,
+  } = task;
+  return {
+    ...EMPTY_TASK_VALUES,
+    ...task.recurrenceRule,
+    title,
+    description,
+    assigneeId,
+    recurrence,
+    sopId,
+    followerIds,
+    isPrivate,
+    checklistItems,
+    dueAt: new Date(task.dueAt),
+    assetIds: task.assetId ? [task.assetId] : [],
+  };
+}
+
+export function buildRecurrenceRule({
+  recurrence,
+  dueAt,
+  weekdays,
+  weekday,
+  dayOfMonth,
+  interval,
+}: TaskFormValues): RecurrenceRule | null {
+  return {
+    none: null,
+    daily: { weekdays },
+    weekly: { weekday: weekday ?? getISODay(dueAt), interval },
+    monthly: { dayOfMonth: dayOfMonth ?? dueAt.getDate(), interval },
+  }[recurrence];
+}
+
+function buildTaskInput(values: TaskFormValues): TaskInput {
+  return {
+    title: values.title.trim(),
+    description: values.description.trim(),
+    assigneeId: values.assigneeId,
+    dueAt: values.dueAt.toISOString(),
+    recurrence: values.recurrence,
+    recurrenceRule: buildRecurrenceRule(values),
+    sopId: values.sopId,
+    assetId: values.assetIds[0] ?? null,
+    followerIds: [...values.followerIds].sort(),
+    isPrivate: values.isPrivate,
+    checklistItems: values.checklistItems.map((item) => ({
+      id: item.id,
+      ...extractItemDefinition(item),
+    })),
+  };
+}
+
+/** Returns one input for each chosen asset, or a single input when none is chosen. */
+export function buildNewTaskInputs(values: TaskFormValues): TaskInput[] {
+  const input = buildTaskInput(values);
+  return values.assetIds.length > 1
+    ? values.assetIds.map((assetId) => ({ ...input, assetId }))
+    : [input];
+}
+
+/** Returns only the changed fields, so that a concurrent edit of another field is kept. */
+export function buildTaskChanges(
+  initialValues: TaskFormValues,
+  values: TaskFormValues,
+): Partial<TaskInput> {
+  const initialInput: Record<string, unknown> = buildTaskInput(initialValues);
+  const input = buildTaskInput(values);
+  const changes: Partial<TaskInput> = Object.fromEntries(
+    Object.entries(input).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(initialInput[field]),
+    ),
+  );
+  const { recurrence, recurrenceRule } = input;
+  // A rule has a meaning only together with its recurrence.
+  return 'recurrenceRule' in changes ? { ...changes, recurrence, recurrenceRule } : changes;
+}

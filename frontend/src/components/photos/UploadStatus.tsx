@@ -1,0 +1,35 @@
+/** The progress of a queued upload, or the reason and the retry chip of a refused one. */
+
+import type { ReactElement } from 'react';
+
+import { useUploadState } from '../../hooks/useOutbox';
+import AppText from '../common/AppText';
+import Chip from '../common/Chip';
+import ProgressBar from '../common/ProgressBar';
+
+interface UploadStatusProps {
+  mediaKey: string;
+  /** Names the file for screen readers. */
+  label: string;
+}
+
+export default function UploadStatus({ mediaKey, label }: UploadStatusProps): ReactElement | null {
+  const upload = useUploadState(mediaKey);
+  if (upload.status === 'synced') return null;
+  if (upload.status === 'pending') {
+    return <ProgressBar isLabelHidden label={`Upload of ${label}`} fraction={upload.progress} />;
+  }
+  return (
+    <>
+      <AppText accessibilityRole="alert" variant="caption" tone="error">
+        {upload.message}
+      </AppText>
+      <Chip
+        icon="refresh"
+        label="Retry"
+        accessibilityLabel={`Retry upload of ${label}`}
+        onPress={upload.retry}
+      />
+    </>
+  );
+}

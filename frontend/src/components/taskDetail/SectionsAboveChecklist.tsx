@@ -1,0 +1,23 @@
+/** What a member needs to know before doing a task. A section with nothing to show renders null. */
+
+import type { ReactElement } from 'react';
+
+import type { Task } from '../../api';
+import Column from '../common/Column';
+import ReviewNotice from './ReviewNotice';
+import TaskFieldsCard from './TaskFieldsCard';
+
+interface SectionsAboveChecklistProps {
+  task: Task;
+}
+
+export default function SectionsAboveChecklist({
+  task,
+}: SectionsAboveChecklistProps): ReactElement {
+  return (
+    <Column>
+      <ReviewNotice task={task} />
+      <TaskFieldsCard task={task} />
+    </Column>
+  );
+}

@@ -1,0 +1,21 @@
+/** A task's results and discussion. A section with nothing to show renders null. */
+
+import type { ReactElement } from 'react';
+
+import type { Task } from '../../api';
+import Column from '../common/Column';
+import SubmissionSection from './SubmissionSection';
+
+interface SectionsBelowChecklistProps {
+  task: Task;
+}
+
+export default function SectionsBelowChecklist({
+  task,
+}: SectionsBelowChecklistProps): ReactElement {
+  return (
+    <Column>
+      <SubmissionSection task={task} />
+    </Column>
+  );
+}

@@ -9,6 +9,8 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
   config: {
     // Puts the tabs below a screen that a link opens on a cold start, so that Back has a target.
     initialRouteName: 'Main',
-    screens: {},
+    screens: {
+      TaskDetail: 'tasks/:taskId',
+    },
   },
 };

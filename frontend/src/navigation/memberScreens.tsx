@@ -2,12 +2,14 @@
 
 import { SETTINGS_SCREENS, type SettingsParamList } from './areas/settingsScreens';
 import { TASK_SCREENS, type TaskParamList } from './areas/taskScreens';
+import { TASK_DETAIL_SCREENS, type TaskDetailParamList } from './areas/taskDetailScreens';
 
-export type MemberParamList = SettingsParamList & TaskParamList;
+export type MemberParamList = SettingsParamList & TaskParamList & TaskDetailParamList;
 
 export const MEMBER_SCREENS = (
   <>
     {SETTINGS_SCREENS}
     {TASK_SCREENS}
-  </>
+  {TASK_DETAIL_SCREENS}
+</>
 );

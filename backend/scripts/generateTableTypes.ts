@@ -6,7 +6,10 @@ import { createMigratedDatabase, dropDatabase } from '../dev/databases.js';
 /** The TypeScript type of each jsonb column, as `<file in src/schemas>.<exported type>`. */
 const JSON_COLUMN_TYPES: Record<string, string> = {
   'checklist_templates.items': 'checklists.ChecklistItemDefinition[]',
+  'kpis.checklist_items': 'checklists.ChecklistItemDefinition[]',
   'task_events.changes': 'taskEvents.FieldChange[]',
+  'task_series.checklist_items': 'checklists.ChecklistItemInput[]',
+  'task_series.recurrence_rule': 'recurrence.RecurrenceRule',
   'tasks.recurrence_rule': 'recurrence.RecurrenceRule | null',
 };
 

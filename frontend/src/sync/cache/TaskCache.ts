@@ -80,6 +80,11 @@ export class TaskCache {
     return (await this.readTask(taskId)) ?? null;
   }
 
+  /** For a task whose summary the lists already have. */
+  storeDetail(task: Task): void {
+    this.writeData(getTaskDetailKey(task.id), task);
+  }
+
   async storeTask(task: Task): Promise<void> {
     const previous = await this.readTask(task.id);
     const knownVersion = Math.max(
@@ -88,7 +93,7 @@ export class TaskCache {
     );
     if (task.version < knownVersion) return;
 
-    this.writeData(getTaskDetailKey(task.id), task);
+    this.storeDetail(task);
     this.writeData(TASK_UPDATES_KEY, addTaskUpdate(this.getUpdates(), task.id, task));
     if (previous && task.version > previous.version) {
       void this.queryClient.invalidateQueries({ queryKey: [...TASK_EVENTS_KEY, task.id] });

@@ -6,6 +6,7 @@ import type { AsyncStorage } from '@tanstack/react-query-persist-client';
 
 import type { DeviceAdapters } from '../../device/DeviceAdapters';
 import { createSerialQueue } from '../../utils/serialQueue';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 
 export interface FileStorage extends AsyncStorage {
   /** Resolves when earlier calls have finished. Later writes are ignored. */
@@ -44,6 +45,7 @@ export function createFileStorage(device: DeviceAdapters, directoryName: string)
       for (const fileName of await files.listFiles(directoryName)) {
         const text = await files.readText(fileName);
         if (text !== null) entries.push(parseEntry(text));
+        await yieldToEventLoop();
       }
       return entries;
     },

@@ -1,17 +1,16 @@
-/** Downloads the details of the member's unfinished tasks, in batches and only where they changed. */
-import type { QueryClient } from '@tanstack/react-query';
-
+/** Downloads the details of the member's tasks, in batches and only where they changed. */
 import type { TaskSummary } from '../../api';
 import type { ApiClient } from '../../services/apiClient';
 import { getTaskBatch } from '../../services/taskService';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import type { FileStorage } from './fileStorage';
 import { CACHE_MAX_AGE_MS, type QueryPersistence } from './QueryPersistence';
-import { getTaskDetailKey } from './TaskCache';
+import type { TaskCache } from './TaskCache';
 
 interface TaskPrefetchContext {
   api: ApiClient;
   memberId: string;
-  queryClient: QueryClient;
+  taskCache: TaskCache;
   persistence: QueryPersistence;
   storage: FileStorage;
 }
@@ -25,13 +24,17 @@ const BATCH_SIZE = 100;
 /** Bounds the size of one response when checklists are long. */
 const MAX_BATCH_ITEM_COUNT = 5000;
 
-/** The member's own tasks first, then those nearest to now. */
+function getPriority(task: TaskSummary, memberId: string): number {
+  if (task.status === 'approved') return 2;
+  return task.assigneeId === memberId ? 0 : 1;
+}
+
+/** The member's own unfinished tasks first; within a priority, those nearest to `now`. */
 function selectTasks(tasks: TaskSummary[], memberId: string, now: number): TaskSummary[] {
   return tasks
-    .filter((task) => task.status !== 'approved')
     .map((task) => ({
       task,
-      priority: task.assigneeId === memberId ? 0 : 1,
+      priority: getPriority(task, memberId),
       distanceMs: Math.abs(Date.parse(task.dueAt) - now),
     }))
     .sort((a, b) => a.priority - b.priority || a.distanceMs - b.distanceMs)
@@ -54,7 +57,7 @@ function splitIntoBatches(tasks: TaskSummary[]): string[][] {
 }
 
 export async function prefetchTasks(
-  { api, memberId, queryClient, persistence, storage }: TaskPrefetchContext,
+  { api, memberId, taskCache, persistence, storage }: TaskPrefetchContext,
   summaries: TaskSummary[],
 ): Promise<void> {
   const now = Date.now();
@@ -73,10 +76,11 @@ export async function prefetchTasks(
 
   for (const ids of splitIntoBatches(staleTasks)) {
     for (const task of await getTaskBatch(api, ids)) {
-      queryClient.setQueryData(getTaskDetailKey(task.id), task);
+      taskCache.storeDetail(task);
+      await persistence.waitForWrites();
       index[task.id] = { version: task.version, savedAt: now };
+      await yieldToEventLoop();
     }
-    await persistence.waitForWrites();
     await storage.setItem(PREFETCH_INDEX_KEY, JSON.stringify(index));
   }
 }

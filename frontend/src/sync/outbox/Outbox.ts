@@ -20,6 +20,11 @@ export type OperationsByTaskId = ReadonlyMap<string, readonly OutboxOperation[]>
 
 const NO_OPERATIONS: readonly OutboxOperation[] = [];
 
+/** A merged operation has the sequence of the failed one that it replaces, and sorts after it. */
+function compareOperations(a: OutboxOperation, b: OutboxOperation): number {
+  return a.sequence - b.sequence || Number(a.failure === null) - Number(b.failure === null);
+}
+
 export class Outbox extends Observable {
   private readonly operationsByTaskId = new Map<string, readonly OutboxOperation[]>();
   private readonly operationsByMediaKey = new Map<string, OutboxOperation>();
@@ -43,9 +48,9 @@ export class Outbox extends Observable {
     const operations = contents.filter(
       (content): content is OutboxOperation => content?.formatVersion === OUTBOX_FORMAT_VERSION,
     );
-    for (const operation of operations.sort((a, b) => a.sequence - b.sequence)) {
-      this.appendOperation(operation);
-    }
+    for (const operation of operations.sort(compareOperations)) this.appendOperation(operation);
+    // Completes a merge that a crash interrupted.
+    for (const taskId of this.getSnapshot().keys()) await this.commitTask(taskId);
     if (operations.length === contents.length) await this.deleteUnusedUploads();
   }
 
@@ -141,7 +146,7 @@ export class Outbox extends Observable {
     const operations = this.getTaskOperations(previous.taskId)
       .filter((operation) => operation !== previous)
       .concat(next ?? [])
-      .sort((a, b) => a.sequence - b.sequence);
+      .sort(compareOperations);
     if (operations.length === 0) this.operationsByTaskId.delete(previous.taskId);
     else this.operationsByTaskId.set(previous.taskId, operations);
 

@@ -55,8 +55,8 @@ export class OutboxSender {
   /** Resolves when the deliveries in progress have ended. */
   async stop(): Promise<void> {
     this.isStopped = true;
-    await Promise.all(this.deliveries.values());
     this.clearRetryTimers();
+    await Promise.all(this.deliveries.values());
   }
 
   private startDeliveries(): void {
@@ -94,6 +94,7 @@ export class OutboxSender {
   }
 
   private scheduleRetry(taskId: string, error: unknown): void {
+    if (this.isStopped) return;
     const failureCount = (this.failureCounts.get(taskId) ?? 0) + 1;
     this.failureCounts.set(taskId, failureCount);
     const retryDelivery = (): void => {

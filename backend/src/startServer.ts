@@ -27,7 +27,7 @@ const SYSTEM_CLOCK: Clock = { now: () => new Date() };
 export async function startServer(
   config: Config,
   integrations: Integrations,
-  clock: Clock = SYSTEM_CLOCK,
+  clock = SYSTEM_CLOCK,
 ): Promise<RunningServer> {
   const logger = pino({ level: config.LOG_LEVEL });
   const pool = createPool(

@@ -9,7 +9,9 @@ import { ApiError, createFieldError } from '../errors.js';
 const MAX_JSON_BYTES = 2 * 1024 * 1024;
 
 // Any Content-Type is parsed, so a mislabelled body is never silently treated as empty.
-const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES, type: () => true }));
+const parseJson = promisify<Request, Response>(
+  express.json({ limit: MAX_JSON_BYTES, type: () => true }),
+);
 
 export async function readJsonBody(request: Request, response: Response): Promise<void> {
   try {

@@ -36,12 +36,9 @@ export const taskEventSchema = z
     version: z.int(),
     type: taskEventTypeSchema,
     actorId: z.string().nullable().meta({ description: 'Null for a job.' }),
-    subjectId: z
-      .string()
-      .nullable()
-      .meta({
-        description: 'The checklist item, attachment, comment, query or follower concerned.',
-      }),
+    subjectId: z.string().nullable().meta({
+      description: 'The checklist item, attachment, comment, query or follower concerned.',
+    }),
     subjectLabel: z.string().nullable(),
     note: z.string().nullable(),
     changes: z.array(fieldChangeSchema),

@@ -65,11 +65,9 @@ export const taskSummarySchema = z
 
 export const workingSetTaskSchema = taskSummarySchema
   .extend({
-    isDelegatedByMe: z
-      .boolean()
-      .meta({
-        description: 'The caller delegated it, or created it as a one-off task for someone else.',
-      }),
+    isDelegatedByMe: z.boolean().meta({
+      description: 'The caller delegated it, or created it as a one-off task for someone else.',
+    }),
   })
   .meta({ id: 'WorkingSetTask' });
 

@@ -6,6 +6,7 @@ create table accounts (
   email text unique,
   password_hash text,
   google_subject text unique,
+  google_name text,
   created_at timestamptz not null default now()
 );
 

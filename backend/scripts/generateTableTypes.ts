@@ -11,6 +11,7 @@ const JSON_COLUMN_TYPES: Record<string, string> = {
   'task_series.checklist_items': 'checklists.ChecklistItemInput[]',
   'task_series.recurrence_rule': 'recurrence.RecurrenceRule',
   'tasks.recurrence_rule': 'recurrence.RecurrenceRule | null',
+  'workspaces.notify_prefs': 'Generated<workspaces.NotifyPrefs>',
 };
 
 const columns = Object.fromEntries(

@@ -5,6 +5,8 @@ const commaSeparatedList = z
   .string()
   .transform((value) => value.split(',').map((entry) => entry.trim()));
 
+const httpUrl = z.url({ protocol: /^https?$/ });
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string(),
   SESSION_SECRET: z.string().min(32),
@@ -14,6 +16,12 @@ const environmentSchema = z.object({
   JOB_CONCURRENCY: z.coerce.number().int().min(0).default(4),
   CORS_ORIGINS: commaSeparatedList.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  PUBLIC_URL: httpUrl.optional(),
+  WEBHOOK_SECRET: z.string().min(32).optional(),
+  SMS_WEBHOOK_URL: httpUrl.optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  EMAIL_FROM: z.string().optional(),
+  GOOGLE_CLIENT_IDS: commaSeparatedList.optional(),
 });
 
 export type Config = z.output<typeof environmentSchema>;

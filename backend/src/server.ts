@@ -1,9 +1,11 @@
 /** The production entry point. */
 import { ConfigError, parseConfig } from './config.js';
+import { createIntegrations } from './integrations/createIntegrations.js';
 import { startServer } from './startServer.js';
 
 try {
-  const server = await startServer(parseConfig(process.env), {});
+  const config = parseConfig(process.env);
+  const server = await startServer(config, createIntegrations(config));
   server.dependencies.logger.info({ port: server.port }, 'listening');
   for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void server.stop());
 } catch (error) {

@@ -4,6 +4,30 @@ export interface SmsSender {
   send(phone: string, text: string): Promise<void>;
 }
 
+export interface EmailMessage {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface EmailSender {
+  send(message: EmailMessage): Promise<void>;
+}
+
+export interface GoogleIdentity {
+  subject: string;
+  /** Null unless the token's `email_verified` claim is true. */
+  verifiedEmail: string | null;
+  name: string | null;
+}
+
+export interface GoogleTokenVerifier {
+  verify(idToken: string): Promise<GoogleIdentity>;
+}
+
 export interface Integrations {
   smsSender?: SmsSender;
+  emailSender?: EmailSender;
+  googleTokenVerifier?: GoogleTokenVerifier;
 }

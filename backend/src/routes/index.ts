@@ -1,12 +1,16 @@
 /** Every route of the API. */
 import type { Route } from '../http/defineRoute.js';
 import { checklistTemplateRoutes } from './checklistTemplates.js';
+import { accountRoutes } from './account.js';
+import { authRoutes } from './auth.js';
 import { collaborationRoutes } from './collaboration.js';
 import { healthRoutes } from './health.js';
 import { mediaRoutes } from './media.js';
+import { memberRoutes } from './members.js';
 import { taskActionRoutes } from './taskActions.js';
 import { taskAnswerRoutes } from './taskAnswers.js';
 import { taskRoutes } from './tasks.js';
+import { workspaceRoutes } from './workspaces.js';
 
 // Express matches in order, so the most frequent requests come first.
 export const routes: Route[] = [
@@ -16,5 +20,9 @@ export const routes: Route[] = [
   ...taskActionRoutes,
   ...mediaRoutes,
   ...checklistTemplateRoutes,
+  ...accountRoutes,
+  ...memberRoutes,
+  ...workspaceRoutes,
+  ...authRoutes,
   ...healthRoutes,
 ];

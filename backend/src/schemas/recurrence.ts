@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 /** An ISO weekday: Monday is 1. */
-const weekdaySchema = z.int().min(1).max(7);
+export const weekdaySchema = z.int().min(1).max(7);
 
 export const recurrenceSchema = z
   .enum(['none', 'daily', 'weekly', 'monthly'])

@@ -94,3 +94,7 @@ export async function authenticateMember(
   }
   return { ...context, caller: context.caller };
 }
+
+export async function revokeSession({ db, session }: AccountContext): Promise<void> {
+  await db.deleteFrom('sessions').where('id', '=', session.id).execute();
+}

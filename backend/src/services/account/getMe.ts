@@ -1,0 +1,16 @@
+/** Reads the signed-in account with its member and workspace. */
+import type { Me } from '../../schemas/account.js';
+import type { AccountContext } from '../context.js';
+import { getMember } from '../members/directory.js';
+import { getWorkspace } from '../workspaces/workspaces.js';
+import { getAccount } from './accounts.js';
+
+export async function getMe(context: AccountContext): Promise<Me> {
+  const { db, caller } = context;
+  const { id, phone, email, passwordHash } = await getAccount(context);
+  return {
+    account: { id, phone, email, hasPassword: passwordHash !== null },
+    member: caller && (await getMember({ ...context, caller }, caller.id)),
+    workspace: caller && (await getWorkspace(db, caller.workspaceId)),
+  };
+}

@@ -1,0 +1,48 @@
+/** Changes a member's name, app role, job role or manager. */
+import { createFieldError } from '../../errors.js';
+import type { Member, UpdateMemberInput } from '../../schemas/members.js';
+import type { MemberContext } from '../context.js';
+import { runTransaction } from '../transaction.js';
+import { getMember } from './directory.js';
+import { getChainThroughManager, moveReports, rewriteManagerChains } from './managerChains.js';
+import { getActiveMember, lockWorkspaceAsAdmin, requireOtherAdmin } from './membershipLocks.js';
+
+async function assertCanReportTo(
+  { db, caller }: MemberContext,
+  memberId: string,
+  managerId: string,
+): Promise<void> {
+  const chainIds = await getChainThroughManager(db, caller.workspaceId, managerId);
+  if (chainIds.includes(memberId)) {
+    throw createFieldError(
+      'MANAGER_CYCLE',
+      'managerId',
+      `managerId ${managerId} would make member ${memberId} their own manager`,
+    );
+  }
+}
+
+export function updateMember(
+  context: MemberContext,
+  memberId: string,
+  input: UpdateMemberInput,
+): Promise<Member> {
+  return runTransaction(context, async (transaction) => {
+    await lockWorkspaceAsAdmin(transaction);
+    const member = await getActiveMember(transaction, memberId);
+    const { displayName, appRole, jobRoleId, managerId } = { ...member, ...input };
+    if (appRole !== 'admin') await requireOtherAdmin(transaction, memberId);
+    if (input.managerId) await assertCanReportTo(transaction, memberId, input.managerId);
+
+    await transaction.db
+      .updateTable('members')
+      .set({ displayName, appRole, jobRoleId, managerId })
+      .where('workspaceId', '=', member.workspaceId)
+      .where('id', '=', memberId)
+      .execute();
+    // An employee cannot review work, so a demoted member's reports move up one level.
+    if (appRole === 'employee') await moveReports(transaction, memberId, managerId);
+    await rewriteManagerChains(transaction);
+    return getMember(transaction, memberId);
+  });
+}

@@ -1,0 +1,144 @@
+/** Drives the preview for one area: opens the app as a member, presses controls, saves screenshots. */
+import { join } from 'node:path';
+
+import type { Browser, Page, Request, ViewportSize } from 'playwright-core';
+
+import { API_URL_STORAGE_KEY, PERMISSIONS_DENIED_STORAGE_KEY } from '../../dev/storageKeys';
+import { SESSION_TOKEN_KEY } from '../../src/sync/session/sessionStorage';
+import type { ApiSession } from '../support/server/apiSession';
+import type { DemoRole, DemoSessions } from './demoSessions';
+
+type Name = string | RegExp;
+
+export interface PreviewOptions {
+  browser: Browser;
+  server: DemoSessions;
+  siteUrl: string;
+  viewport: ViewportSize;
+  deviceScaleFactor: number;
+  outputDirectory: string;
+}
+
+const SAMPLE_PHOTO_PATH = join(__dirname, '../../dev/samples/photo.jpg');
+const NOTCHED_INSETS = { top: 47, bottom: 34 };
+const SMALL_PHONE_INSETS = { top: 24, bottom: 16 };
+const ACTION_TIMEOUT_MS = 20_000;
+const SETTLE_DELAY_MS = 350;
+const MAX_SETTLE_COUNT = 15;
+
+/** Chromium logs these for a refused or offline request, which the app handles. */
+const HANDLED_REQUEST_ERROR = /net::ERR_INTERNET_DISCONNECTED|responded with a status of 4\d\d/;
+
+export class Preview {
+  readonly consoleErrors: string[] = [];
+  readonly server: DemoSessions;
+  private readonly pendingRequests = new Set<Request>();
+  private openPage: Page | undefined;
+
+  constructor(private readonly options: PreviewOptions) {
+    this.server = options.server;
+  }
+
+  get page() {
+    if (!this.openPage) throw new Error('Call openApp before using the page');
+    return this.openPage;
+  }
+
+  /** Opens a fresh install, signed in as `account`, or signed out when it is null. */
+  async openApp(account: DemoRole | ApiSession | null, { arePermissionsDenied = false } = {}) {
+    await this.close();
+    const { browser, siteUrl, viewport, deviceScaleFactor } = this.options;
+    const session = typeof account === 'string' ? await this.server.getSession(account) : account;
+    const localStorage = [
+      { name: API_URL_STORAGE_KEY, value: this.server.apiUrl },
+      { name: 'settings.themeMode', value: 'system' },
+      ...(session ? [{ name: SESSION_TOKEN_KEY, value: session.token }] : []),
+      ...(arePermissionsDenied ? [{ name: PERMISSIONS_DENIED_STORAGE_KEY, value: 'true' }] : []),
+    ];
+    this.openPage = await browser.newPage({
+      viewport,
+      deviceScaleFactor,
+      locale: 'en-GB',
+      colorScheme: 'dark',
+      reducedMotion: 'reduce',
+      permissions: ['clipboard-write'],
+      storageState: { cookies: [], origins: [{ origin: siteUrl, localStorage }] },
+    });
+    this.observePage(this.page);
+    const devTools = await this.page.context().newCDPSession(this.page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: viewport.height > 700 ? NOTCHED_INSETS : SMALL_PHONE_INSETS,
+    });
+    await this.page.goto(siteUrl);
+  }
+
+  /** A string must equal the control's whole name. Of several matches, the topmost is pressed. */
+  async pressControl(role: Parameters<Page['getByRole']>[0], name: Name) {
+    await this.page.getByRole(role, { name, exact: true }).last().click();
+  }
+
+  pressButton(name: Name) {
+    return this.pressControl('button', name);
+  }
+
+  async fillField(label: Name, text: string) {
+    const field = this.page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
+    await field.fill(text);
+    await field.blur();
+  }
+
+  /** Presses a button that opens the camera or a picker, and answers with the file at `path`. */
+  async pickFile(buttonName: Name, path = SAMPLE_PHOTO_PATH) {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButton(buttonName),
+    ]);
+    await chooser.setFiles(path);
+  }
+
+  setOnline(isOnline: boolean) {
+    return this.page.context().setOffline(!isOnline);
+  }
+
+  /** Saves `<name>-dark.png` and `<name>-light.png` once no request is pending. */
+  async saveScreenshots(name: string) {
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await this.page.emulateMedia({ colorScheme });
+      await this.waitUntilSettled();
+      await this.page.screenshot({
+        path: join(this.options.outputDirectory, `${name}-${colorScheme}.png`),
+      });
+    }
+  }
+
+  /** Saves `failure.png`, and returns the roles and names that are on screen. */
+  async describeFailure() {
+    await this.openPage?.screenshot({ path: join(this.options.outputDirectory, 'failure.png') });
+    return (await this.openPage?.locator('body').ariaSnapshot()) ?? '';
+  }
+
+  async close() {
+    await this.openPage?.close();
+    this.pendingRequests.clear();
+  }
+
+  private async waitUntilSettled() {
+    for (let settleCount = 0; settleCount < MAX_SETTLE_COUNT; settleCount += 1) {
+      const previousPendingCount = this.pendingRequests.size;
+      await this.page.waitForTimeout(SETTLE_DELAY_MS);
+      if (previousPendingCount + this.pendingRequests.size === 0) return;
+    }
+  }
+
+  private observePage(page: Page) {
+    page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+    page.on('request', (request) => this.pendingRequests.add(request));
+    page.on('requestfinished', (request) => this.pendingRequests.delete(request));
+    page.on('requestfailed', (request) => this.pendingRequests.delete(request));
+    page.on('pageerror', (error) => this.consoleErrors.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      const isError = message.type() === 'error' && !HANDLED_REQUEST_ERROR.test(message.text());
+      if (isError) this.consoleErrors.push(message.text());
+    });
+  }
+}

@@ -25,8 +25,13 @@ create table job_roles (
   name text not null,
   responsibilities text[] not null default '{}',
   skills jsonb not null default '[]',
+  -- A deleted role keeps its row, because the history of its KPIs refers to it.
+  deleted_at timestamptz,
   primary key (workspace_id, id)
 );
+
+create unique index job_roles_name_index on job_roles (workspace_id, lower(name))
+  where deleted_at is null;
 
 -- A member row is deleted only with its workspace. Removal clears `active`.
 create table members (

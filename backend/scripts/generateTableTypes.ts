@@ -7,6 +7,7 @@ import { createMigratedDatabase, dropDatabase } from '../dev/databases.js';
 const JSON_COLUMN_TYPES: Record<string, string> = {
   'checklist_templates.items': 'checklists.ChecklistItemDefinition[]',
   'kpis.checklist_items': 'checklists.ChecklistItemDefinition[]',
+  'job_roles.skills': 'jobRoles.Skill[]',
   'task_events.changes': 'taskEvents.FieldChange[]',
   'task_series.checklist_items': 'checklists.ChecklistItemInput[]',
   'task_series.recurrence_rule': 'recurrence.RecurrenceRule',

@@ -5,8 +5,12 @@ import { accountRoutes } from './account.js';
 import { authRoutes } from './auth.js';
 import { collaborationRoutes } from './collaboration.js';
 import { healthRoutes } from './health.js';
+import { jobRoleRoutes } from './jobRoles.js';
 import { mediaRoutes } from './media.js';
 import { memberRoutes } from './members.js';
+import { playbookRoutes } from './playbook.js';
+import { sopAcknowledgementRoutes } from './sopAcknowledgements.js';
+import { sopRoutes } from './sops.js';
 import { taskActionRoutes } from './taskActions.js';
 import { taskAnswerRoutes } from './taskAnswers.js';
 import { taskRoutes } from './tasks.js';
@@ -19,6 +23,10 @@ export const routes: Route[] = [
   ...collaborationRoutes,
   ...taskActionRoutes,
   ...mediaRoutes,
+  ...sopRoutes,
+  ...sopAcknowledgementRoutes,
+  ...jobRoleRoutes,
+  ...playbookRoutes,
   ...checklistTemplateRoutes,
   ...accountRoutes,
   ...memberRoutes,

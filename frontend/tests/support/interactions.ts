@@ -3,6 +3,8 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 
+const FOCUS_EVENT = { nativeEvent: { target: 1 } };
+
 export async function pressControl(role: string, name: Name) {
   // The last match is the topmost: a sheet is rendered after the screen that it covers.
   const controls = await screen.findAllByRole(role, { name, disabled: false });
@@ -16,7 +18,7 @@ export function pressButton(name: Name) {
 /** Replaces the text of a field, then leaves the field. */
 export async function fillField(label: Name, text: string) {
   const field = (await screen.findAllByLabelText(label)).at(-1)!;
-  await fireEventAsync(field, 'focus');
+  await fireEventAsync(field, 'focus', FOCUS_EVENT);
   await fireEventAsync.changeText(field, text);
-  await fireEventAsync(field, 'blur');
+  await fireEventAsync(field, 'blur', FOCUS_EVENT);
 }

@@ -25,6 +25,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Silences React Native's deprecation notices, which third-party packages trigger on import.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
 
 configure({ asyncUtilTimeout: 15_000 });
 

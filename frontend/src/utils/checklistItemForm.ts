@@ -3,6 +3,7 @@
 import * as v from 'valibot';
 
 import type { ChecklistItemDefinition } from '../api';
+import { copyItemDefinition } from './checklistRules';
 import {
   createNameSchema,
   createOptionalTextSchema,
@@ -126,14 +127,8 @@ type ChecklistItemFormValues = Omit<ChecklistItemDefinition, 'unit' | 'options'>
   optionsText: string;
 };
 
-/** Drops the id and the answer of an item. */
-export function extractItemDefinition(item: ChecklistItemDefinition): ChecklistItemDefinition {
-  const { label, kind, required, min, max, expectedMin, expectedMax, unit, options } = item;
-  return { label, kind, required, min, max, expectedMin, expectedMax, unit, options };
-}
-
 export function createItemFormValues(item: ChecklistItemDefinition): ChecklistItemFormValues {
-  const { unit, options, ...fields } = extractItemDefinition(item);
+  const { unit, options, ...fields } = copyItemDefinition(item);
   return { ...fields, unit: unit ?? '', optionsText: options.join('\n') };
 }
 

@@ -1,5 +1,5 @@
 /** The checklist rules that the app repeats from the server, so that they work offline. */
-import type { ChecklistItem, CheckResult } from '../api';
+import type { ChecklistItem, CheckResult, ChecklistItemDefinition } from '../api';
 import type { ChecklistCounts, TaskChecklistItem } from '../sync/outbox/operation';
 
 export const CHECK_RESULT_LABELS: Record<CheckResult, string> = {
@@ -58,6 +58,11 @@ export function countChecklistItems(items: readonly ChecklistItem[]): ChecklistC
 
 /** The item without its answer. */
 export function getItemDefinition(item: TaskChecklistItem): TaskChecklistItem {
-  const { id, label, kind, required, min, max, expectedMin, expectedMax, unit, options } = item;
-  return { id, label, kind, required, min, max, expectedMin, expectedMax, unit, options };
+  return { id: item.id, ...copyItemDefinition(item) };
+}
+
+/** Drops the id as well as the answer, for an item that goes into another checklist. */
+export function copyItemDefinition(item: ChecklistItemDefinition): ChecklistItemDefinition {
+  const { label, kind, required, min, max, expectedMin, expectedMax, unit, options } = item;
+  return { label, kind, required, min, max, expectedMin, expectedMax, unit, options };
 }

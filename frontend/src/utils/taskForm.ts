@@ -7,7 +7,8 @@ import * as v from 'valibot';
 
 import type { RecurrenceRule, Task } from '../api';
 import type { TaskInput } from '../sync/outbox/taskActions';
-import { CHECKLIST_SCHEMA, extractItemDefinition } from './checklistItemForm';
+import { CHECKLIST_SCHEMA } from './checklistItemForm';
+import { copyItemDefinition } from './checklistRules';
 import { createOptionalTextSchema, MAX_NAME_LENGTH } from './validation';
 
 const MIN_TITLE_LENGTH = 3;
@@ -150,7 +151,7 @@ function buildTaskInput(values: TaskFormValues): TaskInput {
     isPrivate: values.isPrivate,
     checklistItems: values.checklistItems.map((item) => ({
       id: item.id,
-      ...extractItemDefinition(item),
+      ...copyItemDefinition(item),
     })),
   };
 }

@@ -8,12 +8,12 @@ interface SyncBadgeProps {
   taskId: string;
 }
 
-const BADGES = {
+export const SYNC_BADGES = {
   pending: { label: 'Pending sync', tone: 'warning', icon: 'cloud-upload-outline' },
   failed: { label: 'Not synced', tone: 'error', icon: 'alert-circle-outline' },
 } as const;
 
 export default function SyncBadge({ taskId }: SyncBadgeProps): ReactElement | null {
   const status = useTaskSyncStatus(taskId);
-  return status === 'synced' ? null : <Badge {...BADGES[status]} />;
+  return status === 'synced' ? null : <Badge {...SYNC_BADGES[status]} />;
 }

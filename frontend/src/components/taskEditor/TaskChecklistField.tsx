@@ -7,8 +7,8 @@ import type { ChecklistTemplate } from '../../api';
 import { useDevice } from '../../context/DeviceContext';
 import type { ChoiceDialog } from '../../device/dialogs';
 import { useChecklistTemplates } from '../../hooks/useChecklistTemplates';
-import { extractItemDefinition } from '../../utils/checklistItemForm';
 import type { ChecklistItemDraft } from '../../utils/checklistItemForm';
+import { copyItemDefinition } from '../../utils/checklistRules';
 import { formatCount } from '../../utils/formatters';
 import ChecklistEditor from '../checklists/ChecklistEditor';
 import PickerSheet from '../common/PickerSheet';
@@ -40,7 +40,7 @@ export default function TaskChecklistField({
     if (!template || !mergeMode) return;
 
     const keptItems = mergeMode === 'append' ? items : items.filter((item) => item.isKpiSource);
-    onChange([...keptItems, ...template.items.map(extractItemDefinition)]);
+    onChange([...keptItems, ...template.items.map(copyItemDefinition)]);
     onTemplateApplied(template);
   }
 

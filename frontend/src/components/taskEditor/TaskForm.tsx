@@ -18,8 +18,10 @@ import type { TaskFormValues } from '../../utils/taskForm';
 import { showToast } from '../../utils/toast';
 import FormContent from '../common/FormContent';
 import { createValidationOptions, useAppForm } from '../forms/useAppForm';
+import TaskAssigneeField from './TaskAssigneeField';
 import TaskChecklistField from './TaskChecklistField';
 import TaskScheduleFields from './TaskScheduleFields';
+import TaskVisibilityFields from './TaskVisibilityFields';
 
 interface TaskFormProps {
   /** Undefined for a new task. */
@@ -89,6 +91,7 @@ export default function TaskForm({ task: latestTask, assetId }: TaskFormProps): 
       <form.AppField name="description">
         {(field) => <field.TextField label="Description" placeholder="Optional" multiline />}
       </form.AppField>
+      <form.AppField name="assigneeId">{() => <TaskAssigneeField task={task} />}</form.AppField>
       <TaskScheduleFields form={form} canRepeat={!task?.kpiId} />
       <form.AppField name="checklistItems">
         {() => (
@@ -97,6 +100,7 @@ export default function TaskForm({ task: latestTask, assetId }: TaskFormProps): 
           />
         )}
       </form.AppField>
+      <TaskVisibilityFields form={form} isAlwaysPrivate={Boolean(task?.kpiId)} />
     </FormContent>
   );
 }

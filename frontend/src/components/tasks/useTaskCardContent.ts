@@ -2,11 +2,14 @@
 
 import type { TaskSummary } from '../../api';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useMemberLookup } from '../../hooks/useMembers';
 import { useTaskSyncStatus } from '../../hooks/useOutbox';
 import type { SyncStatus } from '../../hooks/useOutbox';
+import { useCurrentMember } from '../../hooks/useSession';
 import type { Tone } from '../../styles/theme';
 import { describeRecurrence } from '../../utils/recurrence';
 import type { IconName } from '../common/Icon';
+import { SYNC_BADGES } from '../sync/SyncBadge';
 
 interface CardLabel {
   icon: IconName;
@@ -33,18 +36,15 @@ function getBadges(task: TaskSummary, syncStatus: SyncStatus): CardLabel[] {
       label: `${task.flaggedItemCount} flagged`,
       tone: 'error',
     },
-    syncStatus === 'pending' && {
-      icon: 'cloud-upload-outline',
-      label: 'Pending sync',
-      tone: 'warning',
-    },
-    syncStatus === 'failed' && { icon: 'alert-circle', label: 'Sync failed', tone: 'error' },
+    syncStatus !== 'synced' && SYNC_BADGES[syncStatus],
   ];
   return badges.filter((badge) => badge !== false);
 }
 
 export function useTaskCardContent(task: TaskSummary): TaskCardContent {
   const { formatDateTime } = useFormatters();
+  const { getMemberName } = useMemberLookup();
+  const isAssignedToMe = useCurrentMember().id === task.assigneeId;
   const syncStatus = useTaskSyncStatus(task.id);
 
   const details: (CardLabel | false)[] = [
@@ -53,6 +53,7 @@ export function useTaskCardContent(task: TaskSummary): TaskCardContent {
       label: formatDateTime(task.dueAt),
       tone: task.status === 'overdue' ? 'error' : undefined,
     },
+    !isAssignedToMe && { icon: 'person-outline', label: getMemberName(task.assigneeId) },
     task.recurrence !== 'none' && {
       icon: 'repeat',
       label: describeRecurrence(task.recurrence, task.recurrenceRule),

@@ -16,8 +16,10 @@ import SearchField from '../../components/common/SearchField';
 import TopTabs from '../../components/common/TopTabs';
 import NoMatchingTasks from '../../components/tasks/NoMatchingTasks';
 import TaskCard from '../../components/tasks/TaskCard';
+import { createMemberOption } from '../../components/tasks/taskOptions';
 import { TASK_STATUS_OPTIONS } from '../../components/tasks/taskStatuses';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useMembers } from '../../hooks/useMembers';
 import { useCurrentMember } from '../../hooks/useSession';
 import { useTaskList } from '../../hooks/useTaskLists';
 import type { TaskListFilters } from '../../hooks/useTaskLists';
@@ -46,6 +48,7 @@ const STATUS_OPTIONS = [
 
 export default function AllTasksScreen(): ReactElement {
   const hasTeam = useCurrentMember().appRole !== 'employee';
+  const { data: members = [] } = useMembers();
   const [scope, setScope] = useState<TaskScope>('everyone');
   const [filters, setFilters] = useState<ChipFilters>({});
   const [searchText, setSearchText] = useState('');
@@ -81,6 +84,13 @@ export default function AllTasksScreen(): ReactElement {
           options={STATUS_OPTIONS}
           value={filters.status ?? null}
           onChange={(status) => setFilters({ ...filters, status: status ?? undefined })}
+        />
+        <FilterChip
+          label="Assignee"
+          clearLabel="Anyone"
+          options={members.map(createMemberOption)}
+          value={filters.assigneeId ?? null}
+          onChange={(assigneeId) => setFilters({ ...filters, assigneeId: assigneeId ?? undefined })}
         />
       </ChipBar>
       <QueryBoundary query={tasksQuery}>

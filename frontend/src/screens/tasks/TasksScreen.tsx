@@ -7,12 +7,12 @@ import type { ReactElement } from 'react';
 import ChipBar from '../../components/common/ChipBar';
 import FilterChip from '../../components/common/FilterChip';
 import FloatingButton from '../../components/common/FloatingButton';
-import OfflineBanner from '../../components/common/OfflineBanner';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import StatStrip from '../../components/common/StatStrip';
 import TopTabs from '../../components/common/TopTabs';
+import SyncBanner from '../../components/sync/SyncBanner';
 import NoMatchingTasks from '../../components/tasks/NoMatchingTasks';
 import TasksEmptyState from '../../components/tasks/TasksEmptyState';
 import { TASK_STATUS_OPTIONS } from '../../components/tasks/taskStatuses';
@@ -66,7 +66,7 @@ export default function TasksScreen(): ReactElement {
           ]}
         />
       </ScreenHeader>
-      <OfflineBanner message="You are offline. Your work will sync when you reconnect." />
+      <SyncBanner />
       <TopTabs tabs={TASK_TABS} value={tab} onChange={setTab} />
       {lists[tab].length > 0 && (
         <ChipBar>

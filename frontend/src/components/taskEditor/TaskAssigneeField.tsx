@@ -1,0 +1,48 @@
+/** The assignee of a task, chosen among the members to whom the author may assign. */
+
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+
+import type { Task } from '../../api';
+import { useMembers } from '../../hooks/useMembers';
+import { useCurrentMember } from '../../hooks/useSession';
+import { isTaskToDo } from '../../utils/taskRules';
+import { canAssignTo } from '../../utils/team';
+import { BoundSelectField } from '../forms/boundFields';
+import { createMemberOption } from '../tasks/taskOptions';
+
+interface TaskAssigneeFieldProps {
+  /** Undefined for a new task. */
+  task: Task | undefined;
+}
+
+function getDisabledHint(task: Task): string | undefined {
+  if (task.kpiId) return 'A KPI report stays with its member.';
+  return isTaskToDo(task) ? undefined : 'A submitted task keeps its assignee.';
+}
+
+export default function TaskAssigneeField({ task }: TaskAssigneeFieldProps): ReactElement {
+  const author = useCurrentMember();
+  const { data: members } = useMembers();
+  const disabledHint = task && getDisabledHint(task);
+  const initialAssigneeId = task?.assigneeId;
+
+  const options = useMemo(() => {
+    // A delegation can have moved the task outside the author's team.
+    const candidates =
+      members?.filter(
+        (member) => member.id === initialAssigneeId || canAssignTo(author, member, members),
+      ) ?? [];
+    return [author, ...candidates.filter(({ id }) => id !== author.id)].map(createMemberOption);
+  }, [author, initialAssigneeId, members]);
+
+  return (
+    <BoundSelectField
+      label="Assignee"
+      icon="person-outline"
+      options={options}
+      hint={disabledHint}
+      isDisabled={Boolean(disabledHint)}
+    />
+  );
+}

@@ -1,13 +1,15 @@
 /** Stand-ins for the external senders. Each records what it was given and prints one line. */
 import type { Integrations } from '../src/integrations/types.js';
+import { createFakePush, type FakePush } from './fakePushSender.js';
 
-export interface FakeIntegrations extends Integrations {
+export interface FakeIntegrations extends Integrations, Pick<FakePush, 'pushes'> {
   smsMessages: { phone: string; text: string }[];
 }
 
 export function createFakeIntegrations(printLine: (line: string) => void): FakeIntegrations {
   const smsMessages: FakeIntegrations['smsMessages'] = [];
   return {
+    ...createFakePush(printLine),
     smsMessages,
     smsSender: {
       send(phone, text) {

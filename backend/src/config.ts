@@ -19,6 +19,7 @@ const environmentSchema = z.object({
   PUBLIC_URL: httpUrl.optional(),
   WEBHOOK_SECRET: z.string().min(32).optional(),
   SMS_WEBHOOK_URL: httpUrl.optional(),
+  PUSH_WEBHOOK_URL: httpUrl.optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   EMAIL_FROM: z.string().optional(),
   GOOGLE_CLIENT_IDS: commaSeparatedList.optional(),

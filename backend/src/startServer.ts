@@ -4,7 +4,6 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { pino } from 'pino';
-import { Server as SocketServer } from 'socket.io';
 
 import { createApp } from './app.js';
 import type { Config } from './config.js';
@@ -12,8 +11,9 @@ import { createDatabase, createPool } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
 import { createMediaStore } from './integrations/mediaStore.js';
 import type { Integrations } from './integrations/types.js';
+import { startQueuePoller } from './jobs/queuePoller.js';
 import { startJobRunner } from './jobs/runner.js';
-import { createEventPublisher } from './realtime/rooms.js';
+import { createRealtimeServer } from './realtime/realtimeServer.js';
 import type { Clock, Dependencies } from './services/context.js';
 
 export interface RunningServer {
@@ -38,8 +38,7 @@ export async function startServer(
   );
   await migrateDatabase(pool);
 
-  const io = new SocketServer({ serveClient: false });
-  const dependencies: Dependencies = {
+  const baseDependencies = {
     config,
     pool,
     db: createDatabase(pool),
@@ -47,19 +46,21 @@ export async function startServer(
     logger,
     mediaStore: createMediaStore(config.MEDIA_DIRECTORY),
     integrations,
-    eventPublisher: createEventPublisher(io),
   };
+  const realtime = createRealtimeServer(baseDependencies);
+  const dependencies = { ...baseDependencies, eventPublisher: realtime.eventPublisher };
 
   const httpServer = createServer(createApp(dependencies));
-  io.attach(httpServer);
+  realtime.attach(httpServer);
   await once(httpServer.listen(config.PORT), 'listening');
   const jobRunner = config.JOB_CONCURRENCY > 0 ? await startJobRunner(dependencies) : undefined;
+  const queuePoller = jobRunner && startQueuePoller(dependencies);
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     dependencies,
     async stop() {
-      await Promise.all([io.close(), jobRunner?.stop()]);
+      await Promise.all([realtime.stop(), jobRunner?.stop(), queuePoller?.stop()]);
       await pool.end();
     },
   };

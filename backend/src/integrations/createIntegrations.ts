@@ -1,6 +1,6 @@
 /** Creates the production integrations that the settings turn on. */
 import { ConfigError, type Config } from '../config.js';
-import type { Integrations, SmsSender } from './types.js';
+import type { Integrations, PushSender, SmsSender } from './types.js';
 import { postSignedJson } from './webhook.js';
 
 function requireSetting(
@@ -13,6 +13,16 @@ function requireSetting(
   return value;
 }
 
+function createPushSender(config: Config): PushSender | undefined {
+  const url = config.PUSH_WEBHOOK_URL;
+  if (!url) return undefined;
+  const secret = requireSetting(config, 'WEBHOOK_SECRET', 'PUSH_WEBHOOK_URL');
+  return {
+    send: (memberId, title, body, taskId, devices) =>
+      postSignedJson({ url, secret }, { memberId, title, body, taskId, devices }),
+  };
+}
+
 function createSmsSender(config: Config): SmsSender | undefined {
   const url = config.SMS_WEBHOOK_URL;
   if (!url) return undefined;
@@ -22,6 +32,7 @@ function createSmsSender(config: Config): SmsSender | undefined {
 
 export function createIntegrations(config: Config): Integrations {
   return {
+    pushSender: createPushSender(config),
     smsSender: createSmsSender(config),
   };
 }

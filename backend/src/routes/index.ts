@@ -11,6 +11,7 @@ import { memberRoutes } from './members.js';
 import { playbookRoutes } from './playbook.js';
 import { sopAcknowledgementRoutes } from './sopAcknowledgements.js';
 import { sopRoutes } from './sops.js';
+import { notificationRoutes } from './notifications.js';
 import { taskActionRoutes } from './taskActions.js';
 import { taskAnswerRoutes } from './taskAnswers.js';
 import { taskRoutes } from './tasks.js';
@@ -22,6 +23,7 @@ export const routes: Route[] = [
   ...taskRoutes,
   ...collaborationRoutes,
   ...taskActionRoutes,
+  ...notificationRoutes,
   ...mediaRoutes,
   ...sopRoutes,
   ...sopAcknowledgementRoutes,

@@ -9,14 +9,16 @@ export interface RealtimeEvents {
 
 export interface Audience {
   memberIds: string[];
-  /** Adds the sockets that have this task open. */
-  taskId?: string;
+  /** Adds the sockets that have this task open and may still see it. */
+  task?: { workspaceId: string; id: string; isPrivate: boolean };
 }
 
+/** Each call takes effect on every server process. */
 export interface EventPublisher {
   publish<Name extends keyof RealtimeEvents>(
     audience: Audience,
     name: Name,
     payload: RealtimeEvents[Name],
   ): void;
+  disconnectSessions(sessionIds: string[]): void;
 }

@@ -9,7 +9,7 @@ import type { PageQuery } from '../../schemas/common.js';
 import type { TaskVersions } from '../../schemas/taskWrites.js';
 import type { MemberContext } from '../context.js';
 import { generateResourceId } from '../idempotency.js';
-import { getTaskAudience } from '../tasks/recordTaskEvent.js';
+import { getTaskAudience } from '../tasks/changedTasks.js';
 import { assertTaskVisible, canSeeTask } from '../tasks/taskAccess.js';
 import {
   applyTaskChange,
@@ -84,12 +84,16 @@ export async function createComment(
     await assertMentionsAllowed(write, mentionIds);
     const parentId = input.parentId && (await getThreadId(write, input.parentId));
 
-    const versions = await applyTaskChange(write, {}, { type: 'commented', subjectId: id });
     const comment = { id, parentId, authorId: caller.id, body, mentionIds, createdAt: performedAt };
-    await db
+    const insertComment = db
       .insertInto('comments')
-      .values({ ...comment, workspaceId: task.workspaceId, taskId, taskVersion: versions.version })
-      .execute();
+      .values({ ...comment, workspaceId: task.workspaceId, taskId, taskVersion: task.version + 1 });
+    const versions = await applyTaskChange(
+      write,
+      {},
+      { type: 'commented', subjectId: id, commentBody: body, addresseeIds: mentionIds },
+      [insertComment],
+    );
     write.afterCommit(() => {
       eventPublisher.publish(getTaskAudience(task), 'comment:created', {
         taskId,

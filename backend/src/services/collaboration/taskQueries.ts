@@ -6,7 +6,7 @@ import type { TaskVersions } from '../../schemas/taskWrites.js';
 import type { MemberContext } from '../context.js';
 import { generateResourceId } from '../idempotency.js';
 import { getReferencedMedia } from '../media/readMedia.js';
-import { getTaskAudience } from '../tasks/recordTaskEvent.js';
+import { getTaskAudience } from '../tasks/changedTasks.js';
 import {
   applyTaskChange,
   findRepeatedResult,
@@ -22,7 +22,7 @@ async function recordQueryChange(write: TaskWrite, query: TaskQuery): Promise<Ta
   const versions = await applyTaskChange(
     write,
     {},
-    { type, subjectId: query.id, note: query.answer ?? query.text },
+    { type, subjectId: query.id, note: query.answer ?? query.text, addresseeIds: [query.raisedBy] },
   );
   write.afterCommit(() => {
     eventPublisher.publish(getTaskAudience(task), 'query:changed', {

@@ -2,12 +2,12 @@
 import { assertTaskPermission } from '../../policies/taskPermissions.js';
 import { assertStatusAllows } from '../../policies/taskStatus.js';
 import type { MemberContext } from '../context.js';
-import { getTaskAudience } from './recordTaskEvent.js';
+import { publishTaskDeletion } from './changedTasks.js';
 import { writeTask } from './writeTask.js';
 
 export async function deleteTask(context: MemberContext, taskId: string): Promise<void> {
   await writeTask(context, taskId, {}, async (write) => {
-    const { db, caller, task, eventPublisher } = write;
+    const { db, caller, task } = write;
     assertTaskPermission(caller, task, 'canEdit');
     assertStatusAllows(task, 'delete');
 
@@ -16,12 +16,6 @@ export async function deleteTask(context: MemberContext, taskId: string): Promis
       .where('workspaceId', '=', task.workspaceId)
       .where('id', '=', taskId)
       .execute();
-    write.afterCommit(() => {
-      eventPublisher.publish(getTaskAudience(task), 'task:updated', {
-        taskId,
-        version: task.version + 1,
-        isDeleted: true,
-      });
-    });
+    publishTaskDeletion(write, task);
   });
 }

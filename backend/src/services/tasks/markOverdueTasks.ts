@@ -1,49 +1,45 @@
-/** Sets open and in-progress tasks whose dueAt has passed to overdue. */
+/** Sets open and in-progress tasks whose dueAt has passed to overdue, and notifies once per dueAt. */
 import { sql } from 'kysely';
 
+import { runBatches } from '../batches.js';
 import type { Dependencies } from '../context.js';
-import { runTransaction, type TransactionHooks } from '../transaction.js';
-import { getTaskAudience, type ChangedTask } from './recordTaskEvent.js';
-import { FOLLOWER_IDS } from './taskExpressions.js';
+import { createNotifications } from '../notifications/createNotifications.js';
+import { buildTaskNotifications } from '../notifications/taskNotifications.js';
+import type { TransactionHooks } from '../transaction.js';
+import { CHANGED_TASK_COLUMNS, publishTaskUpdate, type ChangedTask } from './changedTasks.js';
 
 const BATCH_SIZE = 1000;
 
 /** Returns the number of tasks marked. A task that a request has locked waits for the next run. */
 async function markOverdueBatch(context: Dependencies & TransactionHooks): Promise<number> {
-  const { db, clock, eventPublisher } = context;
-  const now = clock.now();
-  const { rows: tasks } = await sql<ChangedTask>`
-    with marked as (
+  const now = context.clock.now();
+  const { rows: tasks } = await sql<ChangedTask & { isNotified: boolean | null }>`
+    with due as (
+      select workspace_id, id, overdue_notified_due_at = due_at as is_notified from tasks
+      where status in ('open', 'in_progress') and due_at < ${now}
+      order by due_at limit ${sql.lit(BATCH_SIZE)}
+      for no key update skip locked
+    ), marked as (
       update tasks
-      set status = 'overdue', version = version + 1, updated_at = ${now}
-      where (workspace_id, id) in (
-        select workspace_id, id from tasks
-        where status in ('open', 'in_progress') and due_at < ${now}
-        order by due_at limit ${sql.lit(BATCH_SIZE)}
-        for no key update skip locked
-      )
-      returning workspace_id, id, version, creator_id, assignee_id
+      set status = 'overdue', overdue_notified_due_at = due_at, version = version + 1,
+        updated_at = ${now}
+      from due
+      where tasks.workspace_id = due.workspace_id and tasks.id = due.id
+      returning ${CHANGED_TASK_COLUMNS}, is_notified
     ), events as (
       insert into task_events (workspace_id, task_id, version, type, performed_at, received_at)
       select workspace_id, id, version, 'overdue', ${now}, ${now} from marked
     )
-    select id, version, creator_id, assignee_id, ${FOLLOWER_IDS} as follower_ids
-    from marked tasks`.execute(db);
+    select * from marked`.execute(context.db);
 
-  context.afterCommit(() => {
-    for (const task of tasks) {
-      eventPublisher.publish(getTaskAudience(task), 'task:updated', {
-        taskId: task.id,
-        version: task.version,
-      });
-    }
-  });
+  const notifications = tasks
+    .filter((task) => !task.isNotified)
+    .flatMap((task) => buildTaskNotifications(task, { type: 'overdue' }));
+  await createNotifications(context, notifications);
+  for (const task of tasks) publishTaskUpdate(context, task);
   return tasks.length;
 }
 
-export async function markOverdueTasks(dependencies: Dependencies): Promise<void> {
-  let markedCount: number;
-  do {
-    markedCount = await runTransaction(dependencies, markOverdueBatch);
-  } while (markedCount === BATCH_SIZE);
+export function markOverdueTasks(dependencies: Dependencies): Promise<void> {
+  return runBatches(dependencies, BATCH_SIZE, markOverdueBatch);
 }

@@ -2,12 +2,14 @@
 import { clamp } from 'date-fns/clamp';
 import type { Selectable, Updateable } from 'kysely';
 
+import type { Statement } from '../../db/statements.js';
 import type { Tasks } from '../../db/tables.generated.js';
 import type { Task } from '../../schemas/tasks.js';
 import type { TaskVersions, TaskWriteInput } from '../../schemas/taskWrites.js';
 import type { MemberContext } from '../context.js';
 import { claimIdempotencyKey } from '../idempotency.js';
 import { isManagedBy } from '../members/team.js';
+import { getDebounceValues } from '../notifications/checklistNotifications.js';
 import { runTransaction, type TransactionHooks } from '../transaction.js';
 import { createTaskNotFoundError, findTask } from './getTask.js';
 import { recordTaskEvent, type NewTaskEvent } from './recordTaskEvent.js';
@@ -58,24 +60,28 @@ export function writeTask<Result>(
   });
 }
 
-/** Sets `values` on the task, increments its version and records `event`. Call it once per write. */
+/**
+ * Sets `values` on the task, increments its version, records `event` and runs `statements`, all in
+ * one round trip. Call it once per write.
+ */
 export async function applyTaskChange(
   write: TaskWrite,
   values: Updateable<Tasks>,
   event: NewTaskEvent,
+  statements: Statement[] = [],
 ): Promise<TaskVersions> {
-  const { db, clock, task } = write;
+  const { db, caller, clock, task } = write;
   const version = task.version + 1;
-  await db
+  const updateTask = db
     .updateTable('tasks')
-    .set({ ...values, version, updatedAt: clock.now() })
+    .set({ ...values, ...getDebounceValues(event, caller.id), version, updatedAt: clock.now() })
     .where('workspaceId', '=', task.workspaceId)
-    .where('id', '=', task.id)
-    .execute();
+    .where('id', '=', task.id);
   await recordTaskEvent(
     write,
     { ...task, ...values, version, previousAssigneeId: task.assigneeId },
     event,
+    [updateTask, ...statements],
   );
   return { version, previousVersion: task.version };
 }

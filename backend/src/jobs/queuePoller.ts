@@ -1,0 +1,39 @@
+/**
+ * Runs the jobs whose queue is a column of the rows that they process. A write therefore inserts no
+ * job. Every process polls; `skip locked` gives each row to one of them.
+ */
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { Dependencies } from '../services/context.js';
+import { notifyChecklistChanges } from '../services/notifications/checklistNotifications.js';
+import { deliverPushes } from '../services/notifications/deliverPushes.js';
+
+type PolledJob = (dependencies: Dependencies, signal: AbortSignal) => Promise<void>;
+
+const POLLED_JOBS: PolledJob[] = [deliverPushes, notifyChecklistChanges];
+const POLL_INTERVAL_MS = 1000;
+
+async function pollJob(
+  dependencies: Dependencies,
+  runJob: PolledJob,
+  signal: AbortSignal,
+): Promise<void> {
+  while (!signal.aborted) {
+    await runJob(dependencies, signal).catch((error: unknown) => {
+      dependencies.logger.error({ err: error }, `job ${runJob.name} failed`);
+    });
+    // An abort rejects the timer.
+    await sleep(POLL_INTERVAL_MS, undefined, { signal }).catch(() => undefined);
+  }
+}
+
+export function startQueuePoller(dependencies: Dependencies): { stop(): Promise<void> } {
+  const controller = new AbortController();
+  const loops = POLLED_JOBS.map((runJob) => pollJob(dependencies, runJob, controller.signal));
+  return {
+    async stop() {
+      controller.abort();
+      await Promise.all(loops);
+    },
+  };
+}

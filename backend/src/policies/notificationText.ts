@@ -1,0 +1,61 @@
+/** The sentence that describes a task event in the notification list and in a push. */
+import type { NotificationType } from '../schemas/notifications.js';
+import type { NotifiedEvent } from './notificationRecipients.js';
+
+const MAX_EXCERPT_LENGTH = 160;
+
+const ACTION_TEXTS: Partial<Record<NotifiedEvent['type'], string>> = {
+  created: 'added you as a follower',
+  edited: 'edited this task',
+  started: 'started this task',
+  item_answered: 'updated the checklist',
+  submitted: 'submitted this task for review',
+  not_done: 'reported this task as not done',
+  approved: 'approved this task',
+  returned: 'returned this task',
+  follower_added: 'added you as a follower',
+  commented: 'commented',
+  query_raised: 'raised a query',
+  query_resolved: 'answered a query',
+  kpi_value_corrected: 'corrected the KPI value',
+};
+
+/** Shortens `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  const prefix = text.slice(0, maxLength - 1);
+  return `${prefix.isWellFormed() ? prefix : prefix.slice(0, -1)}…`;
+}
+
+export function appendExcerpt(sentence: string, note: string | null | undefined): string {
+  return note ? `${sentence}: ${truncateText(note, MAX_EXCERPT_LENGTH)}` : sentence;
+}
+
+function describeAction(event: NotifiedEvent, type: NotificationType): string {
+  if (event.type === 'delegated') {
+    // Only "Take this task" delegates without a reason.
+    if (!event.note) return 'took this task';
+    return type === 'new_task' ? 'delegated this task to you' : 'delegated this task';
+  }
+  if (type === 'new_task') return 'assigned this task to you';
+  if (type === 'mention') return 'mentioned you';
+  return ACTION_TEXTS[event.type] ?? 'updated this task';
+}
+
+function describeAutomaticEvent(event: NotifiedEvent, type: NotificationType): string {
+  if (event.type === 'overdue') return 'This task is overdue';
+  if (event.type === 'delegated') return type === 'new_task' ? 'Delegated to you' : 'Delegated';
+  return 'You have a new task';
+}
+
+/** `actorName` is undefined for an event that no member performed. */
+export function describeEvent(
+  event: NotifiedEvent,
+  type: NotificationType,
+  actorName: string | undefined,
+): string {
+  const sentence = actorName
+    ? `${actorName} ${describeAction(event, type)}`
+    : describeAutomaticEvent(event, type);
+  return appendExcerpt(sentence, event.commentBody ?? event.note);
+}

@@ -1,0 +1,69 @@
+/** Sends socket commands to the other server processes through the Socket.IO Postgres adapter. */
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type pg from 'pg';
+import type { Logger } from 'pino';
+
+import { createPool } from '../db/database.js';
+import type { SocketCommand, SocketServer } from './socketTypes.js';
+
+export interface ProcessRelay {
+  send(command: SocketCommand): void;
+  /** Call after the Socket.IO server has closed. Sends the remaining commands first. */
+  stop(): Promise<void>;
+}
+
+const BATCH_INTERVAL_MS = 20;
+const MAX_NOTIFY_PAYLOAD_BYTES = 7900;
+
+/** One connection listens and one publishes, so that requests never delay either. */
+function createAdapterPool(connectionString: string, onError: (error: Error) => void): pg.Pool {
+  const pool = createPool({ connectionString, max: 2 }, onError);
+  // The adapter replaces a dropped listener without releasing it, which would exhaust the pool.
+  const acquiredClients = new Set<pg.PoolClient>();
+  pool.on('acquire', (client) => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+  pool.on('connect', (client) =>
+    client.on('end', () => {
+      if (acquiredClients.has(client)) client.release(true);
+    }),
+  );
+  return pool;
+}
+
+export function startProcessRelay(
+  io: SocketServer,
+  databaseUrl: string,
+  logger: Logger,
+): ProcessRelay {
+  const errorHandler = (error: Error): void => {
+    logger.warn(`Socket.IO adapter failed: ${error.message}`);
+  };
+  const pool = createAdapterPool(databaseUrl, errorHandler);
+  io.adapter(createAdapter(pool, { payloadThreshold: MAX_NOTIFY_PAYLOAD_BYTES, errorHandler }));
+
+  const queuedCommands: SocketCommand[] = [];
+  let isSending = false;
+
+  // The first command goes out at once. Under load, one NOTIFY carries the commands of many writes.
+  async function sendQueuedCommands(): Promise<void> {
+    isSending = true;
+    while (queuedCommands.length > 0) {
+      io.serverSideEmit('commands', queuedCommands.splice(0));
+      await sleep(BATCH_INTERVAL_MS);
+    }
+    isSending = false;
+  }
+
+  return {
+    send(command) {
+      queuedCommands.push(command);
+      if (!isSending) void sendQueuedCommands();
+    },
+    async stop() {
+      while (isSending || pool.waitingCount > 0) await sleep(BATCH_INTERVAL_MS);
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,73 @@
+/** Lists, counts and marks the caller's notifications. */
+import { sql } from 'kysely';
+import { z } from 'zod';
+
+import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
+import { createNotFoundError } from '../../errors.js';
+import {
+  MAX_UNREAD_COUNT,
+  type Notification,
+  type NotificationListQuery,
+  type UnreadCounts,
+} from '../../schemas/notifications.js';
+import type { MemberContext } from '../context.js';
+
+export async function listNotifications(
+  { db, caller }: MemberContext,
+  { type, cursor, limit }: NotificationListQuery,
+): Promise<Page<Notification>> {
+  let query = db
+    .selectFrom('notifications')
+    .selectAll()
+    .where((eb) => eb.and({ workspaceId: caller.workspaceId, memberId: caller.id }));
+  if (type) query = query.where('type', '=', type);
+  if (cursor) query = query.where('sequenceNumber', '<', decodeCursor(cursor, z.int()));
+  const rows = await query
+    .orderBy('sequenceNumber', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return createPage(rows, limit, (row) => row.sequenceNumber);
+}
+
+export async function countUnreadNotifications({
+  db,
+  caller,
+}: MemberContext): Promise<UnreadCounts> {
+  const countsByType = sql<UnreadCounts>`(
+    select json_object_agg(types.type, (
+      select count(*) from (
+        select from notifications
+        where workspace_id = ${caller.workspaceId} and member_id = ${caller.id}
+          and type = types.type and not read
+        limit ${sql.lit(MAX_UNREAD_COUNT)}
+      ) unread
+    ))
+    from unnest(enum_range(null::notification_type)) as types (type)
+  )`;
+  const { counts } = await db.selectNoFrom(countsByType.as('counts')).executeTakeFirstOrThrow();
+  return counts;
+}
+
+// A notification that has been read needs no push.
+const READ_VALUES = { read: true, pushDueAt: null };
+
+export async function markNotificationRead(
+  { db, caller }: MemberContext,
+  id: string,
+): Promise<void> {
+  await db
+    .updateTable('notifications')
+    .set(READ_VALUES)
+    .where((eb) => eb.and({ workspaceId: caller.workspaceId, memberId: caller.id, id }))
+    .returning('id')
+    .executeTakeFirstOrThrow(() => createNotFoundError('notification', id));
+}
+
+export async function markAllNotificationsRead({ db, caller }: MemberContext): Promise<void> {
+  await db
+    .updateTable('notifications')
+    .set(READ_VALUES)
+    .where((eb) => eb.and({ workspaceId: caller.workspaceId, memberId: caller.id }))
+    .where(sql<boolean>`not read`)
+    .execute();
+}

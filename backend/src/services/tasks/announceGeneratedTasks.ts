@@ -1,0 +1,18 @@
+/** Completes the creation of tasks that were generated from a series or a KPI. */
+import type { Dependencies } from '../context.js';
+import { createNotifications } from '../notifications/createNotifications.js';
+import { buildTaskNotifications } from '../notifications/taskNotifications.js';
+import type { TransactionHooks } from '../transaction.js';
+import { publishTaskUpdate, type ChangedTask } from './changedTasks.js';
+
+/** Call once the tasks, their followers and their `created` events are inserted. */
+export async function announceGeneratedTasks(
+  context: Dependencies & TransactionHooks,
+  tasks: ChangedTask[],
+): Promise<void> {
+  for (const task of tasks) publishTaskUpdate(context, task);
+  const notifications = tasks
+    .flatMap((task) => buildTaskNotifications(task, { type: 'created' }))
+    .filter(({ type }) => type === 'new_task');
+  await createNotifications(context, notifications);
+}

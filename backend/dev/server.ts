@@ -6,6 +6,7 @@ import { parseConfig } from '../src/config.js';
 import { startServer } from '../src/startServer.js';
 import { createDatabaseIfMissing, DEV_DATABASE_URL, dropDatabase } from './databases.js';
 import { createFakeIntegrations } from './fakeIntegrations.js';
+import { formatTestLogins, seedDemoDepot } from './seed/index.js';
 
 const config = parseConfig({
   DATABASE_URL: DEV_DATABASE_URL,
@@ -27,6 +28,10 @@ try {
 }
 
 const server = await startServer(config, createFakeIntegrations(console.log));
+if (!process.argv.includes('--no-seed')) {
+  await seedDemoDepot(server.dependencies);
+  console.log(formatTestLogins());
+}
 console.log(`Stepwell API listening on http://localhost:${server.port}`);
 
 // The app's tests pass --ephemeral. Standard input closes when they end, even if they are killed.

@@ -1,0 +1,28 @@
+/** Fills an empty development database with a demo depot. */
+import type { Dependencies } from '../../src/services/context.js';
+import { runTransaction } from '../../src/services/transaction.js';
+import { DEMO_ADMIN, INVITED_DEMO_MEMBERS } from './demoMembers.js';
+import { seedTasks } from './tasks.js';
+import { seedWorkspace } from './workspace.js';
+
+/** One transaction, so that an interrupted start leaves the database empty for the next. */
+export function seedDemoDepot(dependencies: Dependencies): Promise<void> {
+  return runTransaction(dependencies, async (transaction) => {
+    const account = await transaction.db
+      .selectFrom('accounts')
+      .select('id')
+      .limit(1)
+      .executeTakeFirst();
+    if (account) return;
+
+    const demo = await seedWorkspace(transaction);
+    await seedTasks(demo);
+  });
+}
+
+export function formatTestLogins(): string {
+  const lines = [DEMO_ADMIN, ...INVITED_DEMO_MEMBERS].map(
+    ({ appRole, phone, displayName }) => `  ${appRole}  ${phone}  ${displayName}`,
+  );
+  return ['Test logins (codes and links are printed here):', ...lines].join('\n');
+}

@@ -2,7 +2,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { Member } from '../services/accountTypes';
+import type { Member } from '../api';
 import type { ApiClient } from '../services/apiClient';
 import { listMembers } from '../services/memberService';
 import { fetchAllPages } from '../services/pagination';

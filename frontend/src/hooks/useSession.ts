@@ -1,7 +1,7 @@
 /** The session and the signed-in account, member and workspace. */
 import { useState } from 'react';
 
-import type { Me } from '../services/accountTypes';
+import type { Me } from '../api';
 import { useSessionManager } from '../context/SessionContext';
 import {
   selectMe,

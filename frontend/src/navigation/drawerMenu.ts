@@ -1,6 +1,6 @@
 /** The drawer's sections, and the app roles that see each. */
 
-import type { AppRole } from '../services/accountTypes';
+import type { AppRole } from '../api';
 import type { IconName } from '../components/common/Icon';
 import type { MenuRouteName } from './types';
 

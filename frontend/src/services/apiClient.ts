@@ -46,11 +46,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       throw error;
     },
     (error: unknown) => {
-      if (isAxiosError(error) && error.code !== 'ERR_CANCELED') {
-        connection.setServerReachable(false);
-        throw createConnectionError(error.message);
-      }
-      throw error;
+      if (!isAxiosError(error)) throw error;
+      if (error.code !== 'ERR_CANCELED') connection.setServerReachable(false);
+      throw createConnectionError(error.message);
     },
   );
 

@@ -1,5 +1,5 @@
 /** Endpoints of the workspace's members. */
-import type { Member } from '../services/accountTypes';
+import type { Member } from '../api';
 import type { ApiClient } from './apiClient';
 import type { Page, PageQuery } from './pagination';
 

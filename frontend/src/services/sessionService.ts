@@ -1,5 +1,5 @@
 /** Endpoints of the current session. */
-import type { Me } from '../services/accountTypes';
+import type { Me } from '../api';
 import type { ApiClient } from './apiClient';
 
 export async function getMe(api: ApiClient): Promise<Me> {

@@ -1,6 +1,6 @@
 /** The names of the app roles on screen. */
 
-import type { AppRole } from '../services/accountTypes';
+import type { AppRole } from '../api';
 
 export const APP_ROLE_LABELS: Record<AppRole, string> = {
   admin: 'Admin',

@@ -1,7 +1,7 @@
 /** Who is signed in. `SessionManager` is the only writer. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Me } from '../../services/accountTypes';
+import type { Me } from '../../api';
 
 export type SessionStatus = 'restoring' | 'signedOut' | 'noWorkspace' | 'member';
 

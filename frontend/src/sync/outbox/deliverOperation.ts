@@ -38,20 +38,13 @@ async function sendOperation(
   { api, uploader }: DeliveryContext,
   operation: OutboxOperation,
 ): Promise<Outcome> {
-  for (const upload of operation.uploads) {
-    try {
-      await uploader.ensureUploaded(upload);
-    } catch (error) {
-      if (!isRefusal(error)) throw error;
-      return { failure: { code: error.code, mediaKey: upload.mediaKey } };
-    }
-  }
   try {
+    for (const upload of operation.uploads) await uploader.ensureUploaded(upload);
     return { result: await sendTaskWrite(api, operation) };
   } catch (error) {
     if (isRemoval(operation) && isNotFoundError(error)) return { result: null };
     if (!isRefusal(error)) throw error;
-    return { failure: { code: error.code, mediaKey: null } };
+    return { failure: { code: error.code } };
   }
 }
 

@@ -50,11 +50,9 @@ export type TaskChange =
 
 export type OutboxUpload = Media & { mimeType: string };
 
-/** The server's refusal of an operation. */
+/** The server's refusal of an operation or of its upload. */
 export interface OperationFailure {
   code: string;
-  /** The upload that was refused, or null when the write itself was. */
-  mediaKey: string | null;
 }
 
 export interface OutboxOperation {

@@ -1,6 +1,5 @@
 /** Applies a pending operation to the fields that list rows show. */
-import type { TaskSummary, WorkingSetTask } from '../../api';
-import type { Member } from '../../services/accountTypes';
+import type { Member, TaskSummary, WorkingSetTask } from '../../api';
 import { isTaskToDo } from '../../utils/taskRules';
 import type { OutboxOperation, TaskFields } from '../outbox/operation';
 

@@ -1,7 +1,7 @@
 /** Restores, starts and ends the session, and opens the runtime of the signed-in member. */
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import type { Me } from '../../services/accountTypes';
+import type { Me } from '../../api';
 import type { ApiError } from '../../services/ApiError';
 import { createApiClient, type ApiClient } from '../../services/apiClient';
 import { getMe } from '../../services/sessionService';

@@ -1,5 +1,5 @@
 /** Keeps the session on the phone: tokens in secure storage, the latest `/me` answer in a file. */
-import type { Me } from '../../services/accountTypes';
+import type { Me } from '../../api';
 import type { DeviceAdapters } from '../../device/DeviceAdapters';
 import { readJsonFile } from '../jsonFiles';
 

@@ -2,6 +2,7 @@
 import type { Route } from '../http/defineRoute.js';
 import { checklistTemplateRoutes } from './checklistTemplates.js';
 import { accountRoutes } from './account.js';
+import { assetRoutes } from './assets.js';
 import { authRoutes } from './auth.js';
 import { collaborationRoutes } from './collaboration.js';
 import { healthRoutes } from './health.js';
@@ -25,6 +26,7 @@ export const routes: Route[] = [
   ...taskActionRoutes,
   ...notificationRoutes,
   ...mediaRoutes,
+  ...assetRoutes,
   ...sopRoutes,
   ...sopAcknowledgementRoutes,
   ...jobRoleRoutes,

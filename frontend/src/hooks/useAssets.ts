@@ -1,0 +1,88 @@
+/** The workspace's assets, held whole so that scanning and searching work offline. */
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { QueryClient, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import type { Asset, CreateAssetInput, UpdateAssetInput } from '../api';
+import type { ApiClient } from '../services/apiClient';
+import { createAsset, listAssets, updateAsset } from '../services/assetService';
+import { fetchAllPages } from '../services/pagination';
+import type { QueryDefinition } from '../sync/cache/queryClient';
+import type { PrefetchContext } from '../sync/cache/ReferencePrefetcher';
+import { indexById } from '../utils/indexById';
+import { useApi } from './useApi';
+
+export const ASSETS_KEY = ['assets'] as const;
+
+function mergeAssets(cachedAssets: Asset[], changedAssets: Asset[]): Asset[] {
+  if (changedAssets.length === 0) return cachedAssets;
+  const { compare } = new Intl.Collator(undefined, { numeric: true });
+  return [...indexById([...cachedAssets, ...changedAssets]).values()].sort((a, b) =>
+    compare(a.name, b.name),
+  );
+}
+
+/** A refetch requests only the assets that changed after the newest cached one. */
+function createAssetsQuery(api: ApiClient, queryClient: QueryClient): QueryDefinition<Asset[]> {
+  return {
+    queryKey: ASSETS_KEY,
+    queryFn: async () => {
+      const cachedAssets = queryClient.getQueryData<Asset[]>(ASSETS_KEY) ?? [];
+      const updatedAfter = cachedAssets
+        .map((asset) => asset.updatedAt)
+        .sort()
+        .at(-1);
+      const changedAssets = await fetchAllPages((page) =>
+        listAssets(api, { ...page, updatedAfter }),
+      );
+      return mergeAssets(cachedAssets, changedAssets);
+    },
+  };
+}
+
+function useAssetsDefinition(): QueryDefinition<Asset[]> {
+  return createAssetsQuery(useApi(), useQueryClient());
+}
+
+function selectUnarchivedAssets(assets: Asset[]): Asset[] {
+  return assets.filter((asset) => !asset.isArchived);
+}
+
+export function prefetchAssets({ api, queryClient }: PrefetchContext): Promise<Asset[]> {
+  return queryClient.query(createAssetsQuery(api, queryClient));
+}
+
+/** Every asset by name, archived ones included. */
+export function useAllAssets(): UseQueryResult<Asset[]> {
+  return useQuery(useAssetsDefinition());
+}
+
+/** The assets that are not archived, by name. */
+export function useAssets(): UseQueryResult<Asset[]> {
+  return useQuery({ ...useAssetsDefinition(), select: selectUnarchivedAssets });
+}
+
+/** Covers archived assets too. Mounting it sends no request, so every list row can use it. */
+export function useAssetLookup(): (assetId: string | null) => Asset | undefined {
+  const { data: assets } = useQuery({
+    ...useAssetsDefinition(),
+    refetchOnMount: false,
+    retryOnMount: false,
+  });
+  return useCallback(
+    (assetId) => (assets && assetId ? indexById(assets).get(assetId) : undefined),
+    [assets],
+  );
+}
+
+/** Creates an asset when `assetId` is undefined. */
+export function useSaveAsset(
+  assetId: string | undefined,
+): UseMutationResult<Asset, Error, CreateAssetInput & UpdateAssetInput> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input) => (assetId ? updateAsset(api, assetId, input) : createAsset(api, input)),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ASSETS_KEY }),
+  });
+}

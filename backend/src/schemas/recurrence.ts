@@ -4,8 +4,10 @@ import { z } from 'zod';
 /** An ISO weekday: Monday is 1. */
 export const weekdaySchema = z.int().min(1).max(7);
 
+export const periodTypeSchema = z.enum(['daily', 'weekly', 'monthly']).meta({ id: 'PeriodType' });
+
 export const recurrenceSchema = z
-  .enum(['none', 'daily', 'weekly', 'monthly'])
+  .enum(['none', ...periodTypeSchema.options])
   .meta({ id: 'Recurrence' });
 
 export const recurrenceRuleSchema = z
@@ -21,3 +23,5 @@ export const recurrenceRuleSchema = z
 export const seriesScopeSchema = z.enum(['this', 'future']).meta({ id: 'SeriesScope' });
 
 export type RecurrenceRule = z.output<typeof recurrenceRuleSchema>;
+export type PeriodType = z.output<typeof periodTypeSchema>;
+export type SeriesScope = z.output<typeof seriesScopeSchema>;

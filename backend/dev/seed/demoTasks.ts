@@ -1,4 +1,5 @@
 /** The demo's one-off tasks, which cover every status. */
+import type { DEMO_ASSETS } from './assets.js';
 import {
   COLD_ROOM_CHECKLIST,
   FORKLIFT_CHECKLIST,
@@ -15,6 +16,7 @@ export interface DemoTask {
   creator: DemoMemberKey;
   assignee: DemoMemberKey;
   dueInHours: number;
+  asset?: keyof typeof DEMO_ASSETS;
   checklist?: DemoChecklistItem[];
   /** A submitted task has every item answered. */
   answeredItemCount?: number;
@@ -28,6 +30,7 @@ export interface DemoTask {
 export const DEMO_TASKS: DemoTask[] = [
   {
     title: 'Forklift 2 pre-shift check',
+    asset: 'forklift2',
     description: 'Do this before the first lift. Tag the truck out if anything fails.',
     creator: 'marcus',
     assignee: 'tomas',
@@ -49,6 +52,7 @@ export const DEMO_TASKS: DemoTask[] = [
   },
   {
     title: 'Cold room temperature check',
+    asset: 'coldRoom',
     creator: 'marcus',
     assignee: 'tomas',
     dueInHours: 4,
@@ -56,6 +60,7 @@ export const DEMO_TASKS: DemoTask[] = [
   },
   {
     title: 'Clear the fire exit by dock 3',
+    asset: 'dock3',
     description: 'Empty pallets are stacked against the door.',
     creator: 'marcus',
     assignee: 'tomas',
@@ -85,6 +90,7 @@ export const DEMO_TASKS: DemoTask[] = [
   },
   {
     title: 'Forklift 1 pre-shift check',
+    asset: 'forklift1',
     creator: 'marcus',
     assignee: 'aisha',
     dueInHours: 1,
@@ -103,6 +109,7 @@ export const DEMO_TASKS: DemoTask[] = [
   },
   {
     title: 'Cold room check after the power cut',
+    asset: 'coldRoom',
     creator: 'marcus',
     assignee: 'ben',
     dueInHours: -24,
@@ -112,6 +119,7 @@ export const DEMO_TASKS: DemoTask[] = [
   },
   {
     title: 'Van 3 walk-round',
+    asset: 'van3',
     creator: 'priya',
     assignee: 'lena',
     dueInHours: 1,
@@ -120,6 +128,7 @@ export const DEMO_TASKS: DemoTask[] = [
   },
   {
     title: 'Van 1 walk-round',
+    asset: 'van1',
     creator: 'priya',
     assignee: 'omar',
     dueInHours: 5,

@@ -1,6 +1,7 @@
 /** Fills an empty development database with a demo depot. */
 import type { Dependencies } from '../../src/services/context.js';
 import { runTransaction } from '../../src/services/transaction.js';
+import { seedAssets } from './assets.js';
 import { DEMO_ADMIN, INVITED_DEMO_MEMBERS } from './demoMembers.js';
 import { seedTasks } from './tasks.js';
 import { seedWorkspace } from './workspace.js';
@@ -16,6 +17,7 @@ export function seedDemoDepot(dependencies: Dependencies): Promise<void> {
     if (account) return;
 
     const demo = await seedWorkspace(transaction);
+    await seedAssets(demo);
     await seedTasks(demo);
   });
 }

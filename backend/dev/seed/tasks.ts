@@ -13,6 +13,7 @@ import { createTask } from '../../src/services/tasks/createTask.js';
 import { markOverdueTasks } from '../../src/services/tasks/markOverdueTasks.js';
 import { approveTask, returnTask } from '../../src/services/tasks/reviewTask.js';
 import { submitTask } from '../../src/services/tasks/submitTask.js';
+import { DEMO_ASSETS } from './assets.js';
 import type { DemoMemberKey } from './demoMembers.js';
 import { DEMO_TASKS, type DemoTask } from './demoTasks.js';
 import { uploadDemoPhoto } from './photos.js';
@@ -92,6 +93,7 @@ async function seedTask(demo: DemoWorkspace, definition: DemoTask): Promise<void
     description: definition.description,
     assigneeId: demo.getMemberId(definition.assignee),
     dueAt: addHours(startOfHour(demo.now), definition.dueInHours).toISOString(),
+    assetId: definition.asset && DEMO_ASSETS[definition.asset].id,
     checklistItems: definition.checklist,
   });
   const task = await createTask(getNextContext(definition.creator), input);

@@ -1,6 +1,11 @@
 /** What the app downloads in the background for use offline, besides tasks. */
 import type { Prefetcher } from '../sync/cache/ReferencePrefetcher';
+import { prefetchAssets } from './useAssets';
 import { prefetchChecklistTemplates } from './useChecklistTemplates';
 import { prefetchMembers } from './useMembers';
 
-export const PREFETCH_TABLE: readonly Prefetcher[] = [prefetchMembers, prefetchChecklistTemplates];
+export const PREFETCH_TABLE: readonly Prefetcher[] = [
+  prefetchMembers,
+  prefetchAssets,
+  prefetchChecklistTemplates,
+];

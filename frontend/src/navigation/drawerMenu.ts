@@ -14,7 +14,10 @@ const DRAWER_SECTIONS: DrawerSection[] = [
   {
     title: 'Work',
     appRoles: ['employee', 'manager', 'admin'],
-    items: [{ label: 'All tasks', icon: 'albums-outline', route: 'AllTasks' }],
+    items: [
+      { label: 'All tasks', icon: 'albums-outline', route: 'AllTasks' },
+      { label: 'Assets', icon: 'cube-outline', route: 'Assets' },
+    ],
   },
   {
     title: 'Team',

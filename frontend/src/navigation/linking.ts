@@ -10,6 +10,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
     // Puts the tabs below a screen that a link opens on a cold start, so that Back has a target.
     initialRouteName: 'Main',
     screens: {
+      AssetDetail: 'assets/:assetId',
       TaskDetail: 'tasks/:taskId',
     },
   },

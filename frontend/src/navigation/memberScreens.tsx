@@ -1,15 +1,20 @@
 /** The stack screens of a workspace member, collected from each area. */
 
+import { ASSET_SCREENS, type AssetParamList } from './areas/assetScreens';
 import { SETTINGS_SCREENS, type SettingsParamList } from './areas/settingsScreens';
 import { TASK_SCREENS, type TaskParamList } from './areas/taskScreens';
 import { TASK_DETAIL_SCREENS, type TaskDetailParamList } from './areas/taskDetailScreens';
 
-export type MemberParamList = SettingsParamList & TaskParamList & TaskDetailParamList;
+export type MemberParamList = AssetParamList &
+  SettingsParamList &
+  TaskParamList &
+  TaskDetailParamList;
 
 export const MEMBER_SCREENS = (
   <>
+    {ASSET_SCREENS}
     {SETTINGS_SCREENS}
     {TASK_SCREENS}
-  {TASK_DETAIL_SCREENS}
-</>
+    {TASK_DETAIL_SCREENS}
+  </>
 );

@@ -3,6 +3,7 @@
 import type { ReactElement } from 'react';
 
 import type { Task } from '../../api';
+import TaskAssetLink from '../assets/TaskAssetLink';
 import Column from '../common/Column';
 import ReviewNotice from './ReviewNotice';
 import TaskFieldsCard from './TaskFieldsCard';
@@ -18,6 +19,7 @@ export default function SectionsAboveChecklist({
     <Column>
       <ReviewNotice task={task} />
       <TaskFieldsCard task={task} />
+      <TaskAssetLink assetId={task.assetId} />
     </Column>
   );
 }

@@ -13,6 +13,7 @@ import { playbookRoutes } from './playbook.js';
 import { sopAcknowledgementRoutes } from './sopAcknowledgements.js';
 import { sopRoutes } from './sops.js';
 import { notificationRoutes } from './notifications.js';
+import { reviewRoutes } from './review.js';
 import { taskActionRoutes } from './taskActions.js';
 import { taskAnswerRoutes } from './taskAnswers.js';
 import { taskRoutes } from './tasks.js';
@@ -24,6 +25,7 @@ export const routes: Route[] = [
   ...taskRoutes,
   ...collaborationRoutes,
   ...taskActionRoutes,
+  ...reviewRoutes,
   ...notificationRoutes,
   ...mediaRoutes,
   ...assetRoutes,

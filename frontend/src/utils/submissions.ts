@@ -12,3 +12,8 @@ export function getSubmissionPhotos(task: Task): TaskAttachment[] {
 export function isSubmittedLate({ submittedAt, dueAt }: TaskSummary): boolean {
   return submittedAt !== null && Date.parse(submittedAt) > Date.parse(dueAt);
 }
+
+/** A failure, a flagged reading and Not done must be opened to be approved. */
+export function canApproveTogether(task: TaskSummary): boolean {
+  return task.flaggedItemCount === 0 && !task.isNotDone;
+}

@@ -18,11 +18,15 @@ type JsonRow<Row> = {
   [Key in keyof Row]: Date extends Row[Key] ? Exclude<Row[Key], Date> | string : Row[Key];
 };
 
+/** The columns of a checklist item inside a JSON aggregate, where names are not converted. */
+export const CHECKLIST_ITEM_COLUMNS = sql`
+  id, "order", label, kind, required, min, max, unit, options, checked, result, note,
+  expected_min as "expectedMin", expected_max as "expectedMax", is_kpi_source as "isKpiSource",
+  number_value as "numberValue", text_value as "textValue", photo_key as "photoKey",
+  photo_source as "photoSource"`;
+
 const CHECKLIST_ITEMS = sql<Task['checklistItems']>`(select coalesce(json_agg(item), '[]') from (
-  select id, "order", label, kind, required, min, max, unit, options, checked, result, note,
-    expected_min as "expectedMin", expected_max as "expectedMax", is_kpi_source as "isKpiSource",
-    number_value as "numberValue", text_value as "textValue", photo_key as "photoKey",
-    photo_source as "photoSource"
+  select ${CHECKLIST_ITEM_COLUMNS}
   from checklist_items
   where workspace_id = tasks.workspace_id and task_id = tasks.id
   order by "order"

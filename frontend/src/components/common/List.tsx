@@ -1,8 +1,8 @@
 /** A virtualized list of cards with gutters, pull to refresh and paging. */
 
 import { FlashList } from '@shopify/flash-list';
-import type { FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -16,6 +16,7 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refr
   /** The result of `useInfiniteQuery`. */
   paging?: PagingState;
   hasFloatingButton?: boolean;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 function ItemSeparator(): ReactElement {

@@ -1,10 +1,14 @@
 /** Routes for doing, reviewing and proving a task. */
 
+import ReviewScreen from '../../screens/review/ReviewScreen';
 import TaskDetailScreen from '../../screens/tasks/TaskDetailScreen';
+import TaskHistoryScreen from '../../screens/tasks/TaskHistoryScreen';
 import { RootStack } from '../RootStack';
 
 export type TaskDetailParamList = {
   TaskDetail: { taskId: string };
+  TaskHistory: { taskId: string };
+  Review: undefined;
 };
 
 export const TASK_DETAIL_SCREENS = (
@@ -14,5 +18,7 @@ export const TASK_DETAIL_SCREENS = (
       component={TaskDetailScreen}
       getId={({ params }) => params.taskId}
     />
+    <RootStack.Screen name="TaskHistory" component={TaskHistoryScreen} />
+    <RootStack.Screen name="Review" component={ReviewScreen} />
   </>
 );

@@ -8,7 +8,6 @@ import { RootStack } from '../RootStack';
 
 export type TaskParamList = {
   AllTasks: undefined;
-  TaskDetail: { taskId: string };
   TaskEditor: { taskId?: string; assetId?: string } | undefined;
   ChecklistTemplates: undefined;
   ChecklistTemplateEditor: { templateId?: string } | undefined;

@@ -1,35 +1,34 @@
-/** One task: its sections around the checklist, and the actions that its status allows. */
+/** One task: where it is read, done, discussed and reviewed. */
 
 import type { ReactElement } from 'react';
 
-import EmptyState from '../../components/common/EmptyState';
+import NotFoundState from '../../components/common/NotFoundState';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
-import ScrollContent from '../../components/common/ScrollContent';
-import SectionsAboveChecklist from '../../components/taskDetail/SectionsAboveChecklist';
-import SectionsBelowChecklist from '../../components/taskDetail/SectionsBelowChecklist';
+import SyncBanner from '../../components/sync/SyncBanner';
+import TaskDetailContent from '../../components/taskDetail/TaskDetailContent';
+import TaskMenu from '../../components/taskDetail/TaskMenu';
 import { useTask } from '../../hooks/useTask';
 import type { ScreenProps } from '../../navigation/types';
 
 export default function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>): ReactElement {
-  const taskQuery = useTask(route.params.taskId);
+  const { taskId } = route.params;
+  const taskQuery = useTask(taskId);
+
   return (
     <Screen>
-      <ScreenHeader title={taskQuery.data?.title ?? 'Task'} />
+      <ScreenHeader
+        title={taskQuery.data?.title ?? 'Task'}
+        actions={taskQuery.data && <TaskMenu task={taskQuery.data} />}
+      />
+      <SyncBanner taskId={taskId} />
       <QueryBoundary query={taskQuery}>
         {(task) =>
           task ? (
-            <ScrollContent>
-              <SectionsAboveChecklist task={task} />
-              <SectionsBelowChecklist task={task} />
-            </ScrollContent>
+            <TaskDetailContent task={task} onRefresh={taskQuery.refetch} />
           ) : (
-            <EmptyState
-              icon="trash-outline"
-              title="This task was deleted"
-              hint="Or it is now private, and you no longer have access to it."
-            />
+            <NotFoundState title="This task is no longer available" />
           )
         }
       </QueryBoundary>

@@ -1,0 +1,35 @@
+/** The label of an editable checklist item, with whether it is filled or still required. */
+
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ChecklistItem } from '../../api';
+import { getAnswerTone } from '../../utils/checklistAnswers';
+import { isItemBlockingSubmit, isNoteMissing } from '../../utils/checklistRules';
+import AppText from '../common/AppText';
+import Row from '../common/Row';
+import ItemStateIcon from './ItemStateIcon';
+
+interface ItemHeadingProps {
+  item: ChecklistItem;
+}
+
+export default function ItemHeading({ item }: ItemHeadingProps): ReactElement {
+  return (
+    <Row gap="md">
+      <ItemStateIcon item={item} size={26} />
+      <AppText variant="bodyLarge" weight="500" style={styles.label}>
+        {item.label}
+      </AppText>
+      {isItemBlockingSubmit(item) && (
+        <AppText variant="caption" weight="600" tone={getAnswerTone(item) ?? 'warning'}>
+          {isNoteMissing(item) ? 'Needs a note' : 'Required'}
+        </AppText>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+});

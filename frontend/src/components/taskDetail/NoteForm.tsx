@@ -1,0 +1,81 @@
+/** The note and button of a sheet. The text survives closing the sheet and restarting the app. */
+
+import { useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+
+import { useDraft } from '../../hooks/useDraft';
+import { MAX_TEXT_LENGTH } from '../../utils/validation';
+import Button from '../common/Button';
+import ChipGroup from '../common/ChipGroup';
+import TextField from '../common/TextField';
+
+interface NoteFormProps {
+  draftKey: string;
+  label: string;
+  placeholder: string;
+  /** The error for a blank note. Without it, the note is optional. */
+  requiredMessage?: string;
+  /** Common notes, offered until the member types their own. */
+  suggestions?: readonly string[];
+  submitLabel: string;
+  isDisabled?: boolean;
+  /** Resolves to whether the note was saved. */
+  onSubmit: (note: string) => Promise<boolean>;
+  /** Content between the note and the button. */
+  children?: ReactNode;
+}
+
+export default function NoteForm({
+  draftKey,
+  label,
+  placeholder,
+  requiredMessage,
+  suggestions,
+  submitLabel,
+  isDisabled,
+  onSubmit,
+  children,
+}: NoteFormProps): ReactElement {
+  const [text, setText] = useDraft(draftKey);
+  const [hasAttempted, setHasAttempted] = useState(false);
+  const [isSaving, setIsSaving] = useState(false);
+  const note = text.trim();
+  const error = note === '' ? requiredMessage : undefined;
+
+  async function submitNote(): Promise<void> {
+    setHasAttempted(true);
+    if (error) return;
+    setIsSaving(true);
+    // After a save the button stays busy, so that a tap during the closing animation does nothing.
+    if (await onSubmit(note)) setText('');
+    else setIsSaving(false);
+  }
+
+  return (
+    <>
+      <TextField
+        multiline
+        label={label}
+        placeholder={placeholder}
+        maxLength={MAX_TEXT_LENGTH}
+        value={text}
+        error={hasAttempted && !isSaving ? error : undefined}
+        onChangeText={setText}
+      />
+      {suggestions && (note === '' || suggestions.includes(note)) && (
+        <ChipGroup
+          options={suggestions.map((value) => ({ value, label: value }))}
+          value={note}
+          onChange={setText}
+        />
+      )}
+      {children}
+      <Button
+        label={submitLabel}
+        isBusy={isSaving}
+        isDisabled={isDisabled}
+        onPress={() => void submitNote()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+/** The answers being given on the task detail screen. */
+
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+
+import type { ChecklistItem } from '../api';
+import { useDevice } from '../context/DeviceContext';
+import {
+  ChecklistAnswers,
+  isChangedByDraft,
+  isDraftBlockingSubmit,
+} from '../sync/ChecklistAnswers';
+import type { AnswerDraft } from '../sync/ChecklistAnswers';
+import { useTaskActions } from './useTaskActions';
+
+interface SubmitReadiness {
+  blockingItems: ChecklistItem[];
+  hasUnsavedAnswer: boolean;
+}
+
+/**
+ * The first answer starts the task, so it waits for `confirmStart`. Drafts are saved when another
+ * screen opens or the app leaves the foreground, neither of which blurs a field on every phone.
+ */
+export function useChecklistAnswers(
+  taskId: string,
+  confirmStart: () => Promise<boolean>,
+): ChecklistAnswers {
+  const { appState } = useDevice();
+  const navigation = useNavigation();
+  const { answerItem } = useTaskActions();
+
+  const answers = useMemo(
+    () =>
+      new ChecklistAnswers(
+        async (itemId, answer) => (await confirmStart()) && answerItem(taskId, itemId, answer),
+      ),
+    [answerItem, confirmStart, taskId],
+  );
+
+  useEffect(
+    () => navigation.addListener('blur', () => void answers.saveAllDrafts()),
+    [answers, navigation],
+  );
+  useEffect(
+    () =>
+      appState.subscribe((isActive) => {
+        if (!isActive) void answers.saveAllDrafts();
+      }),
+    [answers, appState],
+  );
+  return answers;
+}
+
+export function useAnswerDraft(answers: ChecklistAnswers, itemId: string): AnswerDraft | undefined {
+  return useSyncExternalStore(answers.subscribe, () => answers.getDrafts()[itemId]);
+}
+
+export function useSubmitReadiness(
+  answers: ChecklistAnswers,
+  items: ChecklistItem[],
+): SubmitReadiness {
+  const drafts = useSyncExternalStore(answers.subscribe, answers.getDrafts);
+  return {
+    blockingItems: items.filter((item) => isDraftBlockingSubmit(item, drafts[item.id])),
+    hasUnsavedAnswer: items.some((item) => isChangedByDraft(item, drafts[item.id])),
+  };
+}

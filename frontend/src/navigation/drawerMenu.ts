@@ -22,7 +22,7 @@ const DRAWER_SECTIONS: DrawerSection[] = [
   {
     title: 'Team',
     appRoles: ['manager', 'admin'],
-    items: [],
+    items: [{ label: 'Review', icon: 'checkmark-done-outline', route: 'Review' }],
   },
   {
     title: 'Admin',

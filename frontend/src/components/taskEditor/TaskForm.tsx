@@ -20,6 +20,7 @@ import FormContent from '../common/FormContent';
 import { createValidationOptions, useAppForm } from '../forms/useAppForm';
 import TaskAssigneeField from './TaskAssigneeField';
 import TaskChecklistField from './TaskChecklistField';
+import TaskLinkFields from './TaskLinkFields';
 import TaskScheduleFields from './TaskScheduleFields';
 import TaskVisibilityFields from './TaskVisibilityFields';
 
@@ -100,6 +101,7 @@ export default function TaskForm({ task: latestTask, assetId }: TaskFormProps): 
           />
         )}
       </form.AppField>
+      <TaskLinkFields form={form} />
       <TaskVisibilityFields form={form} isAlwaysPrivate={Boolean(task?.kpiId)} />
     </FormContent>
   );

@@ -2,6 +2,7 @@
 import type { Dependencies } from '../../src/services/context.js';
 import { runTransaction } from '../../src/services/transaction.js';
 import { seedAssets } from './assets.js';
+import { seedChecklistTemplates } from './checklistTemplates.js';
 import { DEMO_ADMIN, INVITED_DEMO_MEMBERS } from './demoMembers.js';
 import { seedTasks } from './tasks.js';
 import { seedWorkspace } from './workspace.js';
@@ -18,6 +19,7 @@ export function seedDemoDepot(dependencies: Dependencies): Promise<void> {
 
     const demo = await seedWorkspace(transaction);
     await seedAssets(demo);
+    await seedChecklistTemplates(demo);
     await seedTasks(demo);
   });
 }

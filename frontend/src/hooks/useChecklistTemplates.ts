@@ -12,6 +12,7 @@ import {
 } from '../services/checklistTemplateService';
 import type { PrefetchContext } from '../sync/cache/ReferencePrefetcher';
 import { useApi } from './useApi';
+import { useConfirmedDelete, type ConfirmedDelete } from './useConfirmedDelete';
 
 const TEMPLATES_KEY = ['checklistTemplates'];
 
@@ -45,12 +46,20 @@ export function useSaveChecklistTemplate(
   });
 }
 
-export function useDeleteChecklistTemplate(): UseMutationResult<void, Error, string> {
+export function useDeleteChecklistTemplate(
+  onDeleted: () => void,
+): ConfirmedDelete<ChecklistTemplate> {
   const api = useApi();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (templateId) => deleteChecklistTemplate(api, templateId),
-    // Not awaited, because the refetch unmounts the editor before its own callback could run.
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: TEMPLATES_KEY }),
+  return useConfirmedDelete({
+    describeDeletion: ({ name }) => ({
+      title: `Delete “${name}”?`,
+      message: 'Tasks and repeating tasks made from it keep their own copy of the checklist.',
+    }),
+    deleteRecord: ({ id }) => deleteChecklistTemplate(api, id),
+    onDeleted: () => {
+      onDeleted();
+      void queryClient.invalidateQueries({ queryKey: TEMPLATES_KEY });
+    },
   });
 }

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import * as v from 'valibot';
 
 import type { ChecklistTemplate } from '../../api';
-import { useDevice } from '../../context/DeviceContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import {
   useDeleteChecklistTemplate,
@@ -16,7 +15,6 @@ import { CHECKLIST_SCHEMA } from '../../utils/checklistItemForm';
 import { showToast } from '../../utils/toast';
 import { createNameSchema } from '../../utils/validation';
 import Button from '../common/Button';
-import ErrorBanner from '../common/ErrorBanner';
 import FormContent from '../common/FormContent';
 import { createValidationOptions, useAppForm } from '../forms/useAppForm';
 import ChecklistEditor from './ChecklistEditor';
@@ -34,9 +32,10 @@ export default function ChecklistTemplateForm({
   template,
 }: ChecklistTemplateFormProps): ReactElement {
   const navigation = useAppNavigation();
-  const { dialogs } = useDevice();
   const saveMutation = useSaveChecklistTemplate(template?.id);
-  const deleteMutation = useDeleteChecklistTemplate();
+  const { confirmDelete, isDeleting } = useDeleteChecklistTemplate(() =>
+    closeEditor('Template deleted'),
+  );
   const form = useAppForm({
     defaultValues: { name: template?.name ?? '', items: template?.items ?? [] },
     ...createValidationOptions(TEMPLATE_SCHEMA),
@@ -51,17 +50,6 @@ export default function ChecklistTemplateForm({
     showToast('success', toastTitle);
     disableGuard();
     navigation.goBack();
-  }
-
-  async function confirmDeletion({ id, name }: ChecklistTemplate): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
-      title: `Delete "${name}"?`,
-      message: 'Tasks and repeating tasks made from it keep their own copy of the checklist.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed)
-      deleteMutation.mutate(id, { onSuccess: () => closeEditor('Template deleted') });
   }
 
   return (
@@ -85,14 +73,13 @@ export default function ChecklistTemplateForm({
           />
         )}
       </form.AppField>
-      <ErrorBanner error={deleteMutation.error} />
       {template && (
         <Button
           variant="danger"
           icon="trash-outline"
           label="Delete template"
-          isBusy={deleteMutation.isPending}
-          onPress={() => void confirmDeletion(template)}
+          isBusy={isDeleting}
+          onPress={() => confirmDelete(template)}
         />
       )}
     </FormContent>

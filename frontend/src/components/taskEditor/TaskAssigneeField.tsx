@@ -1,4 +1,4 @@
-/** The assignee of a task, chosen among the members to whom the author may assign. */
+/** The assignee of a task, who is the author, their direct manager or one of their team. */
 
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
@@ -7,7 +7,6 @@ import type { Task } from '../../api';
 import { useMembers } from '../../hooks/useMembers';
 import { useCurrentMember } from '../../hooks/useSession';
 import { isTaskToDo } from '../../utils/taskRules';
-import { canAssignTo } from '../../utils/team';
 import { BoundSelectField } from '../forms/boundFields';
 import { createMemberOption } from '../tasks/taskOptions';
 
@@ -28,11 +27,10 @@ export default function TaskAssigneeField({ task }: TaskAssigneeFieldProps): Rea
   const initialAssigneeId = task?.assigneeId;
 
   const options = useMemo(() => {
-    // A delegation can have moved the task outside the author's team.
-    const candidates =
-      members?.filter(
-        (member) => member.id === initialAssigneeId || canAssignTo(author, member, members),
-      ) ?? [];
+    // `initialAssigneeId` stays a choice because a delegation can move a task outside the team.
+    const candidates = (members ?? []).filter(
+      ({ id, isInMyTeam }) => isInMyTeam || id === author.managerId || id === initialAssigneeId,
+    );
     return [author, ...candidates.filter(({ id }) => id !== author.id)].map(createMemberOption);
   }, [author, initialAssigneeId, members]);
 

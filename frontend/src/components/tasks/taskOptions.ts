@@ -1,6 +1,6 @@
 /** Picker options for the records that a task refers to. */
 
-import type { Member } from '../../services/accountTypes';
+import type { Member } from '../../api';
 import { APP_ROLE_LABELS } from '../../utils/appRoles';
 import type { SelectOption } from '../common/selectOption';
 

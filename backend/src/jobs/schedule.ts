@@ -1,5 +1,7 @@
 /** The background jobs. Each is one idempotent service call. */
 import type { Dependencies } from '../services/context.js';
+import { generateKpiTasks } from '../services/kpis/kpiTasks.js';
+import { generateSeriesTasks } from '../services/series/advanceSeries.js';
 import { markOverdueTasks } from '../services/tasks/markOverdueTasks.js';
 
 export interface JobDefinition {
@@ -10,5 +12,7 @@ export interface JobDefinition {
 }
 
 export const JOBS: JobDefinition[] = [
+  { name: 'generate_series_tasks', cron: '* * * * *', run: generateSeriesTasks },
+  { name: 'generate_kpi_tasks', cron: '* * * * *', run: generateKpiTasks },
   { name: 'mark_overdue_tasks', cron: '* * * * *', run: markOverdueTasks },
 ];

@@ -7,6 +7,8 @@ import { authRoutes } from './auth.js';
 import { collaborationRoutes } from './collaboration.js';
 import { healthRoutes } from './health.js';
 import { jobRoleRoutes } from './jobRoles.js';
+import { kpiResultRoutes } from './kpiResults.js';
+import { kpiRoutes } from './kpis.js';
 import { mediaRoutes } from './media.js';
 import { memberRoutes } from './members.js';
 import { playbookRoutes } from './playbook.js';
@@ -17,6 +19,7 @@ import { reviewRoutes } from './review.js';
 import { taskActionRoutes } from './taskActions.js';
 import { taskAnswerRoutes } from './taskAnswers.js';
 import { taskRoutes } from './tasks.js';
+import { taskSeriesRoutes } from './taskSeries.js';
 import { workspaceRoutes } from './workspaces.js';
 
 // Express matches in order, so the most frequent requests come first.
@@ -28,6 +31,9 @@ export const routes: Route[] = [
   ...reviewRoutes,
   ...notificationRoutes,
   ...mediaRoutes,
+  ...kpiResultRoutes,
+  ...kpiRoutes,
+  ...taskSeriesRoutes,
   ...assetRoutes,
   ...sopRoutes,
   ...sopAcknowledgementRoutes,

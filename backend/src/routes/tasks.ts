@@ -102,7 +102,7 @@ export const taskRoutes = [
       params: idParamsSchema,
       query: deleteTaskQuerySchema,
     },
-    (context, { params }) => deleteTask(context, params.id),
+    (context, { params, query }) => deleteTask(context, params.id, query.scope),
   ),
   defineRoute(
     {

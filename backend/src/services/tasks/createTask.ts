@@ -8,6 +8,7 @@ import { insertFollowers } from '../collaboration/followers.js';
 import type { MemberContext } from '../context.js';
 import { claimIdempotencyKey, generateResourceId } from '../idempotency.js';
 import { assertActiveMembers } from '../members/team.js';
+import { startSeries } from '../series/startSeries.js';
 import { runTransaction, type TransactionHooks } from '../transaction.js';
 import { findTask } from './getTask.js';
 import { recordTaskEvent } from './recordTaskEvent.js';
@@ -21,7 +22,8 @@ async function insertTask(
   input: CreateTaskInput,
 ): Promise<void> {
   const { db, caller, clock } = context;
-  const { assigneeId = caller.id, followerIds = [], checklistItems = [] } = input;
+  const { assigneeId = caller.id, followerIds = [], recurrence = 'none' } = input;
+  const checklistItems = (input.checklistItems ?? []).map(createUnansweredItem);
   await assertCanAssignTo(context, assigneeId);
   await assertActiveMembers(context, 'followerIds', followerIds);
 
@@ -47,8 +49,20 @@ async function insertTask(
     createdAt,
     updatedAt: now,
   };
-  await db.insertInto('tasks').values(task).execute();
-  await insertChecklistItems(db, task, checklistItems.map(createUnansweredItem));
+  const seriesColumns =
+    recurrence !== 'none' &&
+    (await startSeries(context, {
+      ...task,
+      followerIds,
+      checklistItems,
+      recurrence,
+      recurrenceRule: input.recurrenceRule ?? {},
+    }));
+  await db
+    .insertInto('tasks')
+    .values({ ...task, ...seriesColumns })
+    .execute();
+  await insertChecklistItems(db, task, checklistItems);
   await insertFollowers(db, task, followerIds);
   await recordTaskEvent(
     { ...context, performedAt: createdAt },

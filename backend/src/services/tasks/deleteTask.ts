@@ -1,21 +1,27 @@
-/** Deletes a task. Its checklist items, comments, attachments and history cascade. */
+/** Deletes a task, and records it so that its series or KPI does not create it again. */
+import { sql } from 'kysely';
+
 import { assertTaskPermission } from '../../policies/taskPermissions.js';
 import { assertStatusAllows } from '../../policies/taskStatus.js';
+import type { SeriesScope } from '../../schemas/recurrence.js';
 import type { MemberContext } from '../context.js';
-import { publishTaskDeletion } from './changedTasks.js';
-import { writeTask } from './writeTask.js';
+import { recordKpiTaskDeletion } from '../kpis/retireKpiTasks.js';
+import { deleteOccurrence } from '../series/deleteOccurrence.js';
+import { writeTaskAndSeries } from '../series/seriesAccess.js';
+import { deleteMatchingTasks } from './deleteMatchingTasks.js';
 
-export async function deleteTask(context: MemberContext, taskId: string): Promise<void> {
-  await writeTask(context, taskId, {}, async (write) => {
-    const { db, caller, task } = write;
+export async function deleteTask(
+  context: MemberContext,
+  taskId: string,
+  scope: SeriesScope,
+): Promise<void> {
+  await writeTaskAndSeries(context, taskId, {}, async (write, series) => {
+    const { caller, task } = write;
     assertTaskPermission(caller, task, 'canEdit');
     assertStatusAllows(task, 'delete');
 
-    await db
-      .deleteFrom('tasks')
-      .where('workspaceId', '=', task.workspaceId)
-      .where('id', '=', taskId)
-      .execute();
-    publishTaskDeletion(write, task);
+    await deleteMatchingTasks(write, task.workspaceId, sql`id = ${taskId}`);
+    await recordKpiTaskDeletion(write);
+    if (task.seriesId) await deleteOccurrence(write, series, scope);
   });
 }

@@ -3,15 +3,35 @@ import { subDays } from 'date-fns/subDays';
 import { sql, type RawBuilder } from 'kysely';
 
 import type { WorkingSetTask } from '../../schemas/tasks.js';
-import type { MemberContext } from '../context.js';
+import type { Clock, MemberContext } from '../context.js';
 import { IS_UNFINISHED, isDelegatedBy } from './taskExpressions.js';
 import { addPermissions, selectTaskSummaries } from './taskSummaries.js';
 
 const MAX_UNFINISHED_COUNT = 1000;
 const MAX_APPROVED_COUNT = 300;
 const MAX_DELEGATION_COUNT = 300;
+const MAX_SERIES_COUNT = 1000;
 // Reaches back to Monday from any weekday in any time zone.
 const RECENT_DAY_COUNT = 8;
+
+export function isInWorkingSetRange(clock: Clock): RawBuilder<boolean> {
+  return sql`(${IS_UNFINISHED} or tasks.due_at >= ${subDays(clock.now(), RECENT_DAY_COUNT)})`;
+}
+
+/** Ids of the newest task of each series that the caller created or is assigned. */
+function selectNewestSeriesTaskIds({ caller }: MemberContext): RawBuilder<string> {
+  return sql`(
+    select (
+      select id from tasks
+      where workspace_id = task_series.workspace_id and series_id = task_series.id
+      order by period_start desc limit 1
+    )
+    from task_series
+    where workspace_id = ${caller.workspaceId} and stopped_at is null
+      and (creator_id = ${caller.id} or assignee_id = ${caller.id})
+    order by created_at desc limit ${sql.lit(MAX_SERIES_COUNT)}
+  )`;
+}
 
 /** Ids of the matching unfinished tasks nearest to now, and of the recently due approved ones. */
 function selectNearestTaskIds(
@@ -47,13 +67,13 @@ export async function getWorkingSet(context: MemberContext): Promise<{ items: Wo
         union all
         ${selectNearestTaskIds(context, isCreatedForOthers)}
         union all
+        ${selectNewestSeriesTaskIds(context)}
+        union all
         (select task_id from delegations where delegated_by = ${caller.id}
           order by created_at desc limit ${sql.lit(MAX_DELEGATION_COUNT)})
       ))`,
     )
-    .where((eb) =>
-      eb.or([IS_UNFINISHED, eb('dueAt', '>=', subDays(clock.now(), RECENT_DAY_COUNT))]),
-    )
+    .where(isInWorkingSetRange(clock))
     .orderBy('dueAt')
     .orderBy('id')
     .execute();

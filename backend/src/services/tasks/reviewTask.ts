@@ -5,6 +5,9 @@ import { assertStatusAllows } from '../../policies/taskStatus.js';
 import type { ReviewTaskInput } from '../../schemas/taskActions.js';
 import type { Task } from '../../schemas/tasks.js';
 import type { MemberContext } from '../context.js';
+import { insertKpiValue } from '../kpis/kpiValues.js';
+import { advanceAfterApproval } from '../series/advanceSeries.js';
+import { writeTaskAndSeries } from '../series/seriesAccess.js';
 import { findTask } from './getTask.js';
 import { applyTaskChange, writeTask, type TaskWrite } from './writeTask.js';
 
@@ -34,7 +37,11 @@ export async function approveTask(
   taskId: string,
   input: ReviewTaskInput,
 ): Promise<Task | undefined> {
-  await writeTask(context, taskId, input, (write) => applyReview(write, 'approved', input));
+  await writeTaskAndSeries(context, taskId, input, async (write, series) => {
+    await applyReview(write, 'approved', input);
+    await insertKpiValue(write);
+    if (series) await advanceAfterApproval(write, series);
+  });
   return findTask(context, taskId);
 }
 

@@ -10,6 +10,9 @@ import type { UpdateTaskInput, UpdateTaskResult } from '../../schemas/tasks.js';
 import { replaceChecklist } from '../checklists/replaceChecklist.js';
 import { replaceFollowers } from '../collaboration/followers.js';
 import type { MemberContext } from '../context.js';
+import { editSeries, type RecurrenceColumns } from '../series/editSeries.js';
+import { assignItemIds, listLaterTaskEdits } from '../series/laterTaskEdits.js';
+import { writeTaskAndSeries, type LockedSeries } from '../series/seriesAccess.js';
 import { findTask } from './getTask.js';
 import { findSopVersion } from './startTask.js';
 import { assertCanAssignTo } from './taskAccess.js';
@@ -58,19 +61,26 @@ async function getDerivedValues(
 }
 
 /** Returns the overwritten fields. */
-async function applyEdit(write: TaskWrite, input: UpdateTaskInput): Promise<string[]> {
-  const { caller, task } = write;
-  assertTaskPermission(caller, task, 'canEdit');
-  assertStatusAllows(task, 'edit');
-
+async function applyEdit(
+  write: TaskWrite,
+  input: UpdateTaskInput,
+  recurrenceColumns: RecurrenceColumns = {},
+): Promise<string[]> {
+  const { task } = write;
   const columnDiff = diffFields(task, input, EDITABLE_COLUMNS);
   await assertValuesAllowed(write, columnDiff.values);
   const checklistDiff =
     input.checklistItems && (await replaceChecklist(write, input.checklistItems));
   const followerIds = input.followerIds ?? task.followerIds;
   const followerChanges = await replaceFollowers(write, followerIds);
+  const recurrenceDiff = diffFields(task, recurrenceColumns, ['recurrence', 'recurrenceRule']);
 
-  const changes = [...columnDiff.changes, ...(checklistDiff?.changes ?? []), ...followerChanges];
+  const changes = [
+    ...columnDiff.changes,
+    ...recurrenceDiff.changes,
+    ...(checklistDiff?.changes ?? []),
+    ...followerChanges,
+  ];
   if (changes.length === 0) return [];
 
   const overwrittenFields = await findOverwrittenFields(write, {
@@ -80,9 +90,27 @@ async function applyEdit(write: TaskWrite, input: UpdateTaskInput): Promise<stri
   const derivedValues = await getDerivedValues(write, columnDiff.values);
   await applyTaskChange(
     { ...write, task: { ...task, followerIds } },
-    { ...columnDiff.values, ...checklistDiff?.values, ...derivedValues },
+    { ...columnDiff.values, ...recurrenceColumns, ...checklistDiff?.values, ...derivedValues },
     { type: 'edited', changes },
   );
+  return overwrittenFields;
+}
+
+async function editTaskAndSeries(
+  write: TaskWrite,
+  series: LockedSeries | undefined,
+  input: UpdateTaskInput,
+): Promise<string[]> {
+  assertTaskPermission(write.caller, write.task, 'canEdit');
+  assertStatusAllows(write.task, 'edit');
+
+  const overwrittenFields = await applyEdit(write, input, await editSeries(write, series, input));
+  if (series && input.scope === 'future') {
+    const nestedContext = { ...write, idempotencyKey: undefined };
+    for (const { taskId, edit } of await listLaterTaskEdits(write, series, input)) {
+      await writeTask(nestedContext, taskId, edit, (laterWrite) => applyEdit(laterWrite, edit));
+    }
+  }
   return overwrittenFields;
 }
 
@@ -91,8 +119,8 @@ export async function updateTask(
   taskId: string,
   input: UpdateTaskInput,
 ): Promise<UpdateTaskResult | undefined> {
-  const overwrittenFields = await writeTask(context, taskId, input, (write) =>
-    applyEdit(write, input),
+  const overwrittenFields = await writeTaskAndSeries(context, taskId, input, (write, series) =>
+    editTaskAndSeries(write, series, assignItemIds(input)),
   );
   const task = await findTask(context, taskId);
   return task && { ...task, overwrittenFields: overwrittenFields ?? [] };

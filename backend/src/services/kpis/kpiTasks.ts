@@ -1,0 +1,161 @@
+/** Creates the report task of each KPI, member and period. */
+import { sql, type Selectable } from 'kysely';
+
+import type { Database } from '../../db/database.js';
+import type { Kpis } from '../../db/tables.generated.js';
+import { getPeriodStart, shiftPeriod } from '../../policies/calendar.js';
+import { calculateKpiDueAt, isReportingPeriod, isSourceItem } from '../../policies/kpis.js';
+import { createUnansweredItem } from '../checklists/checklistItems.js';
+import type { Dependencies } from '../context.js';
+import { insertGeneratedTasks } from '../generation/insertGeneratedTasks.js';
+import { clearRecurrence, HAS_NO_ACTIVITY } from '../generation/retireTasks.js';
+import { runDueWorkspaces } from '../generation/runDueWorkspaces.js';
+import { lockCalendar, type WorkspaceCalendar } from '../generation/workspaceCalendar.js';
+import { deleteMatchingTasks } from '../tasks/deleteMatchingTasks.js';
+import { runTransaction, type TransactionHooks } from '../transaction.js';
+
+export type KpiRow = Selectable<Kpis>;
+
+interface TaskSelection {
+  periodStart: string;
+  /** Defaults to every member of the KPI's job role. */
+  memberId?: string;
+}
+
+const EARLIEST_PERIOD_START = sql<string | null>`(
+  select min(next_period_start) from kpis where workspace_id = workspaces.id and archived_at is null
+)`;
+
+async function listKpiAssignees(
+  db: Database,
+  kpi: KpiRow,
+  { periodStart, memberId }: TaskSelection,
+): Promise<{ assigneeId: string; creatorId: string }[]> {
+  const { rows } = await sql<{ assigneeId: string; creatorId: string }>`
+    select id as assignee_id, coalesce(manager_id, (
+      select id from members
+      where workspace_id = ${kpi.workspaceId} and app_role = 'admin' and active
+      order by created_at, id limit 1
+    )) as creator_id
+    from members
+    where workspace_id = ${kpi.workspaceId} and job_role_id = ${kpi.jobRoleId} and active
+      and ${memberId ? sql`id = ${memberId}` : sql`true`}
+      and not exists (
+        select from deleted_kpi_tasks
+        where workspace_id = ${kpi.workspaceId} and kpi_id = ${kpi.id}
+          and period_start = ${periodStart} and member_id = members.id
+      )`.execute(db);
+  return rows;
+}
+
+export async function insertKpiTasks(
+  context: Dependencies & TransactionHooks,
+  { timeZone, workingDays }: WorkspaceCalendar,
+  kpi: KpiRow,
+  selection: TaskSelection,
+): Promise<void> {
+  const { periodStart } = selection;
+  if (!isReportingPeriod(kpi.period, periodStart, workingDays)) return;
+
+  const dueAt = calculateKpiDueAt(kpi, periodStart, timeZone);
+  const assignees = await listKpiAssignees(context.db, kpi, selection);
+  await insertGeneratedTasks(context, kpi.workspaceId, [
+    {
+      title: kpi.name,
+      description: '',
+      isPrivate: true,
+      recurrence: kpi.period,
+      recurrenceRule: null,
+      seriesId: null,
+      kpiId: kpi.id,
+      sopId: null,
+      assetId: null,
+      followerIds: [],
+      checklistItems: kpi.checklistItems.map((item, order) => ({
+        ...createUnansweredItem(item, order),
+        isKpiSource: isSourceItem(item, kpi.sourceItemLabel),
+      })),
+      instances: assignees.map((assignee) => ({ ...assignee, periodStart, dueAt })),
+    },
+  ]);
+}
+
+/** Creates the tasks of one KPI for one period. Returns false if no KPI has a period pending. */
+async function generateNextKpiPeriod(
+  context: Dependencies & TransactionHooks,
+  workspaceId: string,
+): Promise<boolean> {
+  const calendar = await lockCalendar(context, workspaceId);
+  const kpi = await context.db
+    .selectFrom('kpis')
+    .selectAll()
+    .where('workspaceId', '=', workspaceId)
+    .where('archivedAt', 'is', null)
+    .where('nextPeriodStart', '<=', calendar.today)
+    .orderBy('nextPeriodStart')
+    .limit(1)
+    .forNoKeyUpdate()
+    .skipLocked()
+    .executeTakeFirst();
+  if (!kpi) return false;
+
+  await insertKpiTasks(context, calendar, kpi, { periodStart: kpi.nextPeriodStart });
+  await context.db
+    .updateTable('kpis')
+    .set({ nextPeriodStart: shiftPeriod(kpi.nextPeriodStart, kpi.period, 1) })
+    .where('workspaceId', '=', workspaceId)
+    .where('id', '=', kpi.id)
+    .execute();
+  return true;
+}
+
+export function generateKpiTasks(dependencies: Dependencies): Promise<void> {
+  return runDueWorkspaces(dependencies, EARLIEST_PERIOD_START, async (workspaceId) => {
+    let hasGenerated: boolean;
+    do {
+      hasGenerated = await runTransaction(dependencies, (transaction) =>
+        generateNextKpiPeriod(transaction, workspaceId),
+      );
+    } while (hasGenerated);
+  });
+}
+
+/**
+ * Call after a member joins, changes job role or is removed. Deletes the untouched tasks of KPIs
+ * that no longer apply, and creates the current tasks of those that do. An active member keeps the
+ * reports that are already overdue.
+ */
+export async function reconcileMemberKpiTasks(
+  context: Dependencies & TransactionHooks,
+  { workspaceId, id: memberId }: { workspaceId: string; id: string },
+): Promise<void> {
+  const { db, clock } = context;
+  const calendar = await lockCalendar(context, workspaceId);
+  const member = await db
+    .selectFrom('members')
+    .select(['active', 'jobRoleId'])
+    .where('workspaceId', '=', workspaceId)
+    .where('id', '=', memberId)
+    .executeTakeFirstOrThrow();
+  const kpis = await db
+    .selectFrom('kpis')
+    .selectAll()
+    .where('workspaceId', '=', workspaceId)
+    .where('archivedAt', 'is', null)
+    .where('jobRoleId', '=', member.active ? member.jobRoleId : null)
+    .execute();
+
+  const isObsolete = sql<boolean>`assignee_id = ${memberId} and kpi_id is not null
+    and kpi_id <> all(${kpis.map((kpi) => kpi.id)})`;
+  const isDeletable = member.active ? sql`due_at >= ${clock.now()}` : sql`true`;
+  await deleteMatchingTasks(
+    context,
+    workspaceId,
+    sql`${isObsolete} and ${isDeletable} and ${HAS_NO_ACTIVITY}`,
+  );
+  await clearRecurrence(context, workspaceId, isObsolete);
+  for (const kpi of kpis) {
+    const periodStart = getPeriodStart(calendar.today, kpi.period);
+    await insertKpiTasks(context, calendar, kpi, { periodStart, memberId });
+  }
+}

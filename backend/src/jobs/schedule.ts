@@ -1,4 +1,5 @@
 /** The background jobs. Each is one idempotent service call. */
+import { applyAllAbsences } from '../services/absences/applyAbsences.js';
 import type { Dependencies } from '../services/context.js';
 import { generateKpiTasks } from '../services/kpis/kpiTasks.js';
 import { generateSeriesTasks } from '../services/series/advanceSeries.js';
@@ -14,5 +15,6 @@ export interface JobDefinition {
 export const JOBS: JobDefinition[] = [
   { name: 'generate_series_tasks', cron: '* * * * *', run: generateSeriesTasks },
   { name: 'generate_kpi_tasks', cron: '* * * * *', run: generateKpiTasks },
+  { name: 'apply_absences', cron: '* * * * *', run: applyAllAbsences },
   { name: 'mark_overdue_tasks', cron: '* * * * *', run: markOverdueTasks },
 ];

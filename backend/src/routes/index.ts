@@ -1,10 +1,12 @@
 /** Every route of the API. */
 import type { Route } from '../http/defineRoute.js';
 import { checklistTemplateRoutes } from './checklistTemplates.js';
+import { absenceRoutes } from './absences.js';
 import { accountRoutes } from './account.js';
 import { assetRoutes } from './assets.js';
 import { authRoutes } from './auth.js';
 import { collaborationRoutes } from './collaboration.js';
+import { faultRoutes } from './faults.js';
 import { healthRoutes } from './health.js';
 import { jobRoleRoutes } from './jobRoles.js';
 import { kpiResultRoutes } from './kpiResults.js';
@@ -30,6 +32,8 @@ export const routes: Route[] = [
   ...taskActionRoutes,
   ...reviewRoutes,
   ...notificationRoutes,
+  ...faultRoutes,
+  ...absenceRoutes,
   ...mediaRoutes,
   ...kpiResultRoutes,
   ...kpiRoutes,

@@ -12,6 +12,7 @@ import {
   timestampInputSchema,
   timestampSchema,
 } from './common.js';
+import { faultReportSchema } from './faults.js';
 import { recurrenceRuleSchema, recurrenceSchema, seriesScopeSchema } from './recurrence.js';
 import { taskQuerySchema } from './taskQueries.js';
 import { fieldWriteSchema, overwrittenFieldsSchema, taskWriteSchema } from './taskWrites.js';
@@ -90,6 +91,10 @@ export const taskSchema = workingSetTaskSchema
     queries: z.array(taskQuerySchema),
     comments: z.array(commentSchema).meta({ description: 'The first page, oldest first.' }),
     commentsNextCursor: z.string().nullable(),
+    faultReports: z
+      .array(faultReportSchema)
+      .optional()
+      .meta({ description: 'Only on the follow-up task of a fault: its 50 newest reports.' }),
   })
   .meta({ id: 'Task' });
 

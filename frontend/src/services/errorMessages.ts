@@ -5,10 +5,14 @@ import { ApiError } from './ApiError';
 const FALLBACK_MESSAGE = 'Something went wrong. Try again.';
 
 const ERROR_MESSAGES: Record<string, string> = {
+  ABSENCE_OVERLAP: 'These dates overlap time away that is already set.',
+  ABSENCE_TOO_EARLY:
+    'Time away can start yesterday at the earliest, or 30 days ago if a manager sets it.',
   ALREADY_EXISTS: 'This already exists.',
   ASSIGNEE_CHANGED: 'This task was given to someone else in the meantime.',
   AUDIO_TOO_LONG: 'A voice note can be up to 2 minutes long.',
   CHECKLIST_INCOMPLETE: 'The checklist has required items that are not filled in.',
+  COVER_AWAY: 'That person is away on some of these dates. Choose someone else to cover.',
   DATABASE_UNAVAILABLE: 'The server is not available right now. Try again in a moment.',
   FORBIDDEN: 'You do not have permission to do this.',
   INTERNAL_ERROR: 'The server had a problem. Try again in a moment.',

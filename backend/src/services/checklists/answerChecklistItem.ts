@@ -6,6 +6,7 @@ import { assertTaskPermission } from '../../policies/taskPermissions.js';
 import { assertStatusAllows } from '../../policies/taskStatus.js';
 import type { AnswerInput, AnswerResult, ChecklistItem } from '../../schemas/checklists.js';
 import type { MemberContext } from '../context.js';
+import { reportFault } from '../faults/reportFault.js';
 import { getReferencedMedia } from '../media/readMedia.js';
 import { getStartValues } from '../tasks/startTask.js';
 import { findOverwrittenFields } from '../tasks/taskHistory.js';
@@ -73,6 +74,7 @@ async function applyAnswer(
     },
     { type: 'item_answered', subjectId: itemId, subjectLabel: item.label, changes },
   );
+  await reportFault(write, oldItem, item);
   return { ...item, ...versions, overwrittenFields };
 }
 

@@ -14,6 +14,7 @@ export interface NewNotification {
   type: NotificationType;
   title: string;
   body: string;
+  id?: string;
   taskId?: string;
   eventType?: TaskEvent['type'];
   sopId?: string;
@@ -44,15 +45,16 @@ function buildInsert(
 ): RawBuilder<InsertedNotification> {
   return sql`
     insert into notifications (
-      workspace_id, member_id, type, title, body, task_id, event_type, sop_id, created_at,
+      workspace_id, member_id, id, type, title, body, task_id, event_type, sop_id, created_at,
       push_due_at
     )
-    select input.*, ${now}, (
-      select ${now}::timestamptz from sessions join push_tokens on session_id = sessions.id
-      where account_id = recipient.auth_uid limit 1
-    )
+    select "workspaceId", "memberId", coalesce(id, gen_random_uuid()), type, title, body, "taskId",
+      "eventType", "sopId", ${now}, (
+        select ${now}::timestamptz from sessions join push_tokens on session_id = sessions.id
+        where account_id = recipient.auth_uid limit 1
+      )
     from jsonb_to_recordset(${toJsonb(notifications)}) as input (
-      "workspaceId" uuid, "memberId" uuid, type notification_type, title text, body text,
+      "workspaceId" uuid, "memberId" uuid, id uuid, type notification_type, title text, body text,
       "taskId" uuid, "eventType" task_event_type, "sopId" uuid
     ), lateral (
       select auth_uid from members

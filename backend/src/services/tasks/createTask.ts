@@ -3,6 +3,7 @@ import { clamp } from 'date-fns/clamp';
 import { subDays } from 'date-fns/subDays';
 
 import type { CreateTaskInput, Task } from '../../schemas/tasks.js';
+import { applyAbsences } from '../absences/applyAbsences.js';
 import { createUnansweredItem, insertChecklistItems } from '../checklists/checklistItems.js';
 import { insertFollowers } from '../collaboration/followers.js';
 import type { MemberContext } from '../context.js';
@@ -24,7 +25,7 @@ async function insertTask(
   const { db, caller, clock } = context;
   const { assigneeId = caller.id, followerIds = [], recurrence = 'none' } = input;
   const checklistItems = (input.checklistItems ?? []).map(createUnansweredItem);
-  await assertCanAssignTo(context, assigneeId);
+  const { hasAbsence } = await assertCanAssignTo(context, assigneeId);
   await assertActiveMembers(context, 'followerIds', followerIds);
 
   // A task created offline keeps the device's time, because later events cannot precede it.
@@ -69,6 +70,7 @@ async function insertTask(
     { ...task, followerIds },
     { type: 'created' },
   );
+  if (hasAbsence) await applyAbsences(context, [assigneeId]);
 }
 
 export async function createTask(

@@ -10,6 +10,7 @@ import { DEFAULT_PAGE_SIZE } from '../../schemas/common.js';
 import type { TaskQuery } from '../../schemas/taskQueries.js';
 import type { Task } from '../../schemas/tasks.js';
 import type { MemberContext } from '../context.js';
+import { FAULT_REPORTS, parseFaultReport } from '../faults/faultReports.js';
 import { FOLLOWER_IDS, isDelegatedBy } from './taskExpressions.js';
 import { addPermissions, selectTaskSummaries } from './taskSummaries.js';
 
@@ -93,6 +94,7 @@ export async function findTasks(context: MemberContext, taskIds: string[]): Prom
       ATTACHMENTS.as('attachments'),
       QUERIES.as('queries'),
       COMMENTS.as('comments'),
+      FAULT_REPORTS.as('faultReports'),
     ])
     .where(isAnyOf('tasks.id', taskIds))
     .execute();
@@ -112,6 +114,7 @@ export async function findTasks(context: MemberContext, taskIds: string[]): Prom
       })),
       comments: commentPage.items.map(parseCreatedAt),
       commentsNextCursor: commentPage.nextCursor,
+      faultReports: row.faultReports?.map(parseFaultReport),
     };
   });
 }

@@ -1,5 +1,5 @@
 /** Records a change in a task's history, notifies its participants and emits the socket event. */
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import { toJsonb } from '../../db/expressions.js';
 import type { Statement } from '../../db/statements.js';
@@ -39,7 +39,7 @@ export function buildEventInsert(
   { caller, session, clock, performedAt }: EventContext,
   task: Pick<ChangedTask, 'id' | 'version'>,
   { type, subjectId = null, subjectLabel = null, note = null, changes = [] }: NewTaskEvent,
-): Statement {
+): RawBuilder<unknown> {
   return sql`
     insert into task_events (
       workspace_id, task_id, version, type, actor_id, session_id, subject_id, subject_label, note,

@@ -1,6 +1,7 @@
 /** Checks on who may see a task and who may be given one. */
 import type { Database } from '../../db/database.js';
 import { createFieldError } from '../../errors.js';
+import { hasRecentAbsence } from '../absences/absenceExpressions.js';
 import type { MemberContext } from '../context.js';
 import { isManagedBy, type Viewer } from '../members/team.js';
 import { createTaskNotFoundError } from './getTask.js';
@@ -28,13 +29,14 @@ export async function assertTaskVisible(
  * `for update`, either refuse this write or find its task for the handover.
  */
 export async function lockAssignee(
-  { db, caller }: MemberContext,
+  { db, caller, clock }: MemberContext,
   field: string,
   memberId: string,
-): Promise<{ isManaged: boolean }> {
+): Promise<{ isManaged: boolean; hasAbsence: boolean }> {
   const member = await db
     .selectFrom('members')
     .select(isManagedBy(caller, 'members.id').as('isManaged'))
+    .select(hasRecentAbsence(memberId, clock.now()).as('hasAbsence'))
     .where('workspaceId', '=', caller.workspaceId)
     .where('id', '=', memberId)
     .where('active', '=', true)
@@ -50,10 +52,13 @@ export async function lockAssignee(
 }
 
 /** A member assigns tasks to themselves, their direct manager or their team. */
-export async function assertCanAssignTo(context: MemberContext, assigneeId: string): Promise<void> {
+export async function assertCanAssignTo(
+  context: MemberContext,
+  assigneeId: string,
+): Promise<{ hasAbsence?: boolean }> {
   const { caller } = context;
-  if (assigneeId === caller.id) return;
-  const { isManaged } = await lockAssignee(context, 'assigneeId', assigneeId);
+  if (assigneeId === caller.id) return {};
+  const { isManaged, hasAbsence } = await lockAssignee(context, 'assigneeId', assigneeId);
   if (!isManaged && assigneeId !== caller.managerId) {
     throw createFieldError(
       'FORBIDDEN',
@@ -61,4 +66,5 @@ export async function assertCanAssignTo(context: MemberContext, assigneeId: stri
       `assigneeId ${assigneeId} is not the caller, their direct manager or in their team`,
     );
   }
+  return { hasAbsence };
 }

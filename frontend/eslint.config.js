@@ -46,7 +46,7 @@ module.exports = defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescriptEslint.configs.strictTypeChecked],
-    languageOptions: { parserOptions: { projectService: true } },
+    languageOptions: { parserOptions: { project: './tsconfig.json' } },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

@@ -43,6 +43,7 @@ create table sop_steps (
   foreign key (workspace_id, media_key) references media initially deferred
 );
 
+create index sop_steps_id_index on sop_steps (workspace_id, id);
 create index sop_steps_media_key_index on sop_steps (workspace_id, media_key)
   where media_key is not null;
 

@@ -1,7 +1,10 @@
 /** SOPs and their versions. */
+import { z } from 'zod';
+
 import { defineRoute } from '../http/defineRoute.js';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '../schemas/common.js';
 import {
+  capturedStepSchema,
   createSopSchema,
   sopSchema,
   sopSummarySchema,
@@ -11,6 +14,7 @@ import {
   sopVersionSummarySchema,
   updateSopSchema,
 } from '../schemas/sops.js';
+import { listCapturedSteps } from '../services/sops/capturedSteps.js';
 import { deleteSop, getSopUsage } from '../services/sops/deleteSop.js';
 import { getSop, listSops } from '../services/sops/readSops.js';
 import { createSop, updateSop } from '../services/sops/saveSop.js';
@@ -110,5 +114,16 @@ export const sopRoutes = [
       params: idParamsSchema,
     },
     (context, { params }) => deleteSop(context, params.id),
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/tasks/:id/captured-steps',
+      operationId: 'listCapturedSteps',
+      summary: "List the SOP steps to which a task's attachments belong",
+      params: idParamsSchema,
+      response: z.object({ items: z.array(capturedStepSchema) }),
+    },
+    async (context, { params }) => ({ items: await listCapturedSteps(context, params.id) }),
   ),
 ];

@@ -25,6 +25,11 @@ const sopStepSchema = z
   })
   .meta({ id: 'SopStep' });
 
+export const capturedStepSchema = sopStepSchema
+  .pick({ id: true, order: true, text: true })
+  .extend({ sopTitle: z.string() })
+  .meta({ id: 'CapturedStep' });
+
 export const sopSummarySchema = z
   .object({
     id: z.string(),
@@ -115,6 +120,7 @@ export const updateSopSchema = editableFieldsSchema
 
 export type SopStep = z.output<typeof sopStepSchema>;
 export type SopStepInput = z.output<typeof sopStepInputSchema>;
+export type CapturedStep = z.output<typeof capturedStepSchema>;
 export type SopSummary = z.output<typeof sopSummarySchema>;
 export type Sop = z.output<typeof sopSchema>;
 export type SopVersionSummary = z.output<typeof sopVersionSummarySchema>;

@@ -53,6 +53,7 @@ export const taskSummarySchema = z
     kpiId: z.string().nullable(),
     periodStart: z.string().nullable(),
     sopId: z.string().nullable(),
+    sopVersion: z.int().nullable(),
     assetId: z.string().nullable(),
     submittedAt: timestampSchema.nullable(),
     isNotDone: z.boolean(),
@@ -76,7 +77,6 @@ export const taskSchema = workingSetTaskSchema
   .extend({
     description: z.string(),
     parentTaskId: z.string().nullable(),
-    sopVersion: z.int().nullable(),
     startedAt: timestampSchema.nullable(),
     submittedNote: z.string().nullable(),
     notDoneReason: z.string().nullable(),

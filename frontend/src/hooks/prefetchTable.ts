@@ -3,9 +3,11 @@ import type { Prefetcher } from '../sync/cache/ReferencePrefetcher';
 import { prefetchAssets } from './useAssets';
 import { prefetchChecklistTemplates } from './useChecklistTemplates';
 import { prefetchMembers } from './useMembers';
+import { prefetchPlaybookPages } from './usePlaybook';
 
 export const PREFETCH_TABLE: readonly Prefetcher[] = [
   prefetchMembers,
   prefetchAssets,
   prefetchChecklistTemplates,
+  prefetchPlaybookPages,
 ];

@@ -1,4 +1,4 @@
-/** The SOP library, one SOP and its versions, and the writes of the SOP editor. */
+/** The SOP library, and one SOP with its versions. */
 import {
   useInfiniteQuery,
   useQuery,
@@ -15,6 +15,11 @@ import { invalidateRolesAndSops, SOP_LIST_KEY } from './contentQueryKeys';
 import { createSopQuery, createSopVersionQuery, type SopContent } from './sopQueries';
 import { useApi } from './useApi';
 import { useConfirmedDelete, type ConfirmedDelete } from './useConfirmedDelete';
+import { useCurrentMember } from './useSession';
+
+export function useCanEditSops(): boolean {
+  return useCurrentMember().appRole !== 'employee';
+}
 
 /** By title. */
 export function useSops(): UseQueryResult<SopSummary[]> {

@@ -3,6 +3,7 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ReactElement } from 'react';
 
+import SopPrefetcher from '../components/sops/SopPrefetcher';
 import { useTheme } from '../context/WorkspaceThemeContext';
 import DrawerContent from './DrawerContent';
 import MainTabs from './MainTabs';
@@ -13,17 +14,22 @@ const Drawer = createDrawerNavigator<DrawerParamList>();
 export default function MainDrawer(): ReactElement {
   const { colors, media } = useTheme();
   return (
-    <Drawer.Navigator
-      drawerContent={({ navigation }) => <DrawerContent onClose={() => navigation.closeDrawer()} />}
-      screenOptions={{
-        headerShown: false,
-        drawerType: 'front',
-        drawerStyle: { width: 280, backgroundColor: colors.page },
-        overlayStyle: { backgroundColor: media.scrim },
-        overlayAccessibilityLabel: 'Close menu',
-      }}
-    >
-      <Drawer.Screen name="Tabs" component={MainTabs} />
-    </Drawer.Navigator>
+    <>
+      <SopPrefetcher />
+      <Drawer.Navigator
+        drawerContent={({ navigation }) => (
+          <DrawerContent onClose={() => navigation.closeDrawer()} />
+        )}
+        screenOptions={{
+          headerShown: false,
+          drawerType: 'front',
+          drawerStyle: { width: 280, backgroundColor: colors.page },
+          overlayStyle: { backgroundColor: media.scrim },
+          overlayAccessibilityLabel: 'Close menu',
+        }}
+      >
+        <Drawer.Screen name="Tabs" component={MainTabs} />
+      </Drawer.Navigator>
+    </>
   );
 }

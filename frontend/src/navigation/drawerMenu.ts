@@ -16,6 +16,7 @@ const DRAWER_SECTIONS: DrawerSection[] = [
     appRoles: ['employee', 'manager', 'admin'],
     items: [
       { label: 'All tasks', icon: 'albums-outline', route: 'AllTasks' },
+      { label: 'SOPs', icon: 'footsteps-outline', route: 'SopLibrary' },
       { label: 'Assets', icon: 'cube-outline', route: 'Assets' },
     ],
   },

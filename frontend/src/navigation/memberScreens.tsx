@@ -1,11 +1,13 @@
 /** The stack screens of a workspace member, collected from each area. */
 
 import { ASSET_SCREENS, type AssetParamList } from './areas/assetScreens';
+import { CONTENT_SCREENS, type ContentParamList } from './areas/contentScreens';
 import { SETTINGS_SCREENS, type SettingsParamList } from './areas/settingsScreens';
 import { TASK_SCREENS, type TaskParamList } from './areas/taskScreens';
 import { TASK_DETAIL_SCREENS, type TaskDetailParamList } from './areas/taskDetailScreens';
 
 export type MemberParamList = AssetParamList &
+  ContentParamList &
   SettingsParamList &
   TaskParamList &
   TaskDetailParamList;
@@ -13,6 +15,7 @@ export type MemberParamList = AssetParamList &
 export const MEMBER_SCREENS = (
   <>
     {ASSET_SCREENS}
+    {CONTENT_SCREENS}
     {SETTINGS_SCREENS}
     {TASK_SCREENS}
     {TASK_DETAIL_SCREENS}

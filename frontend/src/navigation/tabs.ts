@@ -3,6 +3,8 @@
 import type { ComponentType } from 'react';
 
 import type { IconName } from '../components/common/Icon';
+import PlaybookScreen from '../screens/playbook/PlaybookScreen';
+import MyRoleScreen from '../screens/roles/MyRoleScreen';
 import TasksScreen from '../screens/tasks/TasksScreen';
 import type { TabParamList } from './types';
 
@@ -21,5 +23,19 @@ export const TABS: TabDefinition[] = [
     icon: 'checkbox-outline',
     selectedIcon: 'checkbox',
     component: TasksScreen,
+  },
+  {
+    name: 'MyRole',
+    label: 'My role',
+    icon: 'id-card-outline',
+    selectedIcon: 'id-card',
+    component: MyRoleScreen,
+  },
+  {
+    name: 'Playbook',
+    label: 'Playbook',
+    icon: 'book-outline',
+    selectedIcon: 'book',
+    component: PlaybookScreen,
   },
 ];

@@ -33,11 +33,13 @@ const ERROR_MESSAGES: Record<string, string> = {
   QUERY_ALREADY_RESOLVED: 'Someone has already resolved this query.',
   REPORT_TOO_LARGE: 'This report is too large. Choose a shorter range, one person, or CSV.',
   SERIES_STOPPED: 'This task no longer repeats.',
+  SOP_WITHOUT_JOB_ROLE: 'Link this SOP to an activity of a job role first.',
   SUBMISSION_CHANGED: 'This task was submitted again. Review the new submission.',
   TASK_NOT_FOUND: 'This task was deleted, or you no longer have access to it.',
   UNAUTHENTICATED: 'You were signed out. Sign in again to continue.',
   UNSUPPORTED_MEDIA: 'That kind of file cannot be used. Try another.',
   VALIDATION_FAILED: 'Some of the details are not valid. Check them and try again.',
+  VERSION_CONFLICT: 'Someone saved a newer version in the meantime.',
 } satisfies Partial<Record<ErrorCode | 'NO_CONNECTION', string>>;
 
 export function getMessageForCode(code: string): string {

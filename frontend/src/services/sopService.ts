@@ -1,5 +1,6 @@
 /** Endpoints of SOPs, their versions and their acknowledgements. */
 import type {
+  CapturedStep,
   CreateSopInput,
   Sop,
   SopAcknowledgement,
@@ -75,4 +76,8 @@ export async function listSopAcknowledgements(
 ): Promise<Page<SopAcknowledgement>> {
   return (await api.get<Page<SopAcknowledgement>>(`/sops/${sopId}/acknowledgements`, { params }))
     .data;
+}
+
+export async function listCapturedSteps(api: ApiClient, taskId: string): Promise<CapturedStep[]> {
+  return (await api.get<{ items: CapturedStep[] }>(`/tasks/${taskId}/captured-steps`)).data.items;
 }

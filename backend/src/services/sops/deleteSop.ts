@@ -14,17 +14,25 @@ const JOB_ROLE_NAMES = sql<string[]>`array(
   order by name
 )`;
 
-const UNFINISHED_TASKS = sql`tasks
+const UNFINISHED_TASK_COUNT = sql<number>`(
+  select count(*) from tasks
   where (tasks.workspace_id, tasks.sop_id) = (sops.workspace_id, sops.id)
-    and tasks.status in ('open', 'in_progress', 'overdue', 'returned', 'submitted')`;
+    and status in ('open', 'in_progress', 'overdue', 'returned', 'submitted')
+)`;
+
+const SERIES_COUNT = sql<number>`(
+  select count(*) from task_series
+  where (task_series.workspace_id, task_series.sop_id) = (sops.workspace_id, sops.id)
+    and stopped_at is null
+)`;
 
 export function getSopUsage({ db, caller }: MemberContext, id: string): Promise<SopUsage> {
   return db
     .selectFrom('sops')
     .select([
       JOB_ROLE_NAMES.as('jobRoleNames'),
-      sql<number>`(select count(*) from ${UNFINISHED_TASKS})`.as('unfinishedTaskCount'),
-      sql<number>`(select count(distinct series_id) from ${UNFINISHED_TASKS})`.as('seriesCount'),
+      UNFINISHED_TASK_COUNT.as('unfinishedTaskCount'),
+      SERIES_COUNT.as('seriesCount'),
     ])
     .where('workspaceId', '=', caller.workspaceId)
     .where('id', '=', id)
@@ -42,6 +50,12 @@ export function deleteSop(context: MemberContext, id: string): Promise<void> {
       .set({ deletedAt: clock.now(), requiredVersion: null })
       .where('workspaceId', '=', caller.workspaceId)
       .where('id', '=', id)
+      .execute();
+    await db
+      .updateTable('taskSeries')
+      .set({ sopId: null })
+      .where('workspaceId', '=', caller.workspaceId)
+      .where('sopId', '=', id)
       .execute();
   });
 }

@@ -9,7 +9,8 @@ import { idSchema, type PageQuery } from '../../schemas/common.js';
 import type { SopAcknowledgement } from '../../schemas/sopAcknowledgements.js';
 import type { Sop } from '../../schemas/sops.js';
 import type { MemberContext } from '../context.js';
-import { runTransaction } from '../transaction.js';
+import { createNotifications } from '../notifications/createNotifications.js';
+import { runTransaction, type TransactionHooks } from '../transaction.js';
 import { getSop, lockSop } from './readSops.js';
 import { JOB_ROLE_IDS } from './sopExpressions.js';
 
@@ -21,6 +22,32 @@ async function listJobRoleIds({ db, caller }: MemberContext, sopId: string): Pro
     .where('id', '=', sopId)
     .executeTakeFirstOrThrow();
   return jobRoleIds;
+}
+
+async function notifyMembers(
+  context: MemberContext & TransactionHooks,
+  sop: Sop,
+  jobRoleIds: string[],
+): Promise<void> {
+  const { db, caller } = context;
+  const recipients = await db
+    .selectFrom('members')
+    .select(['workspaceId', 'id as memberId'])
+    .where('workspaceId', '=', caller.workspaceId)
+    .where(isAnyOf('jobRoleId', jobRoleIds))
+    .where('id', '<>', caller.id)
+    .execute();
+  const body = `${caller.displayName} asks you to read and confirm version ${sop.version}`;
+  await createNotifications(
+    context,
+    recipients.map((recipient) => ({
+      ...recipient,
+      type: 'sop',
+      sopId: sop.id,
+      title: sop.title,
+      body,
+    })),
+  );
 }
 
 /** A repeated request for the same version changes nothing and notifies nobody. */
@@ -47,6 +74,7 @@ export function requestSopAcknowledgement(
       .where('workspaceId', '=', context.caller.workspaceId)
       .where('id', '=', sopId)
       .execute();
+    await notifyMembers(transaction, sop, jobRoleIds);
     return getSop(transaction, sopId);
   });
 }

@@ -79,7 +79,6 @@ export async function findTasks(context: MemberContext, taskIds: string[]): Prom
     .select([
       'description',
       'parentTaskId',
-      'sopVersion',
       'startedAt',
       'submittedNote',
       'notDoneReason',

@@ -30,6 +30,7 @@ export function selectTaskSummaries({ db, caller }: MemberContext): TaskSummaryQ
       'tasks.kpiId',
       'tasks.periodStart',
       'tasks.sopId',
+      'tasks.sopVersion',
       'tasks.assetId',
       'tasks.submittedAt',
       'tasks.checklistItemCount',

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import type { Task } from '../../api';
 import TaskAssetLink from '../assets/TaskAssetLink';
 import Column from '../common/Column';
+import TaskSopLink from '../sops/TaskSopLink';
 import ReviewNotice from './ReviewNotice';
 import TaskFieldsCard from './TaskFieldsCard';
 
@@ -20,6 +21,7 @@ export default function SectionsAboveChecklist({
       <ReviewNotice task={task} />
       <TaskFieldsCard task={task} />
       <TaskAssetLink assetId={task.assetId} />
+      <TaskSopLink task={task} />
     </Column>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import type { Task } from '../../api';
 import Column from '../common/Column';
+import TaskCapturesSection from '../sops/TaskCapturesSection';
 import SubmissionSection from './SubmissionSection';
 
 interface SectionsBelowChecklistProps {
@@ -15,6 +16,7 @@ export default function SectionsBelowChecklist({
 }: SectionsBelowChecklistProps): ReactElement {
   return (
     <Column>
+      <TaskCapturesSection task={task} />
       <SubmissionSection task={task} />
     </Column>
   );

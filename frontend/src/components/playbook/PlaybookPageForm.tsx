@@ -1,0 +1,118 @@
+/** The title, section and rich text of a playbook page, with Save. */
+
+import { useSelector } from '@tanstack/react-form';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardController,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
+
+import type { PlaybookPage } from '../../api';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCloseEditor } from '../../hooks/useCloseEditor';
+import { useSavePlaybookPage } from '../../hooks/usePlaybook';
+import { SPACING } from '../../styles/tokens';
+import { createPlaybookPageValues, PLAYBOOK_PAGE_SCHEMA } from '../../utils/playbookForm';
+import Banner from '../common/Banner';
+import Button from '../common/Button';
+import Column from '../common/Column';
+import ScreenFooter from '../common/ScreenFooter';
+import { createValidationOptions, useAppForm } from '../forms/useAppForm';
+import VersionConflictFooter from '../forms/VersionConflictFooter';
+import RichTextEditor from './RichTextEditor';
+import SectionPicker from './SectionPicker';
+
+interface PlaybookPageFormProps {
+  page?: PlaybookPage;
+}
+
+export default function PlaybookPageForm({ page }: PlaybookPageFormProps): ReactElement {
+  const navigation = useAppNavigation();
+  const saveMutation = useSavePlaybookPage(page?.id);
+  const form = useAppForm({
+    defaultValues: createPlaybookPageValues(page),
+    ...createValidationOptions(PLAYBOOK_PAGE_SCHEMA),
+    onSubmit: ({ value }) =>
+      saveMutation.mutate(value, { onSuccess: () => closeEditor('Page saved') }),
+  });
+  const closeEditor = useCloseEditor(useSelector(form.store, (state) => !state.isDefaultValue));
+  const baseVersion = useSelector(form.store, (state) => state.values.baseVersion);
+  const hasConflict =
+    page && page.version !== baseVersion && (saveMutation.isIdle || saveMutation.isError);
+
+  // The keyboard leaves too little room for everything, so the fields hide while the body is edited.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const [isFieldFocused, setIsFieldFocused] = useState(false);
+  const focusHandlers = {
+    onFocus: () => setIsFieldFocused(true),
+    onBlur: () => setIsFieldFocused(false),
+  };
+
+  const actions = hasConflict ? (
+    <VersionConflictFooter
+      onViewNewer={() => navigation.push('PlaybookPage', { pageId: page.id })}
+      onKeepEdit={() => {
+        saveMutation.reset();
+        form.setFieldValue('baseVersion', page.version);
+      }}
+    />
+  ) : (
+    <form.AppForm>
+      <form.SaveFooter label="Save page" mutation={saveMutation} />
+    </form.AppForm>
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.form}>
+      <Column style={isKeyboardVisible && !isFieldFocused ? styles.collapsedFields : styles.fields}>
+        <form.AppField name="title">
+          {(field) => (
+            <field.TextField label="Title" placeholder="Reporting an accident" {...focusHandlers} />
+          )}
+        </form.AppField>
+        <form.AppField name="section">
+          {(field) => (
+            <field.TextField
+              label="Section"
+              placeholder="Safety"
+              trailing={<SectionPicker value={field.state.value} onChange={field.handleChange} />}
+              {...focusHandlers}
+            />
+          )}
+        </form.AppField>
+      </Column>
+      <form.AppField name="bodyHtml">
+        {({ state, handleChange }) => (
+          <>
+            {/* The key loads the body again when a refetch replaces an untouched, cached page. */}
+            <RichTextEditor key={baseVersion} initialHtml={state.value} onChange={handleChange} />
+            {state.meta.errors[0] && (
+              <Banner variant="bar" tone="error" message={state.meta.errors[0].message} />
+            )}
+          </>
+        )}
+      </form.AppField>
+      {isKeyboardVisible ? (
+        <Button
+          variant="ghost"
+          size="small"
+          icon="chevron-down"
+          label="Done typing"
+          onPress={() => void KeyboardController.dismiss()}
+        />
+      ) : (
+        <ScreenFooter>{actions}</ScreenFooter>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flex: 1 },
+  fields: { padding: SPACING.lg },
+  // Unlike `display: 'none'`, this keeps the native inputs, so focus can move between them.
+  collapsedFields: { height: StyleSheet.hairlineWidth, overflow: 'hidden' },
+});

@@ -1,0 +1,38 @@
+/** Tells a member without a job role whom to ask, or an Admin where to set one up. */
+
+import type { ReactElement } from 'react';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMembers } from '../../hooks/useMembers';
+import { useCurrentMember } from '../../hooks/useSession';
+import EmptyState from '../common/EmptyState';
+
+const MAX_ADMIN_NAME_COUNT = 2;
+
+export default function NoRoleState(): ReactElement {
+  const navigation = useAppNavigation();
+  const isAdmin = useCurrentMember().appRole === 'admin';
+  const { data: members = [] } = useMembers();
+  const adminNames = members
+    .filter((member) => member.appRole === 'admin')
+    .slice(0, MAX_ADMIN_NAME_COUNT)
+    .map((member) => member.displayName)
+    .join(' or ');
+
+  return (
+    <EmptyState
+      icon="id-card-outline"
+      title="You have no job role yet"
+      hint={
+        isAdmin
+          ? 'Create job roles, then give one to each person under Members.'
+          : `Ask ${adminNames || 'an Admin'} to give you one. Your responsibilities, SOPs and skills will show here.`
+      }
+      action={
+        isAdmin
+          ? { label: 'Open job roles', onPress: () => navigation.navigate('JobRoles') }
+          : undefined
+      }
+    />
+  );
+}

@@ -26,7 +26,7 @@ function rejectContent(cause?: unknown): never {
 }
 
 /** The output is upright and has no metadata. */
-function resizePhoto(content: Buffer, edgePx: number): Promise<Buffer> {
+export function resizePhoto(content: Buffer, edgePx: number): Promise<Buffer> {
   return sharp(content, { autoOrient: true, failOn: 'error' })
     .resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })

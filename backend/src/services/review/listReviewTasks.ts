@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 
 import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
-import type { ChecklistItem } from '../../schemas/checklists.js';
 import { idSchema, timestampInputSchema } from '../../schemas/common.js';
 import {
   MAX_REVIEW_EXCERPT_LENGTH,
@@ -11,8 +10,8 @@ import {
   type ReviewTask,
   type ReviewTaskFilters,
 } from '../../schemas/review.js';
+import { selectValues, VALUE_COUNT } from '../checklists/submittedValues.js';
 import type { MemberContext } from '../context.js';
-import { CHECKLIST_ITEM_COLUMNS } from '../tasks/getTask.js';
 import { addPermissions, selectTaskSummaries } from '../tasks/taskSummaries.js';
 import { isAssignedToDirectReport, isReviewableBy } from './reviewScopes.js';
 
@@ -22,18 +21,6 @@ const NOTE_EXCERPT = sql<string | null>`left(
   coalesce(not_done_reason, submitted_note), ${sql.lit(MAX_REVIEW_EXCERPT_LENGTH)}
 )`;
 
-// Submit requires a note on every failed check, skipped check and flagged reading.
-const VALUES = sql<
-  (ChecklistItem & { totalCount: number })[]
->`(select coalesce(json_agg(item), '[]') from (
-  select ${CHECKLIST_ITEM_COLUMNS}, count(*) over () as "totalCount"
-  from checklist_items
-  where workspace_id = tasks.workspace_id and task_id = tasks.id
-    and (number_value is not null or result <> 'pass')
-  order by is_kpi_source desc, note is null, "order"
-  limit ${sql.lit(MAX_REVIEW_VALUE_COUNT)}
-) item)`;
-
 const cursorSchema = z.tuple([timestampInputSchema, idSchema]);
 
 export async function listReviewTasks(
@@ -41,7 +28,11 @@ export async function listReviewTasks(
   { scope, cursor, limit }: ReviewTaskFilters,
 ): Promise<Page<ReviewTask>> {
   let query = selectTaskSummaries(context)
-    .select([NOTE_EXCERPT.as('noteExcerpt'), VALUES.as('values')])
+    .select([
+      NOTE_EXCERPT.as('noteExcerpt'),
+      selectValues(MAX_REVIEW_VALUE_COUNT).as('values'),
+      VALUE_COUNT.as('valueCount'),
+    ])
     .where('status', '=', sql.lit('submitted'))
     .where(SCOPE_PREDICATES[scope](context.caller));
   if (cursor) {
@@ -55,9 +46,6 @@ export async function listReviewTasks(
     .orderBy('id')
     .limit(limit + 1)
     .execute();
-  const tasks = rows.map((row) => ({
-    ...addPermissions(context.caller, row),
-    valueCount: row.values[0]?.totalCount ?? 0,
-  }));
+  const tasks = rows.map((row) => addPermissions(context.caller, row));
   return createPage(tasks, limit, (task) => [task.submittedAt, task.id]);
 }

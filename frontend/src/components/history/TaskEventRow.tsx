@@ -8,13 +8,13 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMemberLookup } from '../../hooks/useMembers';
 import { SPACING } from '../../styles/tokens';
+import { getEventAppearance } from '../../utils/taskEventTypes';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
 import IconLabel from '../common/IconLabel';
 import IconTile from '../common/IconTile';
 import Row from '../common/Row';
 import { describeFieldChange } from './describeFieldChange';
-import { getEventAppearance } from './taskEventTypes';
 
 interface TaskEventRowProps {
   event: TaskEvent;

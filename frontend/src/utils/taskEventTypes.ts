@@ -1,8 +1,8 @@
 /** The words, icon and tone of each type of task event. */
 
-import type { TaskEvent, TaskEventType } from '../../api';
-import type { Tone } from '../../styles/theme';
-import type { IconName } from '../common/Icon';
+import type { TaskEvent, TaskEventType } from '../api';
+import type { Tone } from '../styles/theme';
+import type { IconName } from '../components/common/Icon';
 
 interface EventAppearance {
   title: string;
@@ -10,7 +10,7 @@ interface EventAppearance {
   tone: Tone;
 }
 
-const EVENT_TYPES: Record<TaskEventType, EventAppearance> = {
+export const TASK_EVENT_TYPES: Record<TaskEventType, EventAppearance> = {
   created: { title: 'Created', icon: 'add', tone: 'neutral' },
   edited: { title: 'Edited', icon: 'pencil-outline', tone: 'neutral' },
   started: { title: 'Started', icon: 'play-outline', tone: 'info' },
@@ -37,7 +37,7 @@ const EVENT_TYPES: Record<TaskEventType, EventAppearance> = {
 };
 
 export function getEventAppearance({ type, subjectLabel }: TaskEvent): EventAppearance {
-  const appearance = EVENT_TYPES[type];
+  const appearance = TASK_EVENT_TYPES[type];
   if (subjectLabel === null) return appearance;
   return {
     ...appearance,

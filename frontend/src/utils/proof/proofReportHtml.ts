@@ -1,0 +1,90 @@
+/** The PDF of an asset or a series over a date range: one row per expected check. */
+
+import type { ProofReport, ProofRow, Workspace } from '../../api';
+import { formatCount, formatDate } from '../formatters';
+import { html } from '../html';
+import type { HtmlFragment } from '../html';
+import { renderReportDocument } from '../reportDocument';
+import {
+  formatLocalTime,
+  PROOF_CSS,
+  renderAnswer,
+  renderFooter,
+  renderOutcome,
+  renderSecondaryLine,
+  renderTable,
+} from './proofFragments';
+import { countOutcome } from './proofOutcomes';
+
+const COLUMN_WIDTHS = { Due: 13, Result: 12, Check: 33, Who: 24, Approved: 18 };
+
+/** Omits the date when it is the row's own. */
+function formatRowTime(localTime: string, { dueAt }: ProofRow): string {
+  return localTime.startsWith(dueAt.slice(0, 10))
+    ? localTime.slice(11)
+    : formatLocalTime(localTime);
+}
+
+function describePhotos({ photoSources }: ProofRow): string {
+  return [...new Set(photoSources)]
+    .map((source) => {
+      const photoCount = photoSources.filter((candidate) => candidate === source).length;
+      return formatCount(photoCount, source ? `${source} photo` : 'photo');
+    })
+    .join(', ');
+}
+
+function renderCheckCell(row: ProofRow): HtmlFragment {
+  const hiddenValueCount = row.valueCount - row.values.length;
+  return html`<p>${row.title}</p>
+    ${row.values.map((item) => html`<div><span class="secondary">${item.label}:</span> ${renderAnswer(item)}</div>`)}
+    ${renderSecondaryLine(hiddenValueCount > 0 && formatCount(hiddenValueCount, 'more value'))}
+    ${renderSecondaryLine(row.note && `“${row.note}”`)} ${renderSecondaryLine(describePhotos(row))}`;
+}
+
+function renderActorCell(row: ProofRow): HtmlFragment {
+  const { actorName, assigneeName, performedAt, receivedAt } = row;
+  return html`${actorName && html`<p>${row.outcome === 'deleted' && 'Deleted by '}${actorName}</p>`}
+  ${renderSecondaryLine(actorName !== assigneeName && `Assigned to ${assigneeName}`)}
+  ${renderSecondaryLine(performedAt && `Performed ${formatRowTime(performedAt, row)}`)}
+  ${renderSecondaryLine(receivedAt && `Received ${formatRowTime(receivedAt, row)}`)}`;
+}
+
+function renderApprovalCell(row: ProofRow): HtmlFragment | null {
+  if (row.approvedAt === null)
+    return renderSecondaryLine(row.isAwaitingReview && 'Awaiting review');
+  return html`<p>${row.approverName}</p>
+    ${renderSecondaryLine(formatRowTime(row.approvedAt, row))}`;
+}
+
+function renderTotals(rows: ProofRow[]): HtmlFragment {
+  const labelsByOutcome = new Map(rows.map((row) => [row.outcome, row.outcomeLabel]));
+  const badges = [...labelsByOutcome].map(([outcome, label]) =>
+    renderOutcome({ outcome, outcomeLabel: `${label}: ${countOutcome(rows, outcome)}` }),
+  );
+  return html`<p class="card totals">
+    <b>${formatCount(rows.length, 'expected check')}</b>${badges}
+  </p>`;
+}
+
+export function renderProofReport(report: ProofReport, workspace: Workspace): string {
+  const tableRows = report.rows.map((row) => [
+    html`<b>${formatDate(row.dueAt.slice(0, 10))}</b
+      >${renderSecondaryLine(formatRowTime(row.dueAt, row))}`,
+    renderOutcome(row),
+    renderCheckCell(row),
+    renderActorCell(row),
+    renderApprovalCell(row),
+  ]);
+  const assetNames = new Set(report.rows.flatMap((row) => row.assetName ?? []));
+  assetNames.delete(report.subjectName);
+
+  return renderReportDocument({
+    workspace,
+    title: `Record of checks: ${report.subjectName}`,
+    subtitle: [`${formatDate(report.from)} to ${formatDate(report.to)}`, ...assetNames].join(' · '),
+    css: `${PROOF_CSS} .totals { display: flex; flex-wrap: wrap; align-items: center; gap: 6pt; }`,
+    body: html`${renderTotals(report.rows)} ${renderTable(COLUMN_WIDTHS, tableRows)}
+    ${renderFooter(report, 'Private tasks that they cannot see are not included.')}`,
+  });
+}

@@ -17,6 +17,7 @@ import { playbookRoutes } from './playbook.js';
 import { sopAcknowledgementRoutes } from './sopAcknowledgements.js';
 import { sopRoutes } from './sops.js';
 import { notificationRoutes } from './notifications.js';
+import { proofRoutes } from './proof.js';
 import { reviewRoutes } from './review.js';
 import { taskActionRoutes } from './taskActions.js';
 import { taskAnswerRoutes } from './taskAnswers.js';
@@ -31,6 +32,7 @@ export const routes: Route[] = [
   ...collaborationRoutes,
   ...taskActionRoutes,
   ...reviewRoutes,
+  ...proofRoutes,
   ...notificationRoutes,
   ...faultRoutes,
   ...absenceRoutes,

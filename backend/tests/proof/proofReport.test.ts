@@ -72,7 +72,7 @@ it('shows late, not done, returned, deleted and paused occurrences of a series',
   const { seriesId } = task;
   await manager.api
     .put(`/task-series/${seriesId}/pause`)
-    .send({ pausedFrom: '2027-03-05', pausedUntil: '2027-03-05' })
+    .send({ from: '2027-03-05', until: '2027-03-05' })
     .expect(200);
   await generateTasksAt('2027-03-06T09:00:00Z');
   const [lateId, notDoneId, returnedId, deletedId] = (await listRows(manager, { seriesId })).map(

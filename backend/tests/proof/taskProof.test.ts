@@ -91,7 +91,7 @@ it('names the SOP version that the task started with', async () => {
   const task = await createTestTask(admin, { sopId: sop.id });
   await submitTestTask(admin, task.id);
   await admin.api
-    .put(`/sops/${sop.id}`)
+    .patch(`/sops/${sop.id}`)
     .send({ title: 'Renamed check', steps, baseVersion: 1 })
     .expect(200);
 

@@ -3,6 +3,7 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { addDays } from 'date-fns/addDays';
 
 import type { CreateTaskInput } from '../../src/api';
+import * as tickInputModule from '../../src/components/checklistPanel/TickInput';
 import { assignTask, fetchTask } from '../support/assignedTasks';
 import { fillField, pressButton, pressControl } from '../support/interactions';
 import { restartApp, signInAs, waitUntilOutboxEmpty } from '../support/renderApp';
@@ -30,12 +31,22 @@ function getSubmitButton() {
 }
 
 describe('checklist', () => {
-  it('mounts only the first rows of 500 items', async () => {
-    await openAssignedTask({
-      checklistItems: Array.from({ length: 500 }, (_item, index) => ({ label: `Bay ${index}`, kind: 'tick' })),
+  it('mounts only the first of 500 rows, and renders one row for one tick', async () => {
+    const renderTickRow = jest.spyOn(tickInputModule, 'default');
+    const { fetchSyncedTask } = await openAssignedTask({
+      checklistItems: Array.from({ length: 500 }, (_item, index) => ({
+        label: `Bay ${index}`,
+        kind: 'tick',
+      })),
     });
 
     expect((await screen.findAllByRole('checkbox')).length).toBeLessThan(30);
+    renderTickRow.mockClear();
+
+    await pressControl('checkbox', 'Bay 3');
+    await fetchSyncedTask();
+
+    expect(renderTickRow.mock.calls.map(([{ item }]) => item.label)).toEqual(['Bay 3']);
   });
 
   it('counts a number that is still in its field, and saves it once on Submit', async () => {
@@ -47,7 +58,10 @@ describe('checklist', () => {
     expect(await screen.findByText('42.5 psi')).toBeOnTheScreen();
     await pressButton('Submit for review');
 
-    expect(await fetchSyncedTask()).toMatchObject({ status: 'submitted', checklistItems: [{ numberValue: 42.5 }] });
+    expect(await fetchSyncedTask()).toMatchObject({
+      status: 'submitted',
+      checklistItems: [{ numberValue: 42.5 }],
+    });
     expect(app.proxy.requests.filter(({ method }) => method === 'PATCH')).toHaveLength(1);
   });
 
@@ -103,7 +117,9 @@ describe('checklist', () => {
 
     await pressControl('checkbox', 'Horn');
 
-    expect(app.device.dialogs.confirm.mock.lastCall?.[0].title).toBe('This one is for tomorrow. Start anyway?');
+    expect(app.device.dialogs.confirm.mock.lastCall?.[0].title).toBe(
+      'This one is for tomorrow. Start anyway?',
+    );
     expect(await fetchSyncedTask()).toMatchObject({ status: 'open', filledItemCount: 0 });
   });
 });
@@ -133,7 +149,9 @@ describe('photos', () => {
 
   it('disables Submit from a refused upload until its retry succeeds', async () => {
     const { app, fetchSyncedTask } = await openAssignedTask({ checklistItems });
-    app.proxy.injectFaults(({ path }) => (path === '/media' ? { status: 413, html: '<h1>Too large</h1>' } : undefined));
+    app.proxy.injectFaults(({ path }) =>
+      path === '/media' ? { status: 413, html: '<h1>Too large</h1>' } : undefined,
+    );
 
     await pressButton('Take photo: Forks');
     await screen.findByRole('button', { name: 'Retry upload of photo: Forks' });
@@ -190,7 +208,10 @@ describe('actions', () => {
     await pressControl('radio', 'Off sick');
     await pressButton('Submit as not done');
 
-    expect(await fetchSyncedTask()).toMatchObject({ status: 'submitted', notDoneReason: 'Off sick' });
+    expect(await fetchSyncedTask()).toMatchObject({
+      status: 'submitted',
+      notDoneReason: 'Off sick',
+    });
   });
 
   it("takes a colleague's unstarted task on an asset", async () => {

@@ -6,6 +6,8 @@ import type { ReactElement } from 'react';
 import type { Task } from '../../api';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDeleteTask } from '../../hooks/useDeleteTask';
+import { useTaskSyncStatus } from '../../hooks/useOutbox';
+import { useShareTaskProof } from '../../hooks/useProof';
 import { isActionAllowed } from '../../utils/taskRules';
 import { showToast } from '../../utils/toast';
 import IconButton from '../common/IconButton';
@@ -27,6 +29,8 @@ interface MenuItem extends Pick<SettingsRowProps, 'title' | 'icon' | 'tone'> {
 export default function TaskMenu({ task }: TaskMenuProps): ReactElement {
   const navigation = useAppNavigation();
   const deleteTask = useDeleteTask();
+  const shareProofMutation = useShareTaskProof(task.id);
+  const isSynced = useTaskSyncStatus(task.id) === 'synced';
   const [openSheet, setOpenSheet] = useState<'menu' | 'notDone' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -34,6 +38,20 @@ export default function TaskMenu({ task }: TaskMenuProps): ReactElement {
     if (!(await deleteTask(task))) return;
     showToast('success', 'Task deleted');
     navigation.goBack();
+  }
+
+  function handleProofPress(): void {
+    if (!isSynced) {
+      showToast('info', 'Not synced yet', 'Proof can be exported once your changes are sent.');
+    } else if (!shareProofMutation.isPending) {
+      showToast('info', 'Preparing the PDF');
+      shareProofMutation.mutate();
+    }
+  }
+
+  function handleSeriesProofPress(): void {
+    const { seriesId, title } = task;
+    if (seriesId) navigation.navigate('ProofExport', { subject: { seriesId }, title });
   }
 
   const items: MenuItem[] = [
@@ -54,6 +72,18 @@ export default function TaskMenu({ task }: TaskMenuProps): ReactElement {
       icon: 'time-outline',
       isVisible: true,
       onPress: () => navigation.navigate('TaskHistory', { taskId: task.id }),
+    },
+    {
+      title: 'Export proof (PDF)',
+      icon: 'document-text-outline',
+      isVisible: true,
+      onPress: handleProofPress,
+    },
+    {
+      title: 'Proof for a date range',
+      icon: 'calendar-outline',
+      isVisible: task.seriesId !== null,
+      onPress: handleSeriesProofPress,
     },
     {
       title: 'Delete',

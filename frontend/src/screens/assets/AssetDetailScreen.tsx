@@ -30,14 +30,25 @@ export default function AssetDetailScreen({
         title={asset?.name ?? 'Asset'}
         subtitle={asset && describeAsset(asset)}
         actions={
-          isAdmin &&
           asset && (
-            <IconButton
-              variant="header"
-              icon="create-outline"
-              label="Edit asset"
-              onPress={() => navigation.navigate('AssetEditor', { assetId })}
-            />
+            <>
+              <IconButton
+                variant="header"
+                icon="document-text-outline"
+                label="Proof of checks"
+                onPress={() =>
+                  navigation.navigate('ProofExport', { subject: { assetId }, title: asset.name })
+                }
+              />
+              {isAdmin && (
+                <IconButton
+                  variant="header"
+                  icon="create-outline"
+                  label="Edit asset"
+                  onPress={() => navigation.navigate('AssetEditor', { assetId })}
+                />
+              )}
+            </>
           )
         }
       />

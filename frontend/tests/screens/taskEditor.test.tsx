@@ -73,6 +73,43 @@ describe('new task', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Sweep bay 2');
   });
 
+  test('creates one task for each chosen asset while offline', async () => {
+    const { admin } = await createTestWorkspace();
+    const assetIds = [];
+    for (const name of ['Van 1', 'Van 2']) {
+      assetIds.push((await admin.api.post('/assets', { name, type: 'vehicle' })).data.id);
+    }
+    const app = await signInAs(admin);
+    await pressButton('New task');
+    await fillField('Title', 'Van check');
+    await pressButton('Asset');
+    await pressControl('checkbox', 'Van 1');
+    await pressControl('checkbox', 'Van 2');
+    await pressButton('Done');
+
+    setOnline(app, false);
+    await pressButton('Save 2 tasks');
+    await screen.findByRole('button', { name: /^Van check, .*Van 2, Pending sync$/ });
+    setOnline(app, true);
+    await waitUntilOutboxEmpty(app);
+
+    for (const assetId of assetIds) {
+      expect((await admin.api.get('/tasks', { params: { assetId } })).data.items).toHaveLength(1);
+    }
+  });
+
+  test('offers an Employee only themselves and their direct manager as assignee', async () => {
+    const { manager, employee } = await createTestWorkspace();
+    await signInAs(employee);
+    await pressButton('New task');
+
+    await pressButton('Assignee');
+
+    await screen.findByRole('radio', { name: manager.displayName });
+    const names = screen.getAllByRole('radio').map((option) => option.props.accessibilityLabel);
+    expect(names).toEqual([employee.displayName, manager.displayName]);
+  });
+
   test('describes a weekly rule in words and saves it', async () => {
     const { employee } = await createTestWorkspace();
     const app = await signInAs(employee);

@@ -4,11 +4,13 @@
  */
 
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '../../styles/tokens';
+import { createStylesHook } from '../../hooks/createStylesHook';
+import { MIN_TARGET_SIZE, SPACING } from '../../styles/tokens';
 import AppText from './AppText';
 import Column from './Column';
 import IconButton from './IconButton';
@@ -25,6 +27,8 @@ interface SheetProps {
   children: ReactNode;
 }
 
+const MIN_HEADER_HEIGHT = MIN_TARGET_SIZE + SPACING.sm;
+
 export default function Sheet({
   isOpen,
   onClose,
@@ -33,50 +37,60 @@ export default function Sheet({
   variant = 'content',
   children,
 }: SheetProps): ReactElement | null {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [headerHeight, setHeaderHeight] = useState(MIN_HEADER_HEIGHT);
   if (!isOpen) return null;
 
-  const isList = variant === 'list';
-  const body = (
-    <View
-      aria-modal
-      onAccessibilityEscape={onClose}
-      style={[
-        styles.body,
-        isList && styles.listBody,
-        { paddingBottom: insets.bottom + SPACING.lg },
-      ]}
-    >
-      <Row style={styles.header}>
-        <Column flex={1} gap="none">
-          <AppText accessibilityRole="header" variant="heading">
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="bodySmall" tone="secondary">
-              {subtitle}
-            </AppText>
-          ) : null}
-        </Column>
-        <IconButton icon="close" label="Close" onPress={onClose} />
-      </Row>
-      {children}
-    </View>
-  );
+  // The sheet takes its height from the scroll content, so the header overlays the top padding.
+  const bodyStyle = [
+    styles.body,
+    { paddingTop: headerHeight, paddingBottom: insets.bottom + SPACING.lg },
+  ];
 
   return (
-    <SheetModal hasFixedHeight={isList} onClose={onClose}>
-      {isList ? (
-        body
-      ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{body}</BottomSheetScrollView>
-      )}
+    <SheetModal hasFixedHeight={variant === 'list'} onClose={onClose}>
+      <View aria-modal onAccessibilityEscape={onClose} style={styles.fill}>
+        <Row
+          style={styles.header}
+          onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+        >
+          <Column flex={1} gap="none">
+            <AppText accessibilityRole="header" variant="heading" numberOfLines={2}>
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="bodySmall" tone="secondary">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </Column>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </Row>
+        {variant === 'list' ? (
+          <View style={[styles.fill, bodyStyle]}>{children}</View>
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={bodyStyle}>{children}</View>
+          </BottomSheetScrollView>
+        )}
+      </View>
     </SheetModal>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
+  fill: { flex: 1 },
   body: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
-  listBody: { flex: 1 },
-  header: { marginRight: -SPACING.sm, marginBottom: -SPACING.sm },
-});
+  header: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+    paddingBottom: SPACING.sm,
+    backgroundColor: colors.page,
+  },
+}));

@@ -80,7 +80,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     fontSize: TYPOGRAPHY.bodyLarge.fontSize,
     color: colors.text,
   },
-  multiline: { minHeight: 96, maxHeight: 220, textAlignVertical: 'top' },
+  multiline: { minHeight: 80, maxHeight: 220, textAlignVertical: 'top' },
   trailing: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-/** Renders the toasts of `showToast` above every screen and sheet. */
+/** Renders the toasts of `showToast` above every screen and sheet. A tap dismisses one. */
 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -15,6 +15,7 @@ import AppText from './AppText';
 import Column from './Column';
 import Icon from './Icon';
 import { NOTICE_ICONS } from './noticeIcons';
+import PressableScale from './PressableScale';
 
 interface ToastCardProps {
   tone: ToastTone;
@@ -22,9 +23,6 @@ interface ToastCardProps {
   text1?: string;
   text2?: string;
 }
-
-/** Toasts appear below the header's toolbar, so that they do not cover the back button. */
-const TOOLBAR_HEIGHT = 68;
 
 const TOAST_CONFIG: ToastConfig = {
   success: (params) => <ToastCard tone="success" {...params} />,
@@ -37,7 +35,12 @@ function ToastCard({ tone, isVisible, text1, text2 }: ToastCardProps): ReactElem
   const { tones } = useTheme();
   const styles = useStyles();
   return (
-    <View aria-hidden={!isVisible} style={[styles.card, { borderLeftColor: tones[tone].solid }]}>
+    <PressableScale
+      accessibilityRole="alert"
+      onPress={() => Toast.hide()}
+      aria-hidden={!isVisible}
+      style={[styles.card, { borderLeftColor: tones[tone].solid }]}
+    >
       <View style={[styles.icon, { backgroundColor: tones[tone].tint }]}>
         <Icon name={NOTICE_ICONS[tone]} tone={tone} />
       </View>
@@ -49,13 +52,13 @@ function ToastCard({ tone, isVisible, text1, text2 }: ToastCardProps): ReactElem
           </AppText>
         ) : null}
       </Column>
-    </View>
+    </PressableScale>
   );
 }
 
 export default function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOOLBAR_HEIGHT} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.xs} />;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

@@ -9,3 +9,6 @@ export interface SelectOption<Value = string> {
   description?: string | null;
   icon?: IconName;
 }
+
+/** The first option of an optional field. */
+export const NONE_OPTION: SelectOption<null> = { value: null, label: 'None' };

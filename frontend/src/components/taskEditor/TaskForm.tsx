@@ -17,11 +17,13 @@ import {
 import type { TaskFormValues } from '../../utils/taskForm';
 import { showToast } from '../../utils/toast';
 import FormContent from '../common/FormContent';
+import Section from '../common/Section';
 import { createValidationOptions, useAppForm } from '../forms/useAppForm';
+import TaskAssetField from './TaskAssetField';
 import TaskAssigneeField from './TaskAssigneeField';
 import TaskChecklistField from './TaskChecklistField';
-import TaskLinkFields from './TaskLinkFields';
 import TaskScheduleFields from './TaskScheduleFields';
+import TaskSopField from './TaskSopField';
 import TaskVisibilityFields from './TaskVisibilityFields';
 
 interface TaskFormProps {
@@ -101,7 +103,10 @@ export default function TaskForm({ task: latestTask, assetId }: TaskFormProps): 
           />
         )}
       </form.AppField>
-      <TaskLinkFields form={form} />
+      <Section title="Linked to">
+        <form.AppField name="assetIds">{() => <TaskAssetField task={task} />}</form.AppField>
+        <form.AppField name="sopId">{() => <TaskSopField />}</form.AppField>
+      </Section>
       <TaskVisibilityFields form={form} isAlwaysPrivate={Boolean(task?.kpiId)} />
     </FormContent>
   );

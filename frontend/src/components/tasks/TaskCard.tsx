@@ -25,7 +25,7 @@ interface TaskCardProps {
 
 export default function TaskCard({ task, children }: TaskCardProps): ReactElement {
   const navigation = useAppNavigation();
-  const { icon, details, badges } = useTaskCardContent(task);
+  const { tile, details, badges } = useTaskCardContent(task);
   const hasProgress = task.checklistItemCount > 0 && !task.isNotDone;
   const progressLabel = `${task.filledItemCount} of ${task.checklistItemCount}`;
   const spokenLabels = [getStatusAppearance(task), ...details, ...badges].map(({ label }) => label);
@@ -37,7 +37,7 @@ export default function TaskCard({ task, children }: TaskCardProps): ReactElemen
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
     >
       <Row gap="md" align="flex-start">
-        <IconTile icon={icon} />
+        <IconTile icon={tile.icon} tone={tile.tone} />
         <Column flex={1} gap="xs">
           <Row align="flex-start">
             <AppText variant="title" numberOfLines={3} style={styles.title}>

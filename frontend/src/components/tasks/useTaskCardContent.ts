@@ -1,6 +1,7 @@
 /** What a task's card says, as data, so that its accessibility label can say the same. */
 
 import type { TaskSummary } from '../../api';
+import { useAssetLookup } from '../../hooks/useAssets';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMemberLookup } from '../../hooks/useMembers';
 import { useTaskSyncStatus } from '../../hooks/useOutbox';
@@ -8,6 +9,7 @@ import type { SyncStatus } from '../../hooks/useOutbox';
 import { useCurrentMember } from '../../hooks/useSession';
 import type { Tone } from '../../styles/theme';
 import { describeRecurrence } from '../../utils/recurrence';
+import { ASSET_TYPES } from '../assets/assetTypes';
 import type { IconName } from '../common/Icon';
 import { SYNC_BADGES } from '../sync/SyncBadge';
 
@@ -18,7 +20,7 @@ interface CardLabel {
 }
 
 interface TaskCardContent {
-  icon: IconName;
+  tile: { icon: IconName; tone: Tone };
   details: CardLabel[];
   badges: CardLabel[];
 }
@@ -45,14 +47,18 @@ export function useTaskCardContent(task: TaskSummary): TaskCardContent {
   const { formatDateTime } = useFormatters();
   const { getMemberName } = useMemberLookup();
   const isAssignedToMe = useCurrentMember().id === task.assigneeId;
+  const findAsset = useAssetLookup();
   const syncStatus = useTaskSyncStatus(task.id);
 
+  const asset = findAsset(task.assetId);
+  const defaultIcon = task.kpiId ? 'stats-chart-outline' : 'clipboard-outline';
   const details: (CardLabel | false)[] = [
     {
       icon: 'time-outline',
       label: formatDateTime(task.dueAt),
       tone: task.status === 'overdue' ? 'error' : undefined,
     },
+    asset !== undefined && { icon: 'cube-outline', label: asset.name },
     !isAssignedToMe && { icon: 'person-outline', label: getMemberName(task.assigneeId) },
     task.recurrence !== 'none' && {
       icon: 'repeat',
@@ -62,7 +68,7 @@ export function useTaskCardContent(task: TaskSummary): TaskCardContent {
   ];
 
   return {
-    icon: task.kpiId ? 'stats-chart-outline' : 'clipboard-outline',
+    tile: asset ? ASSET_TYPES[asset.type] : { icon: defaultIcon, tone: 'accent' },
     details: details.filter((detail) => detail !== false),
     badges: getBadges(task, syncStatus),
   };

@@ -4,9 +4,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import type { TaskScope } from '../../api';
-import ChipBar from '../../components/common/ChipBar';
 import EmptyState from '../../components/common/EmptyState';
-import FilterChip from '../../components/common/FilterChip';
 import List from '../../components/common/List';
 import OfflineBanner from '../../components/common/OfflineBanner';
 import QueryBoundary from '../../components/common/QueryBoundary';
@@ -14,17 +12,13 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import SearchField from '../../components/common/SearchField';
 import TopTabs from '../../components/common/TopTabs';
+import AllTasksFilterBar from '../../components/tasks/AllTasksFilterBar';
 import NoMatchingTasks from '../../components/tasks/NoMatchingTasks';
 import TaskCard from '../../components/tasks/TaskCard';
-import { createMemberOption } from '../../components/tasks/taskOptions';
-import { TASK_STATUS_OPTIONS } from '../../components/tasks/taskStatuses';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useMembers } from '../../hooks/useMembers';
 import { useCurrentMember } from '../../hooks/useSession';
 import { useTaskList } from '../../hooks/useTaskLists';
 import type { TaskListFilters } from '../../hooks/useTaskLists';
-
-type ChipFilters = Pick<TaskListFilters, 'status' | 'assigneeId' | 'assetId'>;
 
 const SCOPES: Record<TaskScope, { value: TaskScope; label: string; emptyHint: string }> = {
   assigned: { value: 'assigned', label: 'Mine', emptyHint: 'No task is assigned to you.' },
@@ -41,26 +35,20 @@ const SCOPES: Record<TaskScope, { value: TaskScope; label: string; emptyHint: st
   },
 };
 
-const STATUS_OPTIONS = [
-  { value: 'unfinished', label: 'Not yet approved' },
-  ...TASK_STATUS_OPTIONS,
-] as const;
-
 export default function AllTasksScreen(): ReactElement {
   const hasTeam = useCurrentMember().appRole !== 'employee';
-  const { data: members = [] } = useMembers();
   const [scope, setScope] = useState<TaskScope>('everyone');
-  const [filters, setFilters] = useState<ChipFilters>({});
+  const [filters, setFilters] = useState<TaskListFilters>({ order: 'desc' });
   const [searchText, setSearchText] = useState('');
   const text = useDebouncedValue(searchText.trim()) || undefined;
-  const tasksQuery = useTaskList({ ...filters, scope, text, order: 'desc' });
+  const tasksQuery = useTaskList({ ...filters, scope, text });
 
   function clearFilters(): void {
-    setFilters({});
+    setFilters({ order: filters.order });
     setSearchText('');
   }
 
-  const emptyState = [text, ...Object.values(filters)].some(Boolean) ? (
+  const emptyState = [text, filters.status, filters.assigneeId, filters.assetId].some(Boolean) ? (
     <NoMatchingTasks onClearFilters={clearFilters} />
   ) : (
     <EmptyState icon="file-tray-outline" title="No tasks here" hint={SCOPES[scope].emptyHint} />
@@ -77,22 +65,7 @@ export default function AllTasksScreen(): ReactElement {
         value={scope}
         onChange={setScope}
       />
-      <ChipBar>
-        <FilterChip
-          label="Status"
-          clearLabel="Any status"
-          options={STATUS_OPTIONS}
-          value={filters.status ?? null}
-          onChange={(status) => setFilters({ ...filters, status: status ?? undefined })}
-        />
-        <FilterChip
-          label="Assignee"
-          clearLabel="Anyone"
-          options={members.map(createMemberOption)}
-          value={filters.assigneeId ?? null}
-          onChange={(assigneeId) => setFilters({ ...filters, assigneeId: assigneeId ?? undefined })}
-        />
-      </ChipBar>
+      <AllTasksFilterBar filters={filters} onChange={setFilters} />
       <QueryBoundary query={tasksQuery}>
         {(tasks) => (
           <List

@@ -4,9 +4,8 @@ import { format } from 'date-fns/format';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 
-import ChipBar from '../../components/common/ChipBar';
-import FilterChip from '../../components/common/FilterChip';
 import FloatingButton from '../../components/common/FloatingButton';
+import IconButton from '../../components/common/IconButton';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
@@ -14,8 +13,8 @@ import StatStrip from '../../components/common/StatStrip';
 import TopTabs from '../../components/common/TopTabs';
 import SyncBanner from '../../components/sync/SyncBanner';
 import NoMatchingTasks from '../../components/tasks/NoMatchingTasks';
+import TaskFilterBar from '../../components/tasks/TaskFilterBar';
 import TasksEmptyState from '../../components/tasks/TasksEmptyState';
-import { TASK_STATUS_OPTIONS } from '../../components/tasks/taskStatuses';
 import TaskTabList from '../../components/tasks/TaskTabList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -57,7 +56,19 @@ export default function TasksScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader variant="tab" title="Tasks" subtitle={format(now, 'EEEE d MMMM')}>
+      <ScreenHeader
+        variant="tab"
+        title="Tasks"
+        subtitle={format(now, 'EEEE d MMMM')}
+        actions={
+          <IconButton
+            variant="header"
+            icon="qr-code-outline"
+            label="Scan QR code"
+            onPress={() => navigation.navigate('Scanner')}
+          />
+        }
+      >
         <StatStrip
           stats={[
             { label: 'To do', value: counts?.toDoCount ?? '–' },
@@ -69,15 +80,7 @@ export default function TasksScreen(): ReactElement {
       <SyncBanner />
       <TopTabs tabs={TASK_TABS} value={tab} onChange={setTab} />
       {lists[tab].length > 0 && (
-        <ChipBar>
-          <FilterChip
-            label="Status"
-            clearLabel="Any status"
-            options={TASK_STATUS_OPTIONS}
-            value={filters.status}
-            onChange={(status) => setFilters({ ...filters, status })}
-          />
-        </ChipBar>
+        <TaskFilterBar tasks={lists[tab]} filters={filters} onChange={setFilters} />
       )}
       <QueryBoundary query={workingSetQuery}>
         {() => (

@@ -1,0 +1,54 @@
+/** The asset of an edited task, or the assets that each get a copy of a new task. */
+
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+
+import type { Task } from '../../api';
+import { useAllAssets } from '../../hooks/useAssets';
+import { createAssetOption } from '../assets/assetTypes';
+import MultiSelectField from '../common/MultiSelectField';
+import SelectField from '../common/SelectField';
+import { NONE_OPTION } from '../common/selectOption';
+import { useFieldBinding } from '../forms/formContext';
+
+interface TaskAssetFieldProps {
+  /** Undefined for a new task. */
+  task: Task | undefined;
+}
+
+const FIELD_APPEARANCE = { label: 'Asset', icon: 'cube-outline', placeholder: 'None' } as const;
+
+export default function TaskAssetField({ task }: TaskAssetFieldProps): ReactElement {
+  const { data: assets } = useAllAssets();
+  const { value: assetIds, onChange, error } = useFieldBinding<string[]>();
+  const initialAssetId = task?.assetId;
+  const options = useMemo(
+    () =>
+      (assets ?? [])
+        .filter((asset) => !asset.isArchived || asset.id === initialAssetId)
+        .map(createAssetOption),
+    [assets, initialAssetId],
+  );
+
+  if (task) {
+    return (
+      <SelectField
+        {...FIELD_APPEARANCE}
+        options={[NONE_OPTION, ...options]}
+        value={assetIds[0] ?? null}
+        onChange={(assetId) => onChange(assetId ? [assetId] : [])}
+      />
+    );
+  }
+  return (
+    <MultiSelectField
+      {...FIELD_APPEARANCE}
+      options={options}
+      value={assetIds}
+      onChange={onChange}
+      error={error}
+      hint={options.length > 1 ? 'Choose several to make one task for each.' : undefined}
+      emptyText="No assets yet. An Admin can add machines, vehicles and places."
+    />
+  );
+}

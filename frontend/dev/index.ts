@@ -14,6 +14,12 @@ const apiUrl =
 // A phone draws no focus ring around a text input.
 document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
 
+// react-native-web ignores `thumbColor` while a switch is on.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  '<style>div:has(+ input[role=switch]) { background: white !important }</style>',
+);
+
 void createBrowserDevice().then((device) => {
   registerRootComponent(() => createElement(App, { apiUrl, device, privacyPolicyUrl: null }));
 });

@@ -142,7 +142,8 @@ describe('edited task', () => {
     });
     const app = await signInAs(manager);
     await pressButton(/^Van check/);
-    await pressButton('Edit task');
+    await pressButton('More actions');
+    await pressButton('Edit');
     return { app, manager, task };
   }
 

@@ -33,9 +33,6 @@ export default function ChecklistTemplateForm({
 }: ChecklistTemplateFormProps): ReactElement {
   const navigation = useAppNavigation();
   const saveMutation = useSaveChecklistTemplate(template?.id);
-  const { confirmDelete, isDeleting } = useDeleteChecklistTemplate(() =>
-    closeEditor('Template deleted'),
-  );
   const form = useAppForm({
     defaultValues: { name: template?.name ?? '', items: template?.items ?? [] },
     ...createValidationOptions(TEMPLATE_SCHEMA),
@@ -51,6 +48,10 @@ export default function ChecklistTemplateForm({
     disableGuard();
     navigation.goBack();
   }
+
+  const { confirmDelete, isDeleting } = useDeleteChecklistTemplate(() =>
+    closeEditor('Template deleted'),
+  );
 
   return (
     <FormContent

@@ -27,6 +27,7 @@ async function captureEditor(preview: Preview) {
   await preview.pressButton('New task');
   await preview.pressButton('Save task');
   await preview.saveScreenshots('editor-invalid');
+  await preview.page.getByText('Check the highlighted fields').click();
   await preview.fillField('Title', 'Cold store temperature round');
   await preview.pressButton('Assignee');
   await preview.saveScreenshots('editor-assignee');
@@ -42,6 +43,12 @@ async function captureEditor(preview: Preview) {
   await preview.pressButton('Save item');
   await preview.saveScreenshots('editor-daily');
   await preview.pressControl('radio', 'Weekly');
+  await preview.saveScreenshots('editor-weekly');
+  await preview.pressButton('Asset');
+  await preview.pressControl('checkbox', 'Van 1');
+  await preview.pressControl('checkbox', 'Van 2');
+  await preview.saveScreenshots('editor-assets');
+  await preview.pressButton('Done');
   await preview.pressControl('switch', 'Private');
   await preview.saveScreenshots('editor-private');
 }

@@ -18,7 +18,8 @@ const RETRY_DELAY_MS = 15_000;
 export class Synchronizer {
   private isStopped = false;
   private isRequested = false;
-  private currentRun: Promise<void> | null = null;
+  private isRunning = false;
+  private currentRun = Promise.resolve();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly dependencies: SynchronizerDependencies) {}
@@ -38,6 +39,10 @@ export class Synchronizer {
       if (isActive) void this.synchronize();
     });
     realtime.socket.on('connect', () => void this.synchronize());
+    realtime.socket.on('connect_error', () => {
+      // Socket.IO does not retry a handshake that the server refused.
+      if (!realtime.socket.active) this.scheduleRetry();
+    });
     realtime.socket.on('disconnect', (reason) => {
       // The server closes the socket of a removed member; the next request reports the removal.
       if (reason === 'io server disconnect') void this.synchronize();
@@ -57,28 +62,28 @@ export class Synchronizer {
   readonly synchronize = (): Promise<void> => {
     this.isRequested = true;
     this.dependencies.sender.sendAll();
-    this.currentRun ??= this.runWhileRequested().finally(() => {
-      this.currentRun = null;
-    });
+    if (!this.isRunning) this.currentRun = this.runWhileRequested();
     return this.currentRun;
   };
 
   private async runWhileRequested(): Promise<void> {
     const { connection, realtime, sender, refetchAll, reportError } = this.dependencies;
     const canRun = (): boolean => !this.isStopped && connection.hasNetwork();
+    this.isRunning = true;
     while (this.isRequested && canRun()) {
+      clearTimeout(this.retryTimer);
       // Connect first, so that no change falls between the refetch and the first event.
       await realtime.connect();
       await sender.waitUntilIdle();
       this.isRequested = false;
-      if (!canRun()) return;
       try {
-        await refetchAll();
+        if (canRun()) await refetchAll();
       } catch (error) {
         reportError(error);
         this.scheduleRetry();
       }
     }
+    this.isRunning = false;
   }
 
   private scheduleRetry(): void {

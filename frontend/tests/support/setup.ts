@@ -1,6 +1,8 @@
 /** Mocks the native UI libraries, and fails any test during which `console.error` is called. */
+import { clearInterval, clearTimeout, setInterval, setTimeout } from 'node:timers';
 import { format } from 'node:util';
 
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mocks/bottomSheet'));
@@ -29,6 +31,14 @@ jest.mock(
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// TanStack's garbage collection timers outlive the app, and would keep Jest from exiting.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout,
+  clearInterval,
+});
 
 const consoleErrors: string[] = [];
 

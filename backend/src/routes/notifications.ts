@@ -2,6 +2,7 @@
 import { defineRoute } from '../http/defineRoute.js';
 import { createPageSchema, idParamsSchema } from '../schemas/common.js';
 import {
+  markAllReadQuerySchema,
   notificationListQuerySchema,
   notificationSchema,
   pushTokenSchema,
@@ -42,9 +43,10 @@ export const notificationRoutes = [
       method: 'post',
       path: '/notifications/read-all',
       operationId: 'markAllNotificationsRead',
-      summary: 'Mark every notification as read',
+      summary: 'Mark every notification, or those of one task, as read',
+      query: markAllReadQuerySchema,
     },
-    (context) => markAllNotificationsRead(context),
+    (context, { query }) => markAllNotificationsRead(context, query.taskId),
   ),
   defineRoute(
     {

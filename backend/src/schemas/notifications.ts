@@ -1,7 +1,7 @@
 /** Schemas of a member's notifications and of a device's push token. */
 import { z } from 'zod';
 
-import { createTextSchema, pageQuerySchema, timestampSchema } from './common.js';
+import { createTextSchema, idSchema, pageQuerySchema, timestampSchema } from './common.js';
 
 export const MAX_UNREAD_COUNT = 100;
 
@@ -26,6 +26,8 @@ export const notificationSchema = z
 export const notificationListQuerySchema = pageQuerySchema.extend({
   type: notificationTypeSchema.optional(),
 });
+
+export const markAllReadQuerySchema = z.object({ taskId: idSchema.optional() });
 
 export const unreadCountsSchema = z.record(notificationTypeSchema, z.int()).meta({
   id: 'UnreadCounts',

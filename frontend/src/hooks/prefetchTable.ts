@@ -2,12 +2,14 @@
 import type { Prefetcher } from '../sync/cache/ReferencePrefetcher';
 import { prefetchAssets } from './useAssets';
 import { prefetchChecklistTemplates } from './useChecklistTemplates';
+import { prefetchFaults } from './useFaults';
 import { prefetchMembers } from './useMembers';
 import { prefetchPlaybookPages } from './usePlaybook';
 
 export const PREFETCH_TABLE: readonly Prefetcher[] = [
   prefetchMembers,
   prefetchAssets,
+  prefetchFaults,
   prefetchChecklistTemplates,
   prefetchPlaybookPages,
 ];

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import SopPrefetcher from '../components/sops/SopPrefetcher';
 import { useTheme } from '../context/WorkspaceThemeContext';
+import { usePushNotifications } from '../hooks/usePush';
 import DrawerContent from './DrawerContent';
 import MainTabs from './MainTabs';
 import type { DrawerParamList } from './types';
@@ -13,6 +14,7 @@ const Drawer = createDrawerNavigator<DrawerParamList>();
 
 export default function MainDrawer(): ReactElement {
   const { colors, media } = useTheme();
+  usePushNotifications();
   return (
     <>
       <SopPrefetcher />

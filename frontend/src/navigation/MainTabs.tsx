@@ -7,7 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../components/common/Icon';
 import { useTheme } from '../context/WorkspaceThemeContext';
+import { useUnreadCounts } from '../hooks/useNotifications';
 import { TYPOGRAPHY } from '../styles/tokens';
+import { formatBadgeCount } from '../utils/formatters';
 import { TABS } from './tabs';
 import type { TabParamList } from './types';
 
@@ -18,6 +20,11 @@ const TAB_BAR_HEIGHT = 58;
 export default function MainTabs(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const unreadCount = useUnreadCounts().total;
+  const badgeOptions = unreadCount > 0 && {
+    tabBarBadge: formatBadgeCount(unreadCount),
+    tabBarAccessibilityLabel: `Notifications, ${formatBadgeCount(unreadCount)} unread`,
+  };
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -40,6 +47,7 @@ export default function MainTabs(): ReactElement {
             tabBarIcon: ({ focused, color }) => (
               <Icon name={focused ? selectedIcon : icon} size={24} color={color} />
             ),
+            ...(name === 'Notifications' && badgeOptions),
           }}
         />
       ))}

@@ -18,6 +18,7 @@ const DRAWER_SECTIONS: DrawerSection[] = [
       { label: 'All tasks', icon: 'albums-outline', route: 'AllTasks' },
       { label: 'SOPs', icon: 'footsteps-outline', route: 'SopLibrary' },
       { label: 'Assets', icon: 'cube-outline', route: 'Assets' },
+      { label: 'Time away', icon: 'airplane-outline', route: 'Absences' },
     ],
   },
   {

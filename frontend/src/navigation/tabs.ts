@@ -3,6 +3,7 @@
 import type { ComponentType } from 'react';
 
 import type { IconName } from '../components/common/Icon';
+import NotificationsScreen from '../screens/notifications/NotificationsScreen';
 import PlaybookScreen from '../screens/playbook/PlaybookScreen';
 import MyRoleScreen from '../screens/roles/MyRoleScreen';
 import TasksScreen from '../screens/tasks/TasksScreen';
@@ -37,5 +38,12 @@ export const TABS: TabDefinition[] = [
     icon: 'book-outline',
     selectedIcon: 'book',
     component: PlaybookScreen,
+  },
+  {
+    name: 'Notifications',
+    label: 'Notifications',
+    icon: 'notifications-outline',
+    selectedIcon: 'notifications',
+    component: NotificationsScreen,
   },
 ];

@@ -53,3 +53,8 @@ export function formatTimeAgo(input: DateInput, now = new Date()): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** "7", "99+" */
+export function formatBadgeCount(count: number): string {
+  return count > 99 ? '99+' : String(count);
+}

@@ -6,6 +6,7 @@ import { ApiError, createFieldError, createNotFoundError } from '../../errors.js
 import type { Absence, AbsenceInput } from '../../schemas/absences.js';
 import { idSchema, type PageQuery } from '../../schemas/common.js';
 import type { MemberContext } from '../context.js';
+import { reconcileMemberKpiTasks } from '../kpis/kpiTasks.js';
 import { lockAssignee } from '../tasks/taskAccess.js';
 import { runTransaction } from '../transaction.js';
 import { lockWorkspace } from '../workspaces/workspaces.js';
@@ -120,6 +121,7 @@ export function cancelAbsence(context: MemberContext, id: string): Promise<void>
       .executeTakeFirstOrThrow(() => createNotFoundError('absence', id));
     await authorizeAbsenceChange(transaction, absence.memberId);
     await returnCoveredTasks(transaction, absence);
+    await reconcileMemberKpiTasks(transaction, { workspaceId, id: absence.memberId });
   });
 }
 

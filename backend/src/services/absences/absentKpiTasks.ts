@@ -2,6 +2,7 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Dependencies } from '../context.js';
+import { HAS_NO_ACTIVITY } from '../generation/retireTasks.js';
 import {
   CHANGED_TASK_COLUMNS,
   publishTaskDeletion,
@@ -21,15 +22,14 @@ const END_OF_FIRST_WORKING_DAY_BACK = sql`(
   where extract(isodow from end_date + day_count) = any(working_days)
 )`;
 
-/** Deletes the unstarted KPI tasks whose whole period lies within an absence. */
+/** Deletes the untouched KPI tasks whose whole period lies within an absence. */
 export async function deleteAbsentKpiTasks(
   context: Dependencies & TransactionHooks,
   absences: RawBuilder<unknown>,
 ): Promise<void> {
   const { rows: tasks } = await sql<ChangedTask>`
     delete from tasks using ${absences}, kpis
-    where ${IS_UNSUBMITTED_TASK_OF_ABSENTEE}
-      and tasks.started_at is null and tasks.submitted_at is null
+    where ${IS_UNSUBMITTED_TASK_OF_ABSENTEE} and ${HAS_NO_ACTIVITY}
       and kpis.workspace_id = tasks.workspace_id and kpis.id = tasks.kpi_id
       and period_start >= start_date and period_start + ${PERIOD_LENGTH} <= end_date + 1
     returning ${CHANGED_TASK_COLUMNS}`.execute(context.db);

@@ -3,8 +3,9 @@ import { sql, type Selectable } from 'kysely';
 
 import type { Database } from '../../db/database.js';
 import type { Kpis } from '../../db/tables.generated.js';
-import { getPeriodStart, shiftPeriod } from '../../policies/calendar.js';
+import { getPeriodEnd, getPeriodStart, shiftPeriod } from '../../policies/calendar.js';
 import { calculateKpiDueAt, isReportingPeriod, isSourceItem } from '../../policies/kpis.js';
+import { isAwayThroughout } from '../absences/absenceExpressions.js';
 import { createUnansweredItem } from '../checklists/checklistItems.js';
 import type { Dependencies } from '../context.js';
 import { insertGeneratedTasks } from '../generation/insertGeneratedTasks.js';
@@ -31,6 +32,7 @@ async function listKpiAssignees(
   kpi: KpiRow,
   { periodStart, memberId }: TaskSelection,
 ): Promise<{ assigneeId: string; creatorId: string }[]> {
+  const periodEnd = getPeriodEnd(periodStart, kpi.period);
   const { rows } = await sql<{ assigneeId: string; creatorId: string }>`
     select id as assignee_id, coalesce(manager_id, (
       select id from members
@@ -40,6 +42,7 @@ async function listKpiAssignees(
     from members
     where workspace_id = ${kpi.workspaceId} and job_role_id = ${kpi.jobRoleId} and active
       and ${memberId ? sql`id = ${memberId}` : sql`true`}
+      and not ${isAwayThroughout(sql`members.id`, periodStart, periodEnd)}
       and not exists (
         select from deleted_kpi_tasks
         where workspace_id = ${kpi.workspaceId} and kpi_id = ${kpi.id}

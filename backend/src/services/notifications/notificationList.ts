@@ -63,11 +63,14 @@ export async function markNotificationRead(
     .executeTakeFirstOrThrow(() => createNotFoundError('notification', id));
 }
 
-export async function markAllNotificationsRead({ db, caller }: MemberContext): Promise<void> {
+export async function markAllNotificationsRead(
+  { db, caller }: MemberContext,
+  taskId?: string,
+): Promise<void> {
   await db
     .updateTable('notifications')
     .set(READ_VALUES)
-    .where((eb) => eb.and({ workspaceId: caller.workspaceId, memberId: caller.id }))
+    .where((eb) => eb.and({ workspaceId: caller.workspaceId, memberId: caller.id, taskId }))
     .where(sql<boolean>`not read`)
     .execute();
 }

@@ -15,6 +15,7 @@ import ListCard from '../common/ListCard';
 import QueryBoundary from '../common/QueryBoundary';
 import ScreenFooter from '../common/ScreenFooter';
 import Section from '../common/Section';
+import OpenFaults from '../faults/OpenFaults';
 import TaskCard from '../tasks/TaskCard';
 import AssetQrCard from './AssetQrCard';
 
@@ -40,6 +41,7 @@ export default function AssetOverview({ asset }: AssetOverviewProps): ReactEleme
         onRefresh={tasksQuery.refetch}
         ListHeaderComponent={
           <Column>
+            <OpenFaults assetId={asset.id} />
             {asset.isArchived && (
               <Banner
                 tone="info"

@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 import type { Task } from '../../api';
 import TaskAssetLink from '../assets/TaskAssetLink';
 import Column from '../common/Column';
+import FaultReportsSection from '../faults/FaultReportsSection';
+import TaskFaultWarnings from '../faults/TaskFaultWarnings';
 import TaskSopLink from '../sops/TaskSopLink';
 import ReviewNotice from './ReviewNotice';
 import TaskFieldsCard from './TaskFieldsCard';
@@ -18,10 +20,12 @@ export default function SectionsAboveChecklist({
 }: SectionsAboveChecklistProps): ReactElement {
   return (
     <Column>
+      <TaskFaultWarnings task={task} />
       <ReviewNotice task={task} />
       <TaskFieldsCard task={task} />
       <TaskAssetLink assetId={task.assetId} />
       <TaskSopLink task={task} />
+      <FaultReportsSection task={task} />
     </Column>
   );
 }

@@ -3,6 +3,10 @@
 import type { ReactElement } from 'react';
 
 import type { Task } from '../../api';
+import CollaborationActions from '../collaboration/CollaborationActions';
+import FollowersSection from '../collaboration/FollowersSection';
+import QueriesSection from '../collaboration/QueriesSection';
+import CommentsSection from '../comments/CommentsSection';
 import Column from '../common/Column';
 import TaskCapturesSection from '../sops/TaskCapturesSection';
 import SubmissionSection from './SubmissionSection';
@@ -18,6 +22,10 @@ export default function SectionsBelowChecklist({
     <Column>
       <TaskCapturesSection task={task} />
       <SubmissionSection task={task} />
+      <CollaborationActions task={task} />
+      <QueriesSection task={task} />
+      <FollowersSection task={task} />
+      <CommentsSection task={task} />
     </Column>
   );
 }

@@ -1,0 +1,26 @@
+/** The workspace's open faults, held whole so that a scan without a connection shows them. */
+import { useQuery } from '@tanstack/react-query';
+
+import type { Fault } from '../api';
+import type { ApiClient } from '../services/apiClient';
+import { listOpenFaults } from '../services/faultService';
+import { fetchAllPages } from '../services/pagination';
+import type { QueryDefinition } from '../sync/cache/queryClient';
+import { TASK_DERIVED_KEY } from '../sync/cache/queryKeys';
+import type { PrefetchContext } from '../sync/cache/ReferencePrefetcher';
+import { useApi } from './useApi';
+
+function createFaultsQuery(api: ApiClient): QueryDefinition<Fault[]> {
+  return {
+    queryKey: [...TASK_DERIVED_KEY, 'faults'],
+    queryFn: () => fetchAllPages((page) => listOpenFaults(api, page)),
+  };
+}
+
+export function prefetchFaults({ api, queryClient }: PrefetchContext): Promise<Fault[]> {
+  return queryClient.query(createFaultsQuery(api));
+}
+
+export function useOpenFaults(): Fault[] {
+  return useQuery(createFaultsQuery(useApi())).data ?? [];
+}

@@ -3,6 +3,7 @@ import type { Prefetcher } from '../sync/cache/ReferencePrefetcher';
 import { prefetchAssets } from './useAssets';
 import { prefetchChecklistTemplates } from './useChecklistTemplates';
 import { prefetchFaults } from './useFaults';
+import { prefetchKpiDashboard } from './useKpiResults';
 import { prefetchMembers } from './useMembers';
 import { prefetchPlaybookPages } from './usePlaybook';
 
@@ -11,5 +12,6 @@ export const PREFETCH_TABLE: readonly Prefetcher[] = [
   prefetchAssets,
   prefetchFaults,
   prefetchChecklistTemplates,
+  prefetchKpiDashboard,
   prefetchPlaybookPages,
 ];

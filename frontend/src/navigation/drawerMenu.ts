@@ -24,7 +24,10 @@ const DRAWER_SECTIONS: DrawerSection[] = [
   {
     title: 'Team',
     appRoles: ['manager', 'admin'],
-    items: [{ label: 'Review', icon: 'checkmark-done-outline', route: 'Review' }],
+    items: [
+      { label: 'Review', icon: 'checkmark-done-outline', route: 'Review' },
+      { label: 'Team performance', icon: 'grid-outline', route: 'TeamPerformance' },
+    ],
   },
   {
     title: 'Admin',

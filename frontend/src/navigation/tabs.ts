@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 
 import type { IconName } from '../components/common/Icon';
 import NotificationsScreen from '../screens/notifications/NotificationsScreen';
+import MyKpisScreen from '../screens/kpis/MyKpisScreen';
 import PlaybookScreen from '../screens/playbook/PlaybookScreen';
 import MyRoleScreen from '../screens/roles/MyRoleScreen';
 import TasksScreen from '../screens/tasks/TasksScreen';
@@ -31,6 +32,13 @@ export const TABS: TabDefinition[] = [
     icon: 'id-card-outline',
     selectedIcon: 'id-card',
     component: MyRoleScreen,
+  },
+  {
+    name: 'Kpis',
+    label: 'KPIs',
+    icon: 'stats-chart-outline',
+    selectedIcon: 'stats-chart',
+    component: MyKpisScreen,
   },
   {
     name: 'Playbook',

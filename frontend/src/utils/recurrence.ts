@@ -1,6 +1,7 @@
 /** Describes a recurrence rule in words. Occurrences are calculated on the server only. */
 
-import type { Recurrence, RecurrenceRule } from '../api';
+import type { Recurrence, RecurrenceRule, SeriesPauseInput } from '../api';
+import { formatDate } from './formatters';
 
 /** ISO weekdays: Monday is 1. */
 export const WEEKDAY_OPTIONS = [
@@ -52,4 +53,10 @@ export function describeRecurrence(recurrence: Recurrence, rule: RecurrenceRule 
     monthly: describeMonthlyRule,
   }[recurrence];
   return describeRule(rule ?? {});
+}
+
+export function describePause({ from, until }: SeriesPauseInput): string {
+  return from === until
+    ? `Paused on ${formatDate(from)}`
+    : `Paused ${formatDate(from)} to ${formatDate(until)}`;
 }

@@ -32,3 +32,6 @@ export const DECIMAL_SCHEMA = v.pipe(
   v.number('Enter a number.'),
   v.check((value) => Math.abs(value) <= MAX_DECIMAL, NUMBER_TOO_LARGE_MESSAGE),
 );
+
+/** For a field that is null while blank. */
+export const REQUIRED_DECIMAL_SCHEMA = v.pipe(v.nullable(DECIMAL_SCHEMA), DECIMAL_SCHEMA);

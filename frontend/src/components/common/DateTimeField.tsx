@@ -4,13 +4,12 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useDevice } from '../../context/DeviceContext';
-import { useTheme } from '../../context/WorkspaceThemeContext';
 import type { DateTimePickerProps } from '../../device/dateTimePicker';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatDay } from '../../utils/formatters';
 import SelectTrigger from './SelectTrigger';
 import type { SelectAppearance } from './SelectTrigger';
+import ThemedDateTimePicker from './ThemedDateTimePicker';
 
 interface DateTimeFieldProps
   extends SelectAppearance, Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'> {
@@ -26,8 +25,6 @@ export default function DateTimeField({
   maximumDate,
   ...appearance
 }: DateTimeFieldProps): ReactElement {
-  const { DateTimePicker } = useDevice();
-  const { isDark, colors, tones, media } = useTheme();
   const { formatTime, formatDateTime } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
   const formatValue = { date: formatDay, time: formatTime, datetime: formatDateTime }[mode];
@@ -45,19 +42,12 @@ export default function DateTimeField({
         }}
       />
       {isOpen && (
-        <DateTimePicker
+        <ThemedDateTimePicker
           title={appearance.label}
           mode={mode}
           value={value ?? minimumDate ?? new Date()}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
-          appearance={{
-            isDark,
-            surface: colors.card,
-            text: colors.text,
-            accent: tones.accent.text,
-            backdrop: media.scrim,
-          }}
           onConfirm={(selectedDate) => {
             setIsOpen(false);
             onChange(selectedDate);

@@ -1,24 +1,16 @@
 /** The buttons that share a proof report as a CSV file or a PDF. */
 
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { ProofReport } from '../../api';
 import { useShareProofReport } from '../../hooks/useProof';
 import type { ProofReportFilters } from '../../services/proofService';
-import Button from '../common/Button';
-import Row from '../common/Row';
-import ScreenFooter from '../common/ScreenFooter';
+import ExportFooter from '../common/ExportFooter';
 
 interface ProofExportActionsProps {
   filters: ProofReportFilters;
   report: ProofReport;
 }
-
-const FORMAT_BUTTONS = [
-  { format: 'csv', label: 'Export CSV', variant: 'outline' },
-  { format: 'pdf', label: 'Export PDF', variant: 'primary' },
-] as const;
 
 export default function ProofExportActions({
   filters,
@@ -28,23 +20,9 @@ export default function ProofExportActions({
   const busyFormat = shareMutation.isPending ? shareMutation.variables.format : null;
 
   return (
-    <ScreenFooter>
-      <Row align="stretch">
-        {FORMAT_BUTTONS.map(({ format, ...buttonProps }) => (
-          <Button
-            key={format}
-            {...buttonProps}
-            isBusy={busyFormat === format}
-            isDisabled={busyFormat !== null}
-            onPress={() => shareMutation.mutate({ report, format })}
-            style={styles.button}
-          />
-        ))}
-      </Row>
-    </ScreenFooter>
+    <ExportFooter
+      busyFormat={busyFormat}
+      onExport={(format) => shareMutation.mutate({ report, format })}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

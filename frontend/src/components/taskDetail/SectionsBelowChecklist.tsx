@@ -8,6 +8,8 @@ import FollowersSection from '../collaboration/FollowersSection';
 import QueriesSection from '../collaboration/QueriesSection';
 import CommentsSection from '../comments/CommentsSection';
 import Column from '../common/Column';
+import KpiValueSection from '../kpis/KpiValueSection';
+import SeriesSection from '../series/SeriesSection';
 import TaskCapturesSection from '../sops/TaskCapturesSection';
 import SubmissionSection from './SubmissionSection';
 
@@ -22,6 +24,8 @@ export default function SectionsBelowChecklist({
     <Column>
       <TaskCapturesSection task={task} />
       <SubmissionSection task={task} />
+      {task.kpiId && task.status === 'approved' && <KpiValueSection task={task} />}
+      {task.seriesId && <SeriesSection task={task} seriesId={task.seriesId} />}
       <CollaborationActions task={task} />
       <QueriesSection task={task} />
       <FollowersSection task={task} />

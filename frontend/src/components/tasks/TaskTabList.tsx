@@ -12,6 +12,7 @@ interface TaskTabListProps {
   rows: TaskListRow[];
   now: Date;
   emptyState: ReactElement;
+  footer: ReactElement | null;
 }
 
 function renderRow({ item: row }: { item: TaskListRow }): ReactElement {
@@ -22,7 +23,12 @@ function getRowKey(row: TaskListRow): string {
   return typeof row === 'string' ? row : row.id;
 }
 
-export default function TaskTabList({ rows, now, emptyState }: TaskTabListProps): ReactElement {
+export default function TaskTabList({
+  rows,
+  now,
+  emptyState,
+  footer,
+}: TaskTabListProps): ReactElement {
   const synchronize = useSynchronize();
   return (
     <List
@@ -33,6 +39,7 @@ export default function TaskTabList({ rows, now, emptyState }: TaskTabListProps)
       getItemType={(row) => typeof row}
       renderItem={renderRow}
       ListEmptyComponent={emptyState}
+      ListFooterComponent={footer}
       onRefresh={synchronize}
       hasFloatingButton
     />

@@ -10,6 +10,7 @@ import ScreenHeader from '../../components/common/ScreenHeader';
 import ScrollContent from '../../components/common/ScrollContent';
 import Section from '../../components/common/Section';
 import StatStrip from '../../components/common/StatStrip';
+import RoleKpiSection from '../../components/kpis/RoleKpiSection';
 import ActivityList from '../../components/roles/ActivityList';
 import NoRoleState from '../../components/roles/NoRoleState';
 import ResponsibilityList from '../../components/roles/ResponsibilityList';
@@ -63,6 +64,7 @@ export default function MyRoleScreen(): ReactElement {
                 <ResponsibilityList responsibilities={jobRole.responsibilities} />
                 <ActivityList activities={jobRole.activities} sops={sops} />
                 <SkillList skills={jobRole.skills} />
+                <RoleKpiSection />
               </>
             ) : (
               <NoRoleState />

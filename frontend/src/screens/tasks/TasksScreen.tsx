@@ -11,6 +11,7 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import StatStrip from '../../components/common/StatStrip';
 import TopTabs from '../../components/common/TopTabs';
+import PausedSeriesList from '../../components/series/PausedSeriesList';
 import SyncBanner from '../../components/sync/SyncBanner';
 import NoMatchingTasks from '../../components/tasks/NoMatchingTasks';
 import TaskFilterBar from '../../components/tasks/TaskFilterBar';
@@ -89,6 +90,7 @@ export default function TasksScreen(): ReactElement {
             rows={tab === 'week' ? groupTasksByDay(visibleTasks, now) : visibleTasks}
             now={now}
             emptyState={emptyState}
+            footer={tab === 'recurring' ? <PausedSeriesList /> : null}
           />
         )}
       </QueryBoundary>

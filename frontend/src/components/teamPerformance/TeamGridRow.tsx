@@ -1,0 +1,100 @@
+/** A row of the team grid: a job role with its KPI names, or a member with their cells. */
+
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
+
+import type { KpiSummary } from '../../api';
+import { createStylesHook } from '../../hooks/createStylesHook';
+import { SPACING } from '../../styles/tokens';
+import { PERIOD_LABELS } from '../../utils/kpiDisplay';
+import AppText from '../common/AppText';
+import { CELL_GAP } from './gridLayout';
+import type { GridRow, GridWidths } from './gridLayout';
+import TeamGridCell from './TeamGridCell';
+
+interface TeamGridRowProps {
+  row: GridRow;
+  widths: GridWidths;
+  /** The grid's horizontal offset, by which the name moves to stay in view. */
+  scrollX: SharedValue<number>;
+  onMemberPress: (memberId: string) => void;
+}
+
+export default function TeamGridRow({
+  row: { title, kpis, member },
+  widths,
+  scrollX,
+  onMemberPress,
+}: TeamGridRowProps): ReactElement {
+  const styles = useStyles();
+  const fixedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
+
+  // Index keys let FlashList reuse the cells of a recycled row.
+  function renderColumn(kpi: KpiSummary, index: number): ReactElement {
+    const point = member?.cells.find((cell) => cell.kpiId === kpi.id);
+    return member && point ? (
+      <TeamGridCell
+        key={index}
+        memberName={title}
+        kpi={kpi}
+        point={point}
+        width={widths.cellWidth}
+        onPress={() => onMemberPress(member.id)}
+      />
+    ) : (
+      <View key={index} style={[styles.heading, { width: widths.cellWidth }]}>
+        <AppText variant="caption" weight="600" align="center" numberOfLines={3}>
+          {kpi.name}
+        </AppText>
+        <AppText variant="caption" tone="secondary" align="center">
+          {PERIOD_LABELS[kpi.period]}
+        </AppText>
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.row, !member && styles.headerRow]}>
+      <Animated.View
+        style={[styles.name, !member && styles.heading, { width: widths.nameWidth }, fixedStyle]}
+      >
+        {member ? (
+          <AppText weight="500" numberOfLines={2}>
+            {title}
+          </AppText>
+        ) : (
+          <AppText
+            accessibilityRole="header"
+            variant="caption"
+            weight="700"
+            tone="accent"
+            numberOfLines={3}
+          >
+            {title}
+          </AppText>
+        )}
+      </Animated.View>
+      {kpis.map(renderColumn)}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    gap: CELL_GAP,
+    paddingBottom: CELL_GAP,
+    backgroundColor: colors.page,
+  },
+  headerRow: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  heading: { justifyContent: 'flex-end' },
+  name: {
+    zIndex: 1,
+    justifyContent: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    backgroundColor: colors.page,
+  },
+}));

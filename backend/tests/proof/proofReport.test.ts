@@ -113,7 +113,7 @@ it('counts a check that was done in time and synced after its due time as done',
   ]);
 });
 
-it('writes a flagged reading with its action, and a formula as text', async () => {
+it('writes a flagged reading with its action and no follow-up row, and a formula as text', async () => {
   const { manager, employee, task, assetId } = await createVanCheck({
     title: '=1+1',
     checklistItems: [{ label: 'Fridge', kind: 'number', unit: '°C', expectedMax: 5 }],

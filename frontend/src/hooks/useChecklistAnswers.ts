@@ -2,6 +2,7 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { ChecklistItem } from '../api';
 import { useDevice } from '../context/DeviceContext';
@@ -19,8 +20,9 @@ interface SubmitReadiness {
 }
 
 /**
- * The first answer starts the task, so it waits for `confirmStart`. Drafts are saved when another
- * screen opens or the app leaves the foreground, neither of which blurs a field on every phone.
+ * The first answer starts the task, so it waits for `confirmStart`. Drafts are also saved when the
+ * keyboard hides, another screen opens or the app leaves the foreground: a field can keep its focus
+ * through each of these.
  */
 export function useChecklistAnswers(
   taskId: string,
@@ -38,17 +40,20 @@ export function useChecklistAnswers(
     [answerItem, confirmStart, taskId],
   );
 
-  useEffect(
-    () => navigation.addListener('blur', () => void answers.saveAllDrafts()),
-    [answers, navigation],
-  );
-  useEffect(
-    () =>
-      appState.subscribe((isActive) => {
-        if (!isActive) void answers.saveAllDrafts();
-      }),
-    [answers, appState],
-  );
+  useEffect(() => {
+    const saveDrafts = (): void => void answers.saveAllDrafts();
+    const keyboardSubscription = Keyboard.addListener('keyboardDidHide', saveDrafts);
+    const removeBlurListener = navigation.addListener('blur', saveDrafts);
+    const removeAppStateListener = appState.subscribe((isActive) => {
+      if (!isActive) saveDrafts();
+    });
+    return () => {
+      keyboardSubscription.remove();
+      removeBlurListener();
+      removeAppStateListener();
+    };
+  }, [answers, appState, navigation]);
+
   return answers;
 }
 

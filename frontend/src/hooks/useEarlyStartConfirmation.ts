@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef } from 'react';
 
 import type { Task } from '../api';
 import { useDevice } from '../context/DeviceContext';
-import { formatDay, formatIsoDate } from '../utils/formatters';
+import { formatDay, formatIsoDate, lowerRelativeDay } from '../utils/formatters';
 
 function isEarlyStart({ startedAt, periodStart }: Task): boolean {
   return startedAt === null && periodStart !== null && periodStart > formatIsoDate(new Date());
@@ -22,7 +22,7 @@ export function useEarlyStartConfirmation(task: Task): () => Promise<boolean> {
   return useCallback(() => {
     if (!isEarlyStart(taskRef.current)) return Promise.resolve(true);
 
-    const dueDay = formatDay(taskRef.current.dueAt).replace(/^To(day|morrow)$/, 'to$1');
+    const dueDay = lowerRelativeDay(formatDay(taskRef.current.dueAt));
     // One tap can leave a field and tick an item. Both answers wait for the same dialog.
     openDialogRef.current ??= dialogs
       .confirm({ title: `This one is for ${dueDay}. Start anyway?`, confirmLabel: 'Start' })

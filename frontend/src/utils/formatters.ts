@@ -58,3 +58,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function formatBadgeCount(count: number): string {
   return count > 99 ? '99+' : String(count);
 }
+
+/** Adapts the result of `formatDay` or `formatDateTime` to the middle of a sentence. */
+export function lowerRelativeDay(text: string): string {
+  return text.replace(/^(Yesterday|Today|Tomorrow)/, (label) => label.toLowerCase());
+}

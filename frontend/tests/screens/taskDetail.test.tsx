@@ -219,8 +219,9 @@ describe('actions', () => {
     const { data: asset } = await admin.api.post('/assets', { name: 'Van 3', type: 'vehicle' });
     const task = await assignTask(admin, employee, { assetId: asset.id });
     const app = await signInAs(colleague);
-    await pressButton('Scan QR code');
-    await app.device.scanner.scanCode(asset.qrCode);
+    await pressButton('Open menu');
+    await pressButton('Assets');
+    await pressButton(/Van 3/);
     await pressButton(/Forklift check/);
 
     await pressButton('Take this task');

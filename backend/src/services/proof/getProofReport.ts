@@ -13,6 +13,11 @@ import { getSeries } from '../series/readSeries.js';
 import { createExportStamp } from './proofFields.js';
 import { listProofRows } from './proofRows.js';
 
+/** A follow-up is the repair after a check, and not itself an expected check. */
+const IS_FOLLOW_UP = sql`exists (
+  select from fault_reports where workspace_id = tasks.workspace_id and task_id = tasks.id
+)`;
+
 async function getSubjectName(
   context: MemberContext,
   { seriesId, assetId = '' }: ProofReportFilters,
@@ -36,6 +41,7 @@ export async function getProofReport(
   const stamp = await createExportStamp(context);
   const predicate = sql`
     ${seriesId ? sql`tasks.series_id = ${seriesId}` : sql`tasks.asset_id = ${assetId}`}
+    and not ${IS_FOLLOW_UP}
     and tasks.due_at >= ${getInstant(from, '00:00', stamp.timeZone)}
     and tasks.due_at < ${getInstant(shiftDate(to, 1), '00:00', stamp.timeZone)}`;
 

@@ -37,8 +37,9 @@ function ChecklistScrollView(props: ScrollViewProps): ReactElement {
 function ChecklistProgress({ task }: { task: Task }): ReactElement {
   const fraction = task.filledItemCount / task.checklistItemCount;
   const progressLabel = `${task.filledItemCount} of ${task.checklistItemCount}`;
+  const flagPrefix = task.flaggedItemCount > 0 ? `${task.flaggedItemCount} flagged · ` : '';
   return (
-    <Section title="Checklist" detail={progressLabel}>
+    <Section title="Checklist" detail={flagPrefix + progressLabel}>
       <ProgressBar
         isLabelHidden
         label="Checklist"

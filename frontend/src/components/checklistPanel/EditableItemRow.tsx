@@ -36,13 +36,14 @@ function EditableItemRow({ item: savedItem, answers }: ItemInputProps): ReactEle
   const Input = INPUTS[item.kind];
   const blockingTone = isDraftBlockingSubmit(savedItem, draft) ? 'warning' : undefined;
   // A reading is flagged once it is saved, because "1" may be the start of an expected "15".
+  const isFlagUnsaved = isItemFlagged(item) && !isItemFlagged(savedItem);
   const hasExceptionFields =
     item.kind !== 'photo' &&
     (isNoteRequired(savedItem) || Boolean(savedItem.note) || savedItem.photoKey !== null);
 
   return (
     <Card tone={isItemFlagged(savedItem) ? 'error' : blockingTone}>
-      <ItemHeading item={item} />
+      <ItemHeading item={isFlagUnsaved ? savedItem : item} />
       <Input item={item} answers={answers} />
       {hasExceptionFields && <ExceptionFields item={item} answers={answers} />}
     </Card>

@@ -15,14 +15,22 @@ interface ItemHeadingProps {
 }
 
 export default function ItemHeading({ item }: ItemHeadingProps): ReactElement {
+  const isBlocking = isItemBlockingSubmit(item);
   return (
     <Row gap="md">
       <ItemStateIcon item={item} size={26} />
       <AppText variant="bodyLarge" weight="500" style={styles.label}>
         {item.label}
       </AppText>
-      {isItemBlockingSubmit(item) && (
-        <AppText variant="caption" weight="600" tone={getAnswerTone(item) ?? 'warning'}>
+      {/* The hidden marker keeps its width, so that a tick never reflows the rows below. */}
+      {(isBlocking || item.required) && (
+        <AppText
+          variant="caption"
+          weight="600"
+          tone={getAnswerTone(item) ?? 'warning'}
+          aria-hidden={!isBlocking}
+          style={!isBlocking && styles.hidden}
+        >
           {isNoteMissing(item) ? 'Needs a note' : 'Required'}
         </AppText>
       )}
@@ -32,4 +40,5 @@ export default function ItemHeading({ item }: ItemHeadingProps): ReactElement {
 
 const styles = StyleSheet.create({
   label: { flex: 1 },
+  hidden: { opacity: 0 },
 });

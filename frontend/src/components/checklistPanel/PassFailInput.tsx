@@ -46,7 +46,7 @@ export default function PassFailInput({ item, answers }: ItemInputProps): ReactE
             onPress={() => selectResult(result)}
             style={[styles.option, isSelected && selectedStyle]}
           >
-            <AppText weight="600" align="center" tone={isSelected ? tone : 'secondary'}>
+            <AppText weight="600" align="center" tone={isSelected ? tone : 'primary'}>
               {CHECK_RESULT_LABELS[result]}
             </AppText>
           </PressableScale>

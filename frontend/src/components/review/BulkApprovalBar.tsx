@@ -47,7 +47,7 @@ export default function BulkApprovalBar({
     <ScreenFooter>
       {excludedCount > 0 && (
         <AppText variant="caption" tone="secondary" align="center">
-          {`${excludedCount} flagged or not done: open to review`}
+          {`Flagged and not-done tasks (${excludedCount}) are approved one by one.`}
         </AppText>
       )}
       <Row align="stretch">

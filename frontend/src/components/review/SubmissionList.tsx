@@ -5,14 +5,13 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import type { ReviewTask } from '../../api';
-import { useUndecidedTasks } from '../../hooks/useReview';
 import { toggleItem } from '../../utils/arrays';
 import List from '../common/List';
 import BulkApprovalBar from './BulkApprovalBar';
 import ReviewTaskCard from './ReviewTaskCard';
 
 interface SubmissionListProps {
-  fetchedTasks: ReviewTask[];
+  tasks: ReviewTask[];
   query: UseInfiniteQueryResult;
   emptyState: ReactElement;
 }
@@ -23,11 +22,10 @@ function getSubmissionKey({ id, submittedAt }: ReviewTask): string {
 }
 
 export default function SubmissionList({
-  fetchedTasks,
+  tasks,
   query,
   emptyState,
 }: SubmissionListProps): ReactElement {
-  const tasks = useUndecidedTasks(fetchedTasks);
   const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
   const isSelected = (task: ReviewTask): boolean => selectedKeys.includes(getSubmissionKey(task));
 

@@ -1,19 +1,28 @@
 /** The Submissions tab of Review: direct reports by default, or everyone the member may review. */
 
-import { useState } from 'react';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import type { ReviewScope } from '../../api';
-import { useReviewTasks } from '../../hooks/useReview';
+import type { ReviewScope, ReviewTask } from '../../api';
 import Chip from '../common/Chip';
 import ChipBar from '../common/ChipBar';
 import EmptyState from '../common/EmptyState';
 import QueryBoundary from '../common/QueryBoundary';
 import SubmissionList from './SubmissionList';
 
-export default function SubmissionsTab(): ReactElement {
-  const [scope, setScope] = useState<ReviewScope>('direct');
-  const tasksQuery = useReviewTasks(scope);
+interface SubmissionsTabProps {
+  tasks: ReviewTask[];
+  query: UseInfiniteQueryResult;
+  scope: ReviewScope;
+  onScopeChange: (scope: ReviewScope) => void;
+}
+
+export default function SubmissionsTab({
+  tasks,
+  query,
+  scope,
+  onScopeChange,
+}: SubmissionsTabProps): ReactElement {
   const isDirect = scope === 'direct';
 
   const emptyState = (
@@ -25,25 +34,24 @@ export default function SubmissionsTab(): ReactElement {
           ? 'Your direct reports have nothing waiting.'
           : 'Submitted tasks appear here, oldest first.'
       }
-      action={isDirect ? { label: 'Show everyone', onPress: () => setScope('all') } : undefined}
+      action={
+        isDirect ? { label: 'Show everyone', onPress: () => onScopeChange('all') } : undefined
+      }
     />
   );
 
   return (
     <>
       <ChipBar>
-        <Chip label="Direct reports" isSelected={isDirect} onPress={() => setScope('direct')} />
-        <Chip label="Everyone" isSelected={!isDirect} onPress={() => setScope('all')} />
+        <Chip
+          label="Direct reports"
+          isSelected={isDirect}
+          onPress={() => onScopeChange('direct')}
+        />
+        <Chip label="Everyone" isSelected={!isDirect} onPress={() => onScopeChange('all')} />
       </ChipBar>
-      <QueryBoundary query={tasksQuery}>
-        {(tasks) => (
-          <SubmissionList
-            key={scope}
-            fetchedTasks={tasks}
-            query={tasksQuery}
-            emptyState={emptyState}
-          />
-        )}
+      <QueryBoundary query={query}>
+        {() => <SubmissionList key={scope} tasks={tasks} query={query} emptyState={emptyState} />}
       </QueryBoundary>
     </>
   );

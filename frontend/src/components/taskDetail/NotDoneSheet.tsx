@@ -13,7 +13,7 @@ interface NotDoneSheetProps {
   onClose: () => void;
 }
 
-const COMMON_REASONS = ['Off sick', 'Out of service', 'Not in use', 'Site closed'];
+const COMMON_REASONS = ['Off sick', 'Out of service', 'Not in use'];
 
 export default function NotDoneSheet({ task, isOpen, onClose }: NotDoneSheetProps): ReactElement {
   const { reportNotDone } = useTaskActions();

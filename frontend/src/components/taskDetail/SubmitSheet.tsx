@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import type { Task } from '../../api';
 import { useDevice } from '../../context/DeviceContext';
+import { useIsOnline } from '../../hooks/useConnection';
 import { useHasRefusedUpload } from '../../hooks/useOutbox';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import { isItemBlockingSubmit, isNoteRequired } from '../../utils/checklistRules';
@@ -28,6 +29,7 @@ interface SubmitSheetProps {
 export default function SubmitSheet({ task, isOpen, onClose }: SubmitSheetProps): ReactElement {
   const { haptics } = useDevice();
   const { addAttachment, removeAttachment, submitTask } = useTaskActions();
+  const isOnline = useIsOnline();
   const hasRefusedUpload = useHasRefusedUpload(task.id);
   const valueItems = task.checklistItems.filter(
     (item) => item.kind === 'number' || isNoteRequired(item),
@@ -38,7 +40,11 @@ export default function SubmitSheet({ task, isOpen, onClose }: SubmitSheetProps)
   async function handleSubmit(note: string): Promise<boolean> {
     if (!(await submitTask(task, note))) return false;
     haptics.trigger('success');
-    showToast('success', 'Task submitted');
+    showToast(
+      'success',
+      'Task submitted',
+      isOnline ? undefined : 'It will be sent once you are online.',
+    );
     onClose();
     return true;
   }

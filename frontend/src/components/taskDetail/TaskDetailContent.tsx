@@ -1,13 +1,13 @@
 /** A loaded task: its sections around the checklist, above the action bar for this member. */
 
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 
 import type { ChecklistItem, Task } from '../../api';
 import { useChecklistAnswers } from '../../hooks/useChecklistAnswers';
 import { useEarlyStartConfirmation } from '../../hooks/useEarlyStartConfirmation';
-import { isActionAllowed } from '../../utils/taskRules';
+import { isActionAllowed, isTaskToDo } from '../../utils/taskRules';
 import ChecklistPanel from '../checklistPanel/ChecklistPanel';
 import AssigneeActions from './AssigneeActions';
 import ReviewerActions from './ReviewerActions';
@@ -27,6 +27,12 @@ export default function TaskDetailContent({
   const listRef = useRef<FlashListRef<ChecklistItem>>(null);
   const confirmStart = useEarlyStartConfirmation(task);
   const answers = useChecklistAnswers(task.id, confirmStart);
+
+  // After Submit or Return, the new status and its sync state are at the top.
+  const isToDo = isTaskToDo(task);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [isToDo]);
 
   function scrollToItem(item: ChecklistItem): void {
     listRef.current?.scrollToItem({ item, animated: true, viewPosition: 0.3 });

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { Task } from '../../api';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMemberLookup } from '../../hooks/useMembers';
+import { lowerRelativeDay } from '../../utils/formatters';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
 import Badge from '../common/Badge';
@@ -35,7 +36,7 @@ export default function TaskFieldsCard({ task }: TaskFieldsCardProps): ReactElem
           tone={task.status === 'overdue' ? 'error' : 'primary'}
           style={styles.dueTime}
         >
-          {`Due ${formatDateTime(task.dueAt)}`}
+          {`Due ${lowerRelativeDay(formatDateTime(task.dueAt))}`}
         </AppText>
         {task.isPrivate && <Badge icon="lock-closed" label="Private" />}
         <TaskStatusBadge task={task} />

@@ -3,22 +3,27 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
+import type { ReviewScope } from '../../api';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import TopTabs from '../../components/common/TopTabs';
 import QueriesTab from '../../components/review/QueriesTab';
 import SubmissionsTab from '../../components/review/SubmissionsTab';
 import SyncBanner from '../../components/sync/SyncBanner';
-import { useOpenTaskQueries } from '../../hooks/useReview';
+import { useOpenTaskQueries, useReviewTasks, useUndecidedTasks } from '../../hooks/useReview';
 
 type ReviewTab = 'submissions' | 'queries';
 
+function formatTabLabel(name: string, loadedCount: number, hasMore: boolean): string {
+  return loadedCount === 0 ? name : `${name} (${loadedCount}${hasMore ? '+' : ''})`;
+}
+
 export default function ReviewScreen(): ReactElement {
   const [tab, setTab] = useState<ReviewTab>('submissions');
+  const [scope, setScope] = useState<ReviewScope>('direct');
+  const tasksQuery = useReviewTasks(scope);
+  const tasks = useUndecidedTasks(tasksQuery.data ?? []);
   const openTaskQueries = useOpenTaskQueries();
-  const queryCount = openTaskQueries.data?.length ?? 0;
-  const countSuffix =
-    queryCount > 0 ? ` (${queryCount}${openTaskQueries.hasNextPage ? '+' : ''})` : '';
 
   return (
     <Screen>
@@ -26,13 +31,27 @@ export default function ReviewScreen(): ReactElement {
       <SyncBanner />
       <TopTabs<ReviewTab>
         tabs={[
-          { value: 'submissions', label: 'Submissions' },
-          { value: 'queries', label: `Queries${countSuffix}` },
+          {
+            value: 'submissions',
+            label: formatTabLabel('Submissions', tasks.length, tasksQuery.hasNextPage),
+          },
+          {
+            value: 'queries',
+            label: formatTabLabel(
+              'Queries',
+              openTaskQueries.data?.length ?? 0,
+              openTaskQueries.hasNextPage,
+            ),
+          },
         ]}
         value={tab}
         onChange={setTab}
       />
-      {tab === 'submissions' ? <SubmissionsTab /> : <QueriesTab query={openTaskQueries} />}
+      {tab === 'submissions' ? (
+        <SubmissionsTab tasks={tasks} query={tasksQuery} scope={scope} onScopeChange={setScope} />
+      ) : (
+        <QueriesTab query={openTaskQueries} />
+      )}
     </Screen>
   );
 }

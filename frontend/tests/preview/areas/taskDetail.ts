@@ -78,7 +78,7 @@ async function captureReview(preview: Preview) {
   await preview.saveScreenshots('review');
   await preview.pressControl('tab', /Queries/);
   await preview.saveScreenshots('review-queries');
-  await preview.pressControl('tab', 'Submissions');
+  await preview.pressControl('tab', /Submissions/);
   await preview.pressButton(new RegExp(TASK_TITLE));
   await preview.saveScreenshots('decision');
   await preview.pressButton('Return');

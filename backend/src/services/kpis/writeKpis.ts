@@ -9,24 +9,11 @@ import { checklistDefinitionInputSchema } from '../../schemas/checklists.js';
 import type { CreateKpiInput, Kpi, UpdateKpiInput } from '../../schemas/kpis.js';
 import type { MemberContext } from '../context.js';
 import { lockCalendar, type WorkspaceCalendar } from '../generation/workspaceCalendar.js';
+import { lockJobRole } from '../jobRoles/lockJobRole.js';
 import { runTransaction, type TransactionHooks } from '../transaction.js';
 import { insertKpiTasks, type KpiRow } from './kpiTasks.js';
 import { getKpi } from './readKpis.js';
 import { retireKpiTasks } from './retireKpiTasks.js';
-
-/** The row lock keeps the job role from being deleted before the KPI commits. */
-async function lockJobRole({ db, caller }: MemberContext, jobRoleId: string): Promise<void> {
-  await db
-    .selectFrom('jobRoles')
-    .select('id')
-    .where('workspaceId', '=', caller.workspaceId)
-    .where('id', '=', jobRoleId)
-    .where('deletedAt', 'is', null)
-    .forShare()
-    .executeTakeFirstOrThrow(() =>
-      createFieldError('INVALID_REFERENCE', 'jobRoleId', `job role ${jobRoleId} was not found`),
-    );
-}
 
 /** Makes the KPI's target and direction apply from the current period on. */
 async function recordTarget({ db }: MemberContext, kpi: KpiRow, today: string): Promise<void> {

@@ -1,6 +1,8 @@
 /** The task editor's values: their defaults, validation, and conversion to a create or an edit. */
 
+import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
 import { set } from 'date-fns/set';
 import * as v from 'valibot';
@@ -137,6 +139,19 @@ export function buildRecurrenceRule({
   }[recurrence];
 }
 
+function isDayOfRule(date: Date, { weekdays, weekday, dayOfMonth }: RecurrenceRule): boolean {
+  if (dayOfMonth) return date.getDate() === Math.min(dayOfMonth, getDaysInMonth(date));
+  return (weekdays ?? [weekday]).includes(getISODay(date));
+}
+
+/** A series begins with the task that is sent, so `dueAt` moves to the next day of the rule. */
+export function getFirstDueAt(values: TaskFormValues): Date {
+  const rule = buildRecurrenceRule(values);
+  if (!rule) return values.dueAt;
+  const candidates = Array.from({ length: 31 }, (_value, offset) => addDays(values.dueAt, offset));
+  return candidates.find((date) => isDayOfRule(date, rule)) ?? values.dueAt;
+}
+
 function buildTaskInput(values: TaskFormValues): TaskInput {
   return {
     title: values.title.trim(),
@@ -158,7 +173,7 @@ function buildTaskInput(values: TaskFormValues): TaskInput {
 
 /** Returns one input for each chosen asset, or a single input when none is chosen. */
 export function buildNewTaskInputs(values: TaskFormValues): TaskInput[] {
-  const input = buildTaskInput(values);
+  const input = buildTaskInput({ ...values, dueAt: getFirstDueAt(values) });
   return values.assetIds.length > 1
     ? values.assetIds.map((assetId) => ({ ...input, assetId }))
     : [input];

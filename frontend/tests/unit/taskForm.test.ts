@@ -9,6 +9,7 @@ import {
   createNewTaskValues,
   TASK_FORM_SCHEMA,
 } from '../../src/utils/taskForm';
+import type { TaskFormValues } from '../../src/utils/taskForm';
 import { buildTask } from '../support/taskFixtures';
 
 const NEW_VALUES = {
@@ -55,6 +56,22 @@ test.each([
   expect(buildNewTaskInputs({ ...NEW_VALUES, recurrence })[0]?.recurrenceRule).toEqual(
     expectedRule,
   );
+});
+
+test.each<[Partial<TaskFormValues>, Date]>([
+  [{ recurrence: 'weekly', weekday: 3 }, new Date(2027, 1, 10, 17)],
+  [{ recurrence: 'weekly', weekday: 1 }, new Date(2027, 1, 15, 17)],
+  [{ recurrence: 'daily', weekdays: [6, 7] }, new Date(2027, 1, 13, 17)],
+  [{ recurrence: 'monthly', dayOfMonth: 9 }, new Date(2027, 2, 9, 17)],
+  [{ recurrence: 'monthly', dayOfMonth: 31 }, new Date(2027, 1, 28, 17)],
+])('moves the first task of %j from Wednesday 10 February to %p', (fields, expectedDueAt) => {
+  const [input] = buildNewTaskInputs({
+    ...NEW_VALUES,
+    dueAt: new Date(2027, 1, 10, 17),
+    ...fields,
+  });
+
+  expect(input?.dueAt).toBe(expectedDueAt.toISOString());
 });
 
 test('builds one series for each chosen asset', () => {

@@ -38,7 +38,8 @@ interface SearchableOptionsProps<Value> {
   onSelectAll?: (values: Value[]) => void;
 }
 
-const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+/** As many rows as fit a small phone, where a multiple choice also needs room for Done. */
+const MAX_OPTIONS_WITHOUT_SEARCH = { single: 8, multiple: 6 };
 
 function SearchableOptions<Value>({
   options,
@@ -93,7 +94,8 @@ export default function PickerSheet<Value extends string | number | null>({
   emptyText = 'Nothing to choose from yet.',
   ...sheetProps
 }: PickerSheetProps<Value>): ReactElement {
-  const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
+  const isSearchable =
+    options.length > MAX_OPTIONS_WITHOUT_SEARCH[isMultiple ? 'multiple' : 'single'];
 
   function renderOption(option: SelectOption<Value>): ReactElement {
     return (

@@ -1,6 +1,12 @@
 /** The gradient header: menu or back button, title, actions, and content such as a stat strip. */
 
-import { DrawerActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import {
+  DrawerActions,
+  useIsFocused,
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
@@ -33,6 +39,9 @@ export default function ScreenHeader({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  // `canGoBack` would also be true for the first screen while another is pushed above it.
+  const { key: routeKey } = useRoute();
+  const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === routeKey);
 
   return (
     <LinearGradient
@@ -51,7 +60,7 @@ export default function ScreenHeader({
             onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
           />
         )}
-        {variant === 'stack' && navigation.canGoBack() && (
+        {variant === 'stack' && !isFirstRoute && (
           <IconButton
             variant="header"
             icon="arrow-back"

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { MIN_TARGET_SIZE, SPACING } from '../../styles/tokens';
 import AppText from './AppText';
 import Column from './Column';
@@ -40,7 +41,9 @@ export default function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(MIN_HEADER_HEIGHT);
-  if (!isOpen) return null;
+  // A sheet is drawn above the navigator, so it would cover a screen opened from it or by a push.
+  const isScreenFocused = useIsScreenFocused();
+  if (!isOpen || !isScreenFocused) return null;
 
   // The sheet takes its height from the scroll content, so the header overlays the top padding.
   const bodyStyle = [

@@ -15,7 +15,9 @@ import {
   TASK_FORM_SCHEMA,
 } from '../../utils/taskForm';
 import type { TaskFormValues } from '../../utils/taskForm';
+import { isTaskToDo } from '../../utils/taskRules';
 import { showToast } from '../../utils/toast';
+import Banner from '../common/Banner';
 import FormContent from '../common/FormContent';
 import Section from '../common/Section';
 import { createValidationOptions, useAppForm } from '../forms/useAppForm';
@@ -95,14 +97,20 @@ export default function TaskForm({ task: latestTask, assetId }: TaskFormProps): 
         {(field) => <field.TextField label="Description" placeholder="Optional" multiline />}
       </form.AppField>
       <form.AppField name="assigneeId">{() => <TaskAssigneeField task={task} />}</form.AppField>
-      <TaskScheduleFields form={form} canRepeat={!task?.kpiId} />
-      <form.AppField name="checklistItems">
-        {() => (
-          <TaskChecklistField
-            onTemplateApplied={({ name }) => form.setFieldValue('title', (title) => title || name)}
-          />
-        )}
-      </form.AppField>
+      <TaskScheduleFields form={form} canRepeat={!task?.kpiId} isNewTask={!task} />
+      {task && !isTaskToDo(task) ? (
+        <Banner message="The checklist of a submitted task cannot change until the task is returned." />
+      ) : (
+        <form.AppField name="checklistItems">
+          {() => (
+            <TaskChecklistField
+              onTemplateApplied={({ name }) =>
+                form.setFieldValue('title', (title) => title || name)
+              }
+            />
+          )}
+        </form.AppField>
+      )}
       <Section title="Linked to">
         <form.AppField name="assetIds">{() => <TaskAssetField task={task} />}</form.AppField>
         <form.AppField name="sopId">{() => <TaskSopField />}</form.AppField>

@@ -3,17 +3,16 @@
 import { useSelector } from '@tanstack/react-form';
 
 import type { Recurrence } from '../../api';
-import { useFormatters } from '../../hooks/useFormatters';
 import { formatCount } from '../../utils/formatters';
-import { describeRecurrence, WEEKDAY_OPTIONS } from '../../utils/recurrence';
+import { WEEKDAY_OPTIONS } from '../../utils/recurrence';
 import { buildRecurrenceRule, EMPTY_TASK_VALUES } from '../../utils/taskForm';
-import Banner from '../common/Banner';
 import Column from '../common/Column';
 import Row from '../common/Row';
 import Section from '../common/Section';
 import SelectField from '../common/SelectField';
 import type { SelectOption } from '../common/selectOption';
 import { withForm } from '../forms/useAppForm';
+import RecurrenceSummary from './RecurrenceSummary';
 
 const MAX_INTERVAL = 60;
 
@@ -51,9 +50,8 @@ function createNumberOptions(
 
 export default withForm({
   defaultValues: EMPTY_TASK_VALUES,
-  props: { canRepeat: true },
-  render: function TaskScheduleFields({ form, canRepeat }) {
-    const { formatTime } = useFormatters();
+  props: { canRepeat: true, isNewTask: true },
+  render: function TaskScheduleFields({ form, canRepeat, isNewTask }) {
     const values = useSelector(form.store, (state) => state.values);
     const recurrence = canRepeat ? values.recurrence : 'none';
     const rule = buildRecurrenceRule({ ...values, recurrence });
@@ -95,10 +93,7 @@ export default withForm({
           </Row>
         )}
         {rule && rule.weekdays?.length !== 0 && (
-          <Banner
-            icon="repeat"
-            message={`${describeRecurrence(recurrence, rule)}, due at ${formatTime(values.dueAt)}`}
-          />
+          <RecurrenceSummary values={values} isNewTask={isNewTask} />
         )}
       </Section>
     );

@@ -39,7 +39,7 @@ export default function TaskCard({ task, children }: TaskCardProps): ReactElemen
       <Row gap="md" align="flex-start">
         <IconTile icon={tile.icon} tone={tile.tone} />
         <Column flex={1} gap="xs">
-          <Row align="flex-start">
+          <Row wrap align="flex-start">
             <AppText variant="title" numberOfLines={3} style={styles.title}>
               {task.title}
             </AppText>
@@ -73,6 +73,7 @@ export default function TaskCard({ task, children }: TaskCardProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1, paddingTop: 2 },
+  // With large text the badge no longer fits beside this basis, and wraps below the title.
+  title: { flexGrow: 1, flexBasis: '55%', paddingTop: 2 },
   details: { rowGap: 4 },
 });

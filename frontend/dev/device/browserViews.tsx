@@ -1,5 +1,5 @@
 /** Browser versions of the scanner, the HTML view and the HTML editor. */
-import { useImperativeHandle, useState, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 
 import type { HtmlEditorProps, HtmlViewProps, RichTextFormat } from '../../src/device/html';
 import type { ScannerViewProps } from '../../src/device/scanner';
@@ -58,27 +58,46 @@ export function BrowserHtmlEditor({
   onChange,
 }: HtmlEditorProps): ReactElement {
   const [initialContent] = useState({ __html: initialHtml });
+  const editorRef = useRef<HTMLDivElement>(null);
+  const selectedRangeRef = useRef<Range>(undefined);
+
+  // A toolbar button takes the focus, so the selection is saved on blur and restored for a command.
+  function saveSelection(): void {
+    const selection = getSelection();
+    if (selection?.rangeCount) selectedRangeRef.current = selection.getRangeAt(0).cloneRange();
+  }
+
+  function runCommand(name: string, value?: string): void {
+    editorRef.current?.focus();
+    if (selectedRangeRef.current) {
+      getSelection()?.removeAllRanges();
+      getSelection()?.addRange(selectedRangeRef.current);
+    }
+    editableDocument.execCommand(name, false, value);
+  }
 
   useImperativeHandle(ref, () => ({
     toggleFormat: (format) => {
       const { name, value } = FORMAT_COMMANDS[format];
-      editableDocument.execCommand(name, false, value);
+      runCommand(name, value);
     },
     insertLink: (text, url) => {
       const link = Object.assign(document.createElement('a'), {
         href: url,
         textContent: text || url,
       });
-      editableDocument.execCommand('insertHTML', false, link.outerHTML);
+      runCommand('insertHTML', link.outerHTML);
     },
   }));
 
   return (
     <div
+      ref={editorRef}
       contentEditable
       role="textbox"
       aria-label={accessibilityLabel}
       dangerouslySetInnerHTML={initialContent}
+      onBlur={saveSelection}
       onInput={({ currentTarget }) => onChange(currentTarget.innerHTML)}
       style={{
         flex: 1,

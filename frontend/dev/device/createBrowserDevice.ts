@@ -1,4 +1,4 @@
-/** Assembles the `DeviceAdapters` of the browser preview. It has no push and no Google sign-in. */
+/** Assembles the `DeviceAdapters` of the browser preview. It gets no push, and Google sign-in always cancels. */
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 
 import type { DeviceAdapters } from '../../src/device/DeviceAdapters';

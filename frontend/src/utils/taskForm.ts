@@ -97,27 +97,17 @@ export function createNewTaskValues(
 }
 
 export function createEditedTaskValues(task: Task): TaskFormValues {
-  const {
-    title,
-    description,
-    assigneeId,
-    recurrence,
-    sopId,
-    followerIds,
-    isPrivate,
-    checklistItems,
-  } = task;
   return {
     ...EMPTY_TASK_VALUES,
     ...task.recurrenceRule,
-    title,
-    description,
-    assigneeId,
-    recurrence,
-    sopId,
-    followerIds,
-    isPrivate,
-    checklistItems,
+    title: task.title,
+    description: task.description,
+    assigneeId: task.assigneeId,
+    recurrence: task.recurrence,
+    sopId: task.sopId,
+    followerIds: task.followerIds,
+    isPrivate: task.isPrivate,
+    checklistItems: task.checklistItems,
     dueAt: new Date(task.dueAt),
     assetIds: task.assetId ? [task.assetId] : [],
   };

@@ -58,9 +58,7 @@ function selectCurrentOccurrences(tasks: WorkingSetTask[]): WorkingSetTask[] {
     const newestTask = newestTasks.get(sourceId);
     if (!newestTask || getDueTime(task) > getDueTime(newestTask)) newestTasks.set(sourceId, task);
   }
-  return [...newestTasks.values()]
-    .filter((task) => task.recurrence !== 'none' || task.kpiId !== null)
-    .sort(compareTasks);
+  return [...newestTasks.values()].filter((task) => task.recurrence !== 'none').sort(compareTasks);
 }
 
 /** Each list has overdue and returned tasks first and finished tasks last, then is by due time. */

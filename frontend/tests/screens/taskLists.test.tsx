@@ -2,6 +2,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
+import { Linking } from 'react-native';
 
 import { fillField, pressButton, pressControl } from '../support/interactions';
 import { restartApp, setOnline, signInAs } from '../support/renderApp';
@@ -96,7 +97,19 @@ describe('All tasks', () => {
   });
 });
 
-describe('Menu and Settings', () => {
+describe('Navigation and Settings', () => {
+  test('opens a task link on a cold start, with Back leading to Tasks', async () => {
+    const { employee } = await createTestWorkspace();
+    const task = await createTask(employee, 'Open the yard', { description: 'Both gates' });
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(`stepwell://tasks/${task.id}`);
+
+    await signInAs(employee);
+    await screen.findByText('Both gates');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+  });
+
   test('hides the Team and Admin sections from an Employee', async () => {
     await signInAs((await createTestWorkspace()).employee);
 

@@ -91,7 +91,7 @@ test('lists the newest task of each series and KPI under Recurring', () => {
       seriesId: 'b',
       assigneeId: 'other',
     }),
-    buildDueTask('kpi', '14T23:59', { kpiId: 'c' }),
+    buildDueTask('kpi', '14T23:59', { recurrence: 'weekly', kpiId: 'c' }),
     buildDueTask('oneOff', '10T17:00'),
   ]);
 

@@ -3,13 +3,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Tone } from '../../styles/theme';
-import AppText from './AppText';
 import Card from './Card';
-import Column from './Column';
 import Icon from './Icon';
 import type { IconName } from './Icon';
 import IconTile from './IconTile';
 import Row from './Row';
+import RowText from './RowText';
 
 interface ListCardProps {
   title: string;
@@ -40,16 +39,7 @@ export default function ListCard({
     <Card onPress={onPress} accessibilityLabel={onPress && accessibilityLabel}>
       <Row gap="md">
         {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-        <Column flex={1} gap="none">
-          <AppText variant="title" numberOfLines={2}>
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="bodySmall" tone="secondary" numberOfLines={2}>
-              {subtitle}
-            </AppText>
-          ) : null}
-        </Column>
+        <RowText variant="title" numberOfLines={2} title={title} subtitle={subtitle} />
         {trailing ?? (onPress && <Icon name="chevron-forward" size={18} />)}
       </Row>
       {children}

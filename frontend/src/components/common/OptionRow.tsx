@@ -4,11 +4,10 @@ import type { ReactElement } from 'react';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { RADIUS, SPACING } from '../../styles/tokens';
-import AppText from './AppText';
-import Column from './Column';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import PressableScale from './PressableScale';
+import RowText from './RowText';
 import type { SelectOption } from './selectOption';
 
 interface OptionRowProps {
@@ -40,16 +39,12 @@ export default function OptionRow({
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       {option.icon && <IconTile icon={option.icon} size="small" />}
-      <Column flex={1} gap="none">
-        <AppText variant="bodyLarge" numberOfLines={2}>
-          {option.label}
-        </AppText>
-        {option.description ? (
-          <AppText variant="bodySmall" tone="secondary" numberOfLines={2}>
-            {option.description}
-          </AppText>
-        ) : null}
-      </Column>
+      <RowText
+        variant="bodyLarge"
+        numberOfLines={2}
+        title={option.label}
+        subtitle={option.description}
+      />
       <Icon
         name={INDICATOR_ICONS[variant][isSelected ? 'selected' : 'unselected']}
         size={24}

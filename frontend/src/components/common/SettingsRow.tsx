@@ -7,11 +7,11 @@ import type { AccessibilityProps } from 'react-native';
 import type { Tone } from '../../styles/theme';
 import { SPACING } from '../../styles/tokens';
 import AppText from './AppText';
-import Column from './Column';
 import Icon from './Icon';
 import type { IconName } from './Icon';
 import IconTile from './IconTile';
 import PressableScale from './PressableScale';
+import RowText from './RowText';
 
 export interface SettingsRowProps extends AccessibilityProps {
   title: string;
@@ -40,16 +40,12 @@ export default function SettingsRow({
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} size="small" />}
-      <Column flex={1} gap="none">
-        <AppText variant="bodyLarge" tone={tone === 'error' ? 'error' : 'primary'}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="bodySmall" tone="secondary">
-            {subtitle}
-          </AppText>
-        ) : null}
-      </Column>
+      <RowText
+        variant="bodyLarge"
+        tone={tone === 'error' ? 'error' : 'primary'}
+        title={title}
+        subtitle={subtitle}
+      />
       {value ? (
         <AppText tone="secondary" align="right" numberOfLines={2} style={styles.value}>
           {value}

@@ -12,10 +12,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { MIN_TARGET_SIZE, SPACING } from '../../styles/tokens';
-import AppText from './AppText';
-import Column from './Column';
 import IconButton from './IconButton';
 import Row from './Row';
+import RowText from './RowText';
 import SheetModal from './SheetModal';
 
 interface SheetProps {
@@ -58,16 +57,7 @@ export default function Sheet({
           style={styles.header}
           onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
         >
-          <Column flex={1} gap="none">
-            <AppText accessibilityRole="header" variant="heading" numberOfLines={2}>
-              {title}
-            </AppText>
-            {subtitle ? (
-              <AppText variant="bodySmall" tone="secondary">
-                {subtitle}
-              </AppText>
-            ) : null}
-          </Column>
+          <RowText accessibilityRole="header" variant="heading" title={title} subtitle={subtitle} />
           <IconButton icon="close" label="Close" onPress={onClose} />
         </Row>
         {variant === 'list' ? (

@@ -11,11 +11,10 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 import { FLOATING_SHADOW } from '../../styles/palette';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import type { ToastTone } from '../../utils/toast';
-import AppText from './AppText';
-import Column from './Column';
 import Icon from './Icon';
 import { NOTICE_ICONS } from './noticeIcons';
 import PressableScale from './PressableScale';
+import RowText from './RowText';
 
 interface ToastCardProps {
   tone: ToastTone;
@@ -44,14 +43,7 @@ function ToastCard({ tone, isVisible, text1, text2 }: ToastCardProps): ReactElem
       <View style={[styles.icon, { backgroundColor: tones[tone].tint }]}>
         <Icon name={NOTICE_ICONS[tone]} tone={tone} />
       </View>
-      <Column flex={1} gap="none">
-        <AppText weight="600">{text1}</AppText>
-        {text2 ? (
-          <AppText variant="bodySmall" tone="secondary">
-            {text2}
-          </AppText>
-        ) : null}
-      </Column>
+      <RowText weight="600" title={text1 ?? ''} subtitle={text2} />
     </PressableScale>
   );
 }

@@ -8,8 +8,9 @@ interface FieldBinding<Value> {
   error: string | undefined;
 }
 
-export const { fieldContext, formContext, useFieldContext, useFormContext } =
-  createFormHookContexts();
+const { fieldContext, formContext, useFieldContext, useFormContext } = createFormHookContexts();
+
+export { fieldContext, formContext, useFormContext };
 
 /** A schema reports an issue object; a validator function reports a string. */
 type FieldError = string | { message: string } | undefined;

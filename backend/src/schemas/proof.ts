@@ -47,11 +47,9 @@ const proofRowSchema = z
     sopTitle: z.string().nullable(),
     sopVersion: z.int().nullable(),
     flaggedItemCount: z.int(),
-    values: z
-      .array(checklistItemSchema)
-      .meta({
-        description: `Up to ${MAX_PROOF_VALUE_COUNT} numbers and checks that did not pass.`,
-      }),
+    values: z.array(checklistItemSchema).meta({
+      description: `Up to ${MAX_PROOF_VALUE_COUNT} numbers and checks that did not pass.`,
+    }),
     valueCount: z.int(),
     photoSources: z.array(photoSourceSchema.nullable()),
   })
@@ -107,6 +105,7 @@ export const taskProofSchema = exportStampSchema
     events: z.array(
       proofActionSchema
         .extend(taskEventSchema.pick({ type: true, note: true }).shape)
+        .extend({ changedFields: z.array(z.string()) })
         .meta({ id: 'ProofEvent' }),
     ),
     items: z.array(proofItemSchema),

@@ -40,6 +40,7 @@ async function listEvents(
     .execute();
   return events.map((event) => ({
     ...event,
+    changedFields: event.changes.map(({ field }) => field),
     performedAt: formatLocalTime(event.performedAt, timeZone),
     receivedAt: formatLocalTime(event.receivedAt, timeZone),
   }));

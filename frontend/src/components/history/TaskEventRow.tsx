@@ -5,8 +5,6 @@ import { View } from 'react-native';
 
 import type { ChecklistItem, TaskEvent } from '../../api';
 import { createStylesHook } from '../../hooks/createStylesHook';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useMemberLookup } from '../../hooks/useMembers';
 import { SPACING } from '../../styles/tokens';
 import { getEventAppearance } from '../../utils/taskEventTypes';
 import AppText from '../common/AppText';
@@ -15,20 +13,26 @@ import IconLabel from '../common/IconLabel';
 import IconTile from '../common/IconTile';
 import Row from '../common/Row';
 import { describeFieldChange } from './describeFieldChange';
+import type { HistoryFormatters } from './describeFieldChange';
 
 interface TaskEventRowProps {
   event: TaskEvent;
   /** The checklist item that the event concerns, if the task still has it. */
   item: ChecklistItem | undefined;
+  formatters: HistoryFormatters;
   isLast: boolean;
 }
 
 /** A shorter delay between doing and receiving is ordinary latency, and is not shown. */
 const MIN_SHOWN_DELAY_MS = 60_000;
 
-export default function TaskEventRow({ event, item, isLast }: TaskEventRowProps): ReactElement {
+export default function TaskEventRow({
+  event,
+  item,
+  formatters,
+  isLast,
+}: TaskEventRowProps): ReactElement {
   const styles = useStyles();
-  const formatters = { ...useFormatters(), ...useMemberLookup() };
   const { title, icon, tone } = getEventAppearance(event);
   const changeLines = event.changes.flatMap((change) =>
     describeFieldChange(change, formatters, item),

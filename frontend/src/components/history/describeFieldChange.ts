@@ -8,6 +8,8 @@ export interface HistoryFormatters {
   formatDateTime: (timestamp: string) => string;
   formatNumber: (value: number, unit?: string | null) => string;
   getMemberName: (memberId: string) => string;
+  getAssetName: (assetId: string) => string;
+  getSopTitle: (sopId: string) => string;
 }
 
 const FIELD_LABELS: Partial<Record<string, string>> = {
@@ -18,12 +20,16 @@ const FIELD_LABELS: Partial<Record<string, string>> = {
   dueAt: 'Due',
   isPrivate: 'Private',
   recurrence: 'Repeat',
-};
-
-const LINKED_RECORD_LABELS: Partial<Record<string, string>> = {
-  photoKey: 'Photo',
   sopId: 'SOP',
   assetId: 'Asset',
+  note: 'Note',
+  reading: 'Reading',
+  isWithdrawn: 'Withdrawn',
+};
+
+/** Fields whose values have no short text form. */
+const OPAQUE_FIELD_LABELS: Partial<Record<string, string>> = {
+  photoKey: 'Photo',
   recurrenceRule: 'Repeat rule',
 };
 
@@ -46,6 +52,8 @@ function formatValue(
   if (typeof value !== 'string' || value === '') return null;
   if (field === 'dueAt') return formatters.formatDateTime(value);
   if (field === 'assigneeId' || field === 'creatorId') return formatters.getMemberName(value);
+  if (field === 'assetId') return formatters.getAssetName(value);
+  if (field === 'sopId') return formatters.getSopTitle(value);
   if (field === 'result') return CHECK_RESULT_LABELS[value as CheckResult];
   return field === 'recurrence' ? RECURRENCE_LABELS[value as Recurrence] : value;
 }
@@ -102,10 +110,10 @@ export function describeFieldChange(
   if (field === 'followerIds')
     return describeFollowerChange(oldValue as string[], newValue as string[], formatters);
 
-  const recordLabel = LINKED_RECORD_LABELS[field];
-  if (recordLabel) {
-    if (!oldValue) return [`${recordLabel} added`];
-    return [`${recordLabel} ${newValue ? 'replaced' : 'removed'}`];
+  const opaqueLabel = OPAQUE_FIELD_LABELS[field];
+  if (opaqueLabel) {
+    if (!oldValue) return [`${opaqueLabel} added`];
+    return [`${opaqueLabel} ${newValue ? 'replaced' : 'removed'}`];
   }
 
   const label = field === 'note' && item ? getNoteLabel(item) : FIELD_LABELS[field];

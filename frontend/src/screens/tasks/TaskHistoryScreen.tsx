@@ -9,12 +9,14 @@ import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import TaskEventRow from '../../components/history/TaskEventRow';
+import { useHistoryFormatters } from '../../components/history/useHistoryFormatters';
 import { useTask, useTaskEvents } from '../../hooks/useTask';
 import type { ScreenProps } from '../../navigation/types';
 
 export default function TaskHistoryScreen({ route }: ScreenProps<'TaskHistory'>): ReactElement {
   const { data: task } = useTask(route.params.taskId);
   const eventsQuery = useTaskEvents(route.params.taskId);
+  const formatters = useHistoryFormatters();
 
   return (
     <Screen>
@@ -31,6 +33,7 @@ export default function TaskHistoryScreen({ route }: ScreenProps<'TaskHistory'>)
               <TaskEventRow
                 event={event}
                 item={task?.checklistItems.find(({ id }) => id === event.subjectId)}
+                formatters={formatters}
                 isLast={index === events.length - 1}
               />
             )}

@@ -62,6 +62,11 @@ function renderTotals(rows: ProofRow[]): HtmlFragment {
   const badges = [...labelsByOutcome].map(([outcome, label]) =>
     renderOutcome({ outcome, outcomeLabel: `${label}: ${countOutcome(rows, outcome)}` }),
   );
+  const flaggedCount = rows.filter((row) => row.flaggedItemCount > 0).length;
+  if (flaggedCount > 0)
+    badges.push(
+      html`<span class="secondary">${flaggedCount} with a failure or a flagged reading</span>`,
+    );
   return html`<p class="card totals">
     <b>${formatCount(rows.length, 'expected check')}</b>${badges}
   </p>`;

@@ -7,6 +7,7 @@ import type { HtmlFragment } from '../html';
 import { PHOTO_SOURCE_LABELS } from '../photoSources';
 import { renderReportDocument } from '../reportDocument';
 import { TASK_EVENT_TYPES } from '../taskEventTypes';
+import { formatTaskFieldNames } from '../taskFieldNames';
 import {
   formatLocalTime,
   PROOF_CSS,
@@ -74,7 +75,9 @@ function renderChecklist(items: ProofItem[]): HtmlFragment {
 function renderEvents(events: ProofEvent[]): HtmlFragment {
   const rows = events.map((event) => [
     TASK_EVENT_TYPES[event.type].title,
-    renderSecondaryLine(event.note),
+    renderSecondaryLine(
+      event.type === 'edited' ? `Changed ${formatTaskFieldNames(event.changedFields)}` : event.note,
+    ),
     ...getActionCells(event),
   ]);
   return html`<h2>History</h2>

@@ -1,6 +1,7 @@
 /** Fills an empty development database with a demo depot. */
 import type { Dependencies } from '../../src/services/context.js';
 import { runTransaction } from '../../src/services/transaction.js';
+import { seedAbsences } from './absences.js';
 import { seedAssets } from './assets.js';
 import { seedChecklistTemplates } from './checklistTemplates.js';
 import { DEMO_ADMIN, INVITED_DEMO_MEMBERS } from './demoMembers.js';
@@ -21,6 +22,7 @@ export function seedDemoDepot(dependencies: Dependencies): Promise<void> {
     await seedAssets(demo);
     await seedChecklistTemplates(demo);
     await seedTasks(demo);
+    await seedAbsences(demo);
   });
 }
 

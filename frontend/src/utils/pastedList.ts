@@ -20,15 +20,21 @@ function findMarker(line: string): RegExp | undefined {
   return [NUMBER_MARKER, BULLET_MARKER].find((marker) => marker.test(line.trimStart()));
 }
 
+/** A selection often starts after the first entry's indent, so that entry alone does not decide. */
+function getTopLevelIndent(entryLines: string[]): number {
+  const [firstIndent = 0, ...otherIndents] = entryLines.map(measureIndent);
+  return Math.max(firstIndent, Math.min(...otherIndents));
+}
+
 /** A wrapped line, or an entry of a nested list, stays with the entry above it. */
 function parseList(text: string): ParsedList {
   const lines = text.split(/\r\n|[\n\r\u2028]/);
-  const firstEntryLine = lines.find(findMarker) ?? '';
-  const marker = findMarker(firstEntryLine);
+  const marker = lines.map(findMarker).find(Boolean);
+  const topLevelIndent = getTopLevelIndent(lines.filter((line) => findMarker(line) === marker));
   const blocks: string[][] = [[]];
   for (const line of lines) {
     const content = line.trimStart();
-    if (marker?.test(content) && measureIndent(line) <= measureIndent(firstEntryLine)) {
+    if (marker?.test(content) && measureIndent(line) <= topLevelIndent) {
       blocks.push([content.replace(marker, '')]);
     } else {
       blocks.at(-1)?.push(content);

@@ -6,7 +6,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { OpenTaskQuery, ReviewScope, ReviewTask } from '../api';
 import { CURSOR_PAGINATION, flattenPages } from '../services/pagination';
 import { listOpenTaskQueries, listReviewTasks } from '../services/reviewService';
-import { TASK_DERIVED_KEY } from '../sync/cache/queryKeys';
+import { REVIEW_TASKS_KEY, TASK_DERIVED_KEY } from '../sync/cache/queryKeys';
 import { useApi } from './useApi';
 import { useOutboxOperations } from './useOutbox';
 import { useTaskOverlay } from './useTaskLists';
@@ -15,7 +15,7 @@ export function useReviewTasks(scope: ReviewScope): UseInfiniteQueryResult<Revie
   const api = useApi();
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
-    queryKey: [...TASK_DERIVED_KEY, 'reviewTasks', scope],
+    queryKey: [...REVIEW_TASKS_KEY, scope],
     queryFn: ({ pageParam }) => listReviewTasks(api, { scope, cursor: pageParam }),
     select: flattenPages,
   });

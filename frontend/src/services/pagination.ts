@@ -15,7 +15,7 @@ interface CursorPagination {
   getNextPageParam: (page: { nextCursor: string | null }) => string | undefined;
 }
 
-const MAX_PAGE_SIZE = 200;
+export const MAX_PAGE_SIZE = 200;
 
 /** Spread into the options of `useInfiniteQuery`; `pageParam` is then the cursor. */
 export const CURSOR_PAGINATION: CursorPagination = {

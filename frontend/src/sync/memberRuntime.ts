@@ -1,5 +1,8 @@
 /** Opens and connects everything that belongs to one signed-in member on this phone. */
+import type { Query } from '@tanstack/react-query';
+
 import type { ApiClient } from '../services/apiClient';
+import { MAX_PAGE_SIZE } from '../services/pagination';
 import { RealtimeClient } from '../services/RealtimeClient';
 import type { AppDependencies } from './appDependencies';
 import { createFileStorage, type FileStorage } from './cache/fileStorage';
@@ -7,7 +10,7 @@ import { MediaCache } from './cache/MediaCache';
 import { prefetchTasks } from './cache/prefetchTasks';
 import { TASK_DERIVED_KEY, WORKING_SET_KEY } from './cache/queryKeys';
 import { QueryPersistence } from './cache/QueryPersistence';
-import { ReferencePrefetcher } from './cache/ReferencePrefetcher';
+import { PREFETCH_INTERVAL_MS, ReferencePrefetcher } from './cache/ReferencePrefetcher';
 import { TaskCache } from './cache/TaskCache';
 import { getMemberDirectories, type MemberDirectories } from './directories';
 import { DraftStore } from './DraftStore';
@@ -79,14 +82,19 @@ async function openStores(context: SessionContext): Promise<MemberStores> {
   };
 }
 
+/** The working set has its own request. A list that takes many requests is refetched less often. */
+function isRefetchDue({ queryKey, state }: Query): boolean {
+  if (queryKey[0] === WORKING_SET_KEY[0]) return false;
+  const isMultiPageList = Array.isArray(state.data) && state.data.length > MAX_PAGE_SIZE;
+  return !isMultiPageList || Date.now() - state.dataUpdatedAt >= PREFETCH_INTERVAL_MS;
+}
+
 async function refetchAll(
   context: SessionContext & MemberStores,
   prefetcher: ReferencePrefetcher,
 ): Promise<void> {
   const { queryClient, refreshSession, taskCache } = context;
-  void queryClient.invalidateQueries({
-    predicate: (query) => query.queryKey[0] !== WORKING_SET_KEY[0],
-  });
+  void queryClient.invalidateQueries({ predicate: isRefetchDue });
   const [workingSet] = await Promise.all([taskCache.refreshWorkingSet(), refreshSession()]);
   prefetcher.startPrefetchers();
   await prefetchTasks(context, workingSet.items);

@@ -2,7 +2,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { RealtimeClient, ServerEvents } from '../services/RealtimeClient';
-import { NOTIFICATIONS_KEY } from './cache/queryKeys';
+import { NOTIFICATIONS_KEY, REVIEW_TASKS_KEY } from './cache/queryKeys';
 import type { TaskCache } from './cache/TaskCache';
 import type { OutboxSender } from './outbox/OutboxSender';
 
@@ -25,8 +25,14 @@ export function handleRealtimeEvents(context: RealtimeContext): void {
     // The event of this phone's own write can arrive before the reply that carries its result.
     await sender.waitForTask(taskId);
     if (isDeleted) return taskCache.storeDeletion(taskId);
-    const task = await taskCache.readTask(taskId);
-    if (!task || task.version < version) await taskCache.fetchTask(taskId);
+    const cachedTask = await taskCache.readTask(taskId);
+    if (cachedTask && cachedTask.version >= version) return;
+
+    const task = await taskCache.fetchTask(taskId);
+    const isNewSubmission = task?.status === 'submitted' && task.submittedAt !== cachedTask?.submittedAt;
+    if (isNewSubmission && task.permissions.canReview) {
+      void queryClient.invalidateQueries({ queryKey: REVIEW_TASKS_KEY });
+    }
   }
 
   // Events of one task run in turn, so one response covers every event that arrived meanwhile.

@@ -13,7 +13,7 @@ export interface PrefetchContext {
 
 export type Prefetcher = (context: PrefetchContext) => Promise<unknown>;
 
-const PREFETCH_INTERVAL_MS = 15 * millisecondsInMinute;
+export const PREFETCH_INTERVAL_MS = 15 * millisecondsInMinute;
 
 export class ReferencePrefetcher {
   private readonly startTimes = new Map<Prefetcher, number>();

@@ -18,3 +18,6 @@ export const NOTIFICATIONS_KEY = ['notifications'] as const;
  * member's task writes and after a `notification:new` event.
  */
 export const TASK_DERIVED_KEY = ['taskDerived'] as const;
+
+/** Also refetched when an event reports a submission that this member can review. */
+export const REVIEW_TASKS_KEY = [...TASK_DERIVED_KEY, 'reviewTasks'] as const;

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
 import { parseConfig } from '../src/config.js';
+import { createGoogleTokenVerifier } from '../src/integrations/googleTokenVerifier.js';
 import { startServer } from '../src/startServer.js';
 import { createDatabaseIfMissing, DEV_DATABASE_URL, dropDatabase } from './databases.js';
 import { createFakeIntegrations } from './fakeIntegrations.js';
@@ -14,6 +15,8 @@ const config = parseConfig({
   MEDIA_DIRECTORY: fileURLToPath(new URL('../.media', import.meta.url)),
   CORS_ORIGINS: '*',
   LOG_LEVEL: 'warn',
+  PUBLIC_URL: `http://localhost:${process.env.PORT ?? 4000}`,
+  HOURLY_SIGN_IN_REQUESTS_PER_IP: '100000',
   ...process.env,
 });
 
@@ -27,7 +30,11 @@ try {
   process.exit(1);
 }
 
-const server = await startServer(config, createFakeIntegrations(console.log));
+const server = await startServer(config, {
+  ...createFakeIntegrations(console.log),
+  googleTokenVerifier:
+    config.GOOGLE_CLIENT_IDS && createGoogleTokenVerifier(config.GOOGLE_CLIENT_IDS),
+});
 if (!process.argv.includes('--no-seed')) {
   await seedDemoDepot(server.dependencies);
   console.log(formatTestLogins());

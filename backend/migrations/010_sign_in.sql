@@ -25,3 +25,11 @@ create table email_links (
   account_id uuid references accounts on delete cascade,
   expires_at timestamptz not null
 );
+
+-- Requests per client address. rate-limiter-flexible defines the columns and their order.
+create table rate_limits (
+  key varchar(255) primary key,
+  points integer not null default 0,
+  -- Unix time in milliseconds.
+  expire bigint
+);

@@ -6,6 +6,7 @@ import helmet from 'helmet';
 
 import { handleError, handleUnknownRoute } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
+import { createSignInRateLimiter, RATE_LIMITED_PATHS } from './http/signInRateLimiter.js';
 import { routes } from './routes/index.js';
 import type { Dependencies } from './services/context.js';
 
@@ -20,6 +21,7 @@ export function createApp(dependencies: Dependencies): Express {
     app.use(cors({ origin, exposedHeaders: ['Retry-After', 'Content-Disposition'] }));
   }
   app.use(compression({ threshold: '8kb' }));
+  app.post(RATE_LIMITED_PATHS, createSignInRateLimiter(dependencies));
 
   for (const route of routes) {
     app[route.contract.method](route.contract.path, (request, response) =>

@@ -23,6 +23,7 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   EMAIL_FROM: z.string().optional(),
   GOOGLE_CLIENT_IDS: commaSeparatedList.optional(),
+  HOURLY_SIGN_IN_REQUESTS_PER_IP: z.coerce.number().int().min(1).default(3000),
 });
 
 export type Config = z.output<typeof environmentSchema>;

@@ -19,6 +19,9 @@ export const DEMO_ADMIN: DemoMember = {
   phone: '+12025550101',
 };
 
+export const DEMO_ADMIN_EMAIL = 'dana@riverside-depot.example';
+export const DEMO_ADMIN_PASSWORD = 'riverside-demo';
+
 /** Marcus runs the warehouse and Priya the deliveries. A manager precedes their reports. */
 export const INVITED_DEMO_MEMBERS: DemoMember[] = [
   {

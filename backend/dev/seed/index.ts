@@ -4,7 +4,13 @@ import { runTransaction } from '../../src/services/transaction.js';
 import { seedAbsences } from './absences.js';
 import { seedAssets } from './assets.js';
 import { seedChecklistTemplates } from './checklistTemplates.js';
-import { DEMO_ADMIN, INVITED_DEMO_MEMBERS } from './demoMembers.js';
+import {
+  DEMO_ADMIN,
+  DEMO_ADMIN_EMAIL,
+  DEMO_ADMIN_PASSWORD,
+  INVITED_DEMO_MEMBERS,
+  type DemoMember,
+} from './demoMembers.js';
 import { seedTasks } from './tasks.js';
 import { seedWorkspace } from './workspace.js';
 
@@ -26,9 +32,14 @@ export function seedDemoDepot(dependencies: Dependencies): Promise<void> {
   });
 }
 
+function formatTestLogin({ appRole, phone, displayName }: DemoMember): string {
+  return `  ${appRole}  ${phone}  ${displayName}`;
+}
+
 export function formatTestLogins(): string {
-  const lines = [DEMO_ADMIN, ...INVITED_DEMO_MEMBERS].map(
-    ({ appRole, phone, displayName }) => `  ${appRole}  ${phone}  ${displayName}`,
-  );
-  return ['Test logins (codes and links are printed here):', ...lines].join('\n');
+  return [
+    'Test logins (codes and links are printed here):',
+    `${formatTestLogin(DEMO_ADMIN)}  ${DEMO_ADMIN_EMAIL}  ${DEMO_ADMIN_PASSWORD}`,
+    ...INVITED_DEMO_MEMBERS.map(formatTestLogin),
+  ].join('\n');
 }

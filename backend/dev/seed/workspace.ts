@@ -3,6 +3,8 @@ import { subMinutes } from 'date-fns/subMinutes';
 
 import { createInviteSchema } from '../../src/schemas/members.js';
 import { upsertAccount } from '../../src/services/account/accounts.js';
+import { addVerifiedIdentifier } from '../../src/services/account/addIdentifier.js';
+import { setPassword } from '../../src/services/auth/passwords.js';
 import {
   authenticateAccount,
   authenticateMember,
@@ -12,7 +14,13 @@ import type { AccountContext, Dependencies, MemberContext } from '../../src/serv
 import { createInvite, joinWorkspace } from '../../src/services/members/invites.js';
 import type { TransactionHooks } from '../../src/services/transaction.js';
 import { createWorkspace } from '../../src/services/workspaces/createWorkspace.js';
-import { DEMO_ADMIN, INVITED_DEMO_MEMBERS, type DemoMemberKey } from './demoMembers.js';
+import {
+  DEMO_ADMIN,
+  DEMO_ADMIN_EMAIL,
+  DEMO_ADMIN_PASSWORD,
+  INVITED_DEMO_MEMBERS,
+  type DemoMemberKey,
+} from './demoMembers.js';
 
 export interface DemoWorkspace {
   /** When the seed started. */
@@ -69,6 +77,8 @@ export async function seedWorkspace(
     }),
   );
   contexts.set(DEMO_ADMIN.key, admin);
+  await addVerifiedIdentifier(admin, 'email', DEMO_ADMIN_EMAIL);
+  await setPassword(admin, DEMO_ADMIN_PASSWORD);
 
   for (const { key, phone, manager, displayName, appRole } of INVITED_DEMO_MEMBERS) {
     const managerId = manager && demo.getMemberId(manager);

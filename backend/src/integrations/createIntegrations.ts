@@ -1,6 +1,8 @@
 /** Creates the production integrations that the settings turn on. */
 import { ConfigError, type Config } from '../config.js';
-import type { Integrations, PushSender, SmsSender } from './types.js';
+import { createGoogleTokenVerifier } from './googleTokenVerifier.js';
+import { createSmtpSender } from './smtpSender.js';
+import type { EmailSender, Integrations, PushSender, SmsSender } from './types.js';
 import { postSignedJson } from './webhook.js';
 
 function requireSetting(
@@ -30,8 +32,17 @@ function createSmsSender(config: Config): SmsSender | undefined {
   return { send: (phone, text) => postSignedJson({ url, secret }, { phone, text }) };
 }
 
+function createEmailSender(config: Config): EmailSender | undefined {
+  if (!config.SMTP_URL) return undefined;
+  requireSetting(config, 'PUBLIC_URL', 'SMTP_URL');
+  return createSmtpSender(config.SMTP_URL, requireSetting(config, 'EMAIL_FROM', 'SMTP_URL'));
+}
+
 export function createIntegrations(config: Config): Integrations {
   return {
+    emailSender: createEmailSender(config),
+    googleTokenVerifier:
+      config.GOOGLE_CLIENT_IDS && createGoogleTokenVerifier(config.GOOGLE_CLIENT_IDS),
     pushSender: createPushSender(config),
     smsSender: createSmsSender(config),
   };

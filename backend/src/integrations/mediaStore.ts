@@ -15,6 +15,7 @@ export interface MediaStore {
   getPath(file: MediaFileId): string;
   /** Resolves once the whole file is on disk. A failure leaves no partial file. */
   writeFile(file: MediaFileId, content: Buffer): Promise<void>;
+  deleteWorkspaceFiles(workspaceId: string): Promise<void>;
 }
 
 async function syncDirectory(directory: string): Promise<void> {
@@ -31,6 +32,8 @@ export function createMediaStore(rootDirectory: string): MediaStore {
 
   return {
     getPath,
+    deleteWorkspaceFiles: (workspaceId) =>
+      rm(path.resolve(rootDirectory, workspaceId), { recursive: true, force: true }),
     async writeFile(file, content) {
       const filePath = getPath(file);
       const temporaryPath = `${filePath}.${randomUUID()}.tmp`;

@@ -1,5 +1,6 @@
 /** The background jobs. Each is one idempotent service call. */
 import { applyAllAbsences } from '../services/absences/applyAbsences.js';
+import { deleteExpiredCredentials } from '../services/auth/deleteExpiredCredentials.js';
 import type { Dependencies } from '../services/context.js';
 import { generateKpiTasks } from '../services/kpis/kpiTasks.js';
 import { generateSeriesTasks } from '../services/series/advanceSeries.js';
@@ -17,4 +18,5 @@ export const JOBS: JobDefinition[] = [
   { name: 'generate_kpi_tasks', cron: '* * * * *', run: generateKpiTasks },
   { name: 'apply_absences', cron: '* * * * *', run: applyAllAbsences },
   { name: 'mark_overdue_tasks', cron: '* * * * *', run: markOverdueTasks },
+  { name: 'delete_expired_credentials', cron: '17 * * * *', run: deleteExpiredCredentials },
 ];

@@ -6,10 +6,12 @@ import {
   inviteParamsSchema,
   inviteSchema,
   memberSchema,
+  removeMemberQuerySchema,
   updateMemberSchema,
 } from '../schemas/members.js';
 import { listMembers } from '../services/members/directory.js';
 import { createInvite, listInvites, revokeInvite } from '../services/members/invites.js';
+import { removeMember } from '../services/members/removeMember.js';
 import { updateMember } from '../services/members/updateMember.js';
 
 export const memberRoutes = [
@@ -36,6 +38,18 @@ export const memberRoutes = [
       response: memberSchema,
     },
     (context, { params, body }) => updateMember(context, params.id, body),
+  ),
+  defineRoute(
+    {
+      method: 'delete',
+      path: '/members/:id',
+      operationId: 'removeMember',
+      summary: 'Remove a member and hand over their unfinished work',
+      access: 'admin',
+      params: idParamsSchema,
+      query: removeMemberQuerySchema,
+    },
+    (context, { params, query }) => removeMember(context, params.id, query.successorId),
   ),
   defineRoute(
     {

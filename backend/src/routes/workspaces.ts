@@ -1,4 +1,6 @@
 /** Creating, joining and configuring a workspace. */
+import { z } from 'zod';
+
 import { defineRoute } from '../http/defineRoute.js';
 import {
   createWorkspaceSchema,
@@ -8,6 +10,7 @@ import {
 } from '../schemas/workspaces.js';
 import { joinWorkspace } from '../services/members/invites.js';
 import { createWorkspace } from '../services/workspaces/createWorkspace.js';
+import { listTimeZones } from '../services/workspaces/listTimeZones.js';
 import { updateWorkspace } from '../services/workspaces/updateWorkspace.js';
 
 export const workspaceRoutes = [
@@ -47,5 +50,16 @@ export const workspaceRoutes = [
       response: workspaceSchema,
     },
     (context, { body }) => updateWorkspace(context, body),
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/time-zones',
+      operationId: 'listTimeZones',
+      summary: 'List the IANA time zones',
+      access: 'admin',
+      response: z.object({ items: z.array(z.string()) }),
+    },
+    async (context) => ({ items: await listTimeZones(context) }),
   ),
 ];

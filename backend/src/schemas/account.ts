@@ -1,8 +1,12 @@
 /** Schemas of the signed-in account. */
 import { z } from 'zod';
 
+import { passwordSchema } from './auth.js';
+import { nameSchema } from './common.js';
 import { memberSchema } from './members.js';
 import { workspaceSchema } from './workspaces.js';
+
+const MIN_PASSWORD_LENGTH = 8;
 
 const accountSchema = z
   .object({
@@ -21,4 +25,17 @@ export const meSchema = z
   })
   .meta({ id: 'Me' });
 
+export const updateMeSchema = z.object({ displayName: nameSchema }).meta({ id: 'UpdateMeInput' });
+
+export const newPasswordSchema = z
+  .object({ password: passwordSchema.min(MIN_PASSWORD_LENGTH) })
+  .meta({ id: 'NewPasswordInput' });
+
+export const leaveQuerySchema = z.object({
+  workspaceName: nameSchema.optional().meta({
+    description: "Required of a sole member, to confirm the workspace's deletion.",
+  }),
+});
+
+export type LeaveQuery = z.output<typeof leaveQuerySchema>;
 export type Me = z.output<typeof meSchema>;

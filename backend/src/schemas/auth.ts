@@ -38,6 +38,41 @@ export const phoneCodeInputSchema = phoneInputSchema
   })
   .meta({ id: 'PhoneCodeInput' });
 
+export const emailInputSchema = z.object({ email: emailSchema }).meta({ id: 'EmailInput' });
+
+export const signInLinkInputSchema = emailInputSchema
+  .extend({
+    action: z.enum(['sign-in', 'reset-password']).default('sign-in').meta({
+      description: 'Both sign in. After reset-password the app asks for a new password.',
+    }),
+  })
+  .meta({ id: 'SignInLinkInput' });
+
+export const linkTokenInputSchema = z
+  .object({ token: createTextSchema(1, 200) })
+  .meta({ id: 'LinkTokenInput' });
+
+export const emailLinkQuerySchema = z.object({
+  action: z
+    .enum(['sign-in', 'reset-password', 'confirm-email'])
+    .meta({ id: 'EmailLinkAction' })
+    .default('sign-in'),
+  token: z.string().regex(/^[0-9a-f]{1,200}$/, 'token must be hexadecimal'),
+});
+
+/** Not trimmed. Normalized, so that every keyboard's spelling of a character matches. */
+export const passwordSchema = z.string().normalize('NFKC').min(1).max(200);
+
+export const passwordSignInSchema = emailInputSchema
+  .extend({ password: passwordSchema })
+  .meta({ id: 'PasswordSignInInput' });
+
+export const googleSignInSchema = z
+  .object({ idToken: z.string().min(1).max(10_000) })
+  .meta({ id: 'GoogleSignInInput' });
+
+export type EmailLinkQuery = z.output<typeof emailLinkQuerySchema>;
+export type PasswordSignInInput = z.output<typeof passwordSignInSchema>;
 export type AuthMethods = z.output<typeof authMethodsSchema>;
 export type SessionToken = z.output<typeof sessionTokenSchema>;
 export type PhoneInput = z.output<typeof phoneInputSchema>;

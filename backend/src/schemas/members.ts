@@ -44,6 +44,12 @@ export const updateMemberSchema = z
   .partial()
   .meta({ id: 'UpdateMemberInput' });
 
+export const removeMemberQuerySchema = z.object({
+  successorId: idSchema.optional().meta({
+    description: "Receives the member's work and reports. Defaults to the caller.",
+  }),
+});
+
 export const inviteSchema = z
   .object({
     code: z.string(),

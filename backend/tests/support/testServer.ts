@@ -40,6 +40,7 @@ export async function startTestServer({ environment, integrations }: TestServerO
     SESSION_SECRET: 'test-only-session-secret-test-only',
     MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'stepwell-media-')),
     PORT: '0',
+    PUBLIC_URL: 'https://stepwell.example',
     JOB_CONCURRENCY: '0',
     LOG_LEVEL: 'error',
     ...environment,

@@ -4,7 +4,7 @@ import type { Selectable } from 'kysely';
 import type { Accounts } from '../../db/tables.generated.js';
 import type { AccountContext, Dependencies } from '../context.js';
 
-export type IdentifierColumn = 'phone' | 'email';
+type IdentifierColumn = 'phone' | 'email' | 'googleSubject';
 
 export function getAccount({ db, session }: AccountContext): Promise<Selectable<Accounts>> {
   return db
@@ -14,10 +14,18 @@ export function getAccount({ db, session }: AccountContext): Promise<Selectable<
     .executeTakeFirstOrThrow();
 }
 
+export function findAccount(
+  { db }: Dependencies,
+  column: IdentifierColumn,
+  identifier: string,
+): Promise<Selectable<Accounts> | undefined> {
+  return db.selectFrom('accounts').selectAll().where(column, '=', identifier).executeTakeFirst();
+}
+
 /** Returns the id of the account that has the verified `identifier`, which is created if missing. */
 export async function upsertAccount(
   { db, clock }: Dependencies,
-  column: IdentifierColumn | 'googleSubject',
+  column: IdentifierColumn,
   identifier: string,
 ): Promise<string> {
   const account = await db

@@ -6,6 +6,7 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 
 import { ApiError } from '../../errors.js';
 import type { AccountContext, Dependencies, MemberContext } from '../context.js';
+import type { TransactionHooks } from '../transaction.js';
 
 export const SESSION_LIFETIME_MS = 90 * millisecondsInDay;
 
@@ -95,6 +96,20 @@ export async function authenticateMember(
   return { ...context, caller: context.caller };
 }
 
-export async function revokeSession({ db, session }: AccountContext): Promise<void> {
+export async function revokeSession({
+  db,
+  session,
+  eventPublisher,
+}: AccountContext): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', session.id).execute();
+  eventPublisher.disconnectSessions([session.id]);
+}
+
+export function disconnectAfterCommit(
+  transaction: Dependencies & TransactionHooks,
+  sessions: { id: string }[],
+): void {
+  transaction.afterCommit(() => {
+    transaction.eventPublisher.disconnectSessions(sessions.map(({ id }) => id));
+  });
 }

@@ -15,7 +15,7 @@ import { runTransaction } from '../transaction.js';
 import { lockWorkspace } from '../workspaces/workspaces.js';
 import { addMember } from './addMember.js';
 import { getChainThroughManager } from './managerChains.js';
-import { lockWorkspaceAsAdmin } from './membershipLocks.js';
+import { lockJobRole, lockWorkspaceAsAdmin } from './membershipLocks.js';
 
 /** Leaves out the look-alikes 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V. */
 const CODE_ALPHABET = 'ACDEFGHJKMNPRTWXY34679';
@@ -34,6 +34,7 @@ export function createInvite(context: MemberContext, input: CreateInviteInput): 
   return runTransaction(context, async (transaction) => {
     const { db, caller, clock } = transaction;
     await lockWorkspaceAsAdmin(transaction);
+    if (input.jobRoleId) await lockJobRole(transaction, input.jobRoleId);
     const [managerId] = await getChainThroughManager(db, caller.workspaceId, input.managerId);
     return db
       .insertInto('invites')
@@ -113,7 +114,11 @@ export async function joinWorkspace(
       ...invite,
       displayName: displayName ?? invite.displayName,
     });
-    await db.updateTable('invites').set({ usedBy: member.id }).where('code', '=', code).execute();
+    await db
+      .updateTable('invites')
+      .set({ usedBy: member.id, displayName: null })
+      .where('code', '=', code)
+      .execute();
     return workspace;
   });
 }

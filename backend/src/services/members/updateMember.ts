@@ -5,7 +5,12 @@ import type { MemberContext } from '../context.js';
 import { runTransaction } from '../transaction.js';
 import { getMember } from './directory.js';
 import { getChainThroughManager, moveReports, rewriteManagerChains } from './managerChains.js';
-import { getActiveMember, lockWorkspaceAsAdmin, requireOtherAdmin } from './membershipLocks.js';
+import {
+  getActiveMember,
+  lockJobRole,
+  lockWorkspaceAsAdmin,
+  requireOtherAdmin,
+} from './membershipLocks.js';
 
 async function assertCanReportTo(
   { db, caller }: MemberContext,
@@ -32,6 +37,7 @@ export function updateMember(
     const member = await getActiveMember(transaction, memberId);
     const { displayName, appRole, jobRoleId, managerId } = { ...member, ...input };
     if (appRole !== 'admin') await requireOtherAdmin(transaction, memberId);
+    if (input.jobRoleId) await lockJobRole(transaction, input.jobRoleId);
     if (input.managerId) await assertCanReportTo(transaction, memberId, input.managerId);
 
     await transaction.db

@@ -1,6 +1,6 @@
-/** Reads the signed-in account with its member and workspace. */
+/** Reads the signed-in account with its member and workspace, and renames the member. */
 import type { Me } from '../../schemas/account.js';
-import type { AccountContext } from '../context.js';
+import type { AccountContext, MemberContext } from '../context.js';
 import { getMember } from '../members/directory.js';
 import { getWorkspace } from '../workspaces/workspaces.js';
 import { getAccount } from './accounts.js';
@@ -13,4 +13,15 @@ export async function getMe(context: AccountContext): Promise<Me> {
     member: caller && (await getMember({ ...context, caller }, caller.id)),
     workspace: caller && (await getWorkspace(db, caller.workspaceId)),
   };
+}
+
+export async function renameMe(context: MemberContext, displayName: string): Promise<Me> {
+  const { db, caller } = context;
+  await db
+    .updateTable('members')
+    .set({ displayName })
+    .where('workspaceId', '=', caller.workspaceId)
+    .where('id', '=', caller.id)
+    .execute();
+  return getMe(context);
 }

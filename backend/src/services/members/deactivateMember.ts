@@ -1,0 +1,72 @@
+/** Ends a membership and hands over its work and reports. Callers hold the workspace lock. */
+import { sql } from 'kysely';
+
+import type { Caller } from '../../policies/members.js';
+import { disconnectAfterCommit } from '../auth/sessions.js';
+import type { MemberContext } from '../context.js';
+import type { TransactionHooks } from '../transaction.js';
+import { handOverTasks } from './handOverTasks.js';
+import { moveReports, rewriteManagerChains } from './managerChains.js';
+
+/** Returns the account's id. `for update` waits for the writes that are assigning to the member. */
+async function clearActiveFlag({ db }: MemberContext, member: Caller): Promise<string | null> {
+  const key = { workspaceId: member.workspaceId, id: member.id };
+  const { authUid } = await db
+    .selectFrom('members')
+    .select('authUid')
+    .where((eb) => eb.and(key))
+    .forUpdate()
+    .executeTakeFirstOrThrow();
+  await db
+    .updateTable('members')
+    .set({ active: false })
+    .where((eb) => eb.and(key))
+    .execute();
+  return authUid;
+}
+
+async function handOverReports(
+  transaction: MemberContext,
+  member: Caller,
+  successor: Caller,
+): Promise<void> {
+  const { db, caller } = transaction;
+  const managerId = successor.appRole === 'employee' ? caller.id : successor.id;
+  // A new manager from the member's own team first takes the member's position, to avoid a cycle.
+  await db
+    .updateTable('members')
+    .set({ managerId: member.managerId })
+    .where('workspaceId', '=', member.workspaceId)
+    .where('id', '=', managerId)
+    .where(sql<boolean>`${member.id} = any(manager_chain_ids)`)
+    .execute();
+  await moveReports(transaction, member.id, managerId);
+  await rewriteManagerChains(transaction);
+}
+
+/** Returns the ids of the member's sessions, whose sockets close after the commit. */
+export async function deactivateMember(
+  transaction: MemberContext & TransactionHooks,
+  member: Caller,
+  successor: Caller,
+): Promise<string[]> {
+  const { db } = transaction;
+  const accountId = await clearActiveFlag(transaction, member);
+  await handOverReports(transaction, member, successor);
+  await handOverTasks(transaction, member, successor.id);
+  // Otherwise a removed Admin could return with a code of their own.
+  await db
+    .deleteFrom('invites')
+    .where('workspaceId', '=', member.workspaceId)
+    .where('createdBy', '=', member.id)
+    .where('usedBy', 'is', null)
+    .execute();
+
+  const sessions = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('accountId', '=', accountId)
+    .execute();
+  disconnectAfterCommit(transaction, sessions);
+  return sessions.map(({ id }) => id);
+}

@@ -22,3 +22,10 @@ export function mixColors(startColor: string, endColor: string, ratio: number): 
 export function applyAlpha(color: string, alpha: number): string {
   return `${color}${formatChannel(alpha * 255)}`;
 }
+
+/** Returns `#RRGGBB` for 3 or 6 hexadecimal digits in any case, with or without `#`; else null. */
+export function normalizeHexColor(text: string): string | null {
+  const digits = /^#?([0-9A-F]{3}|[0-9A-F]{6})$/.exec(text.trim().toUpperCase())?.[1];
+  if (!digits) return null;
+  return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
+}

@@ -1,0 +1,51 @@
+/** The workspace's unused invite codes. */
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+
+import type { CreateInviteInput, Invite } from '../api';
+import { createInvite, listInvites, revokeInvite } from '../services/inviteService';
+import { CURSOR_PAGINATION, flattenPages } from '../services/pagination';
+import { formatInviteCode } from '../utils/invites';
+import { useApi } from './useApi';
+import { useConfirmedDelete, type ConfirmedDelete } from './useConfirmedDelete';
+
+const INVITES_KEY = ['invites'] as const;
+
+/** Newest first. */
+export function useInvites(): UseInfiniteQueryResult<Invite[]> {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: INVITES_KEY,
+    queryFn: ({ pageParam }) => listInvites(api, { cursor: pageParam }),
+    select: flattenPages<Invite>,
+  });
+}
+
+export function useCreateInvite(): UseMutationResult<Invite, Error, CreateInviteInput> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input) => createInvite(api, input),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: INVITES_KEY }),
+  });
+}
+
+export function useRevokeInvite(): ConfirmedDelete<Invite> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useConfirmedDelete({
+    describeDeletion: ({ code }) => ({
+      title: `Revoke ${formatInviteCode(code)}?`,
+      message: 'Nobody will be able to join with this code.',
+      confirmLabel: 'Revoke',
+    }),
+    deleteRecord: ({ code }) => revokeInvite(api, code),
+    onDeleted: () => void queryClient.invalidateQueries({ queryKey: INVITES_KEY }),
+  });
+}

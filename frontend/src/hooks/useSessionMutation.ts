@@ -1,0 +1,21 @@
+/** A direct write that changes what `/me` answers. It stays pending until the session shows it. */
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import type { ApiClient } from '../services/apiClient';
+import { useApi } from './useApi';
+import { useSessionActions } from './useSession';
+
+export type Mutation<Input> = UseMutationResult<void, Error, Input>;
+
+export function useSessionMutation<Input>(
+  sendRequest: (api: ApiClient, input: Input) => Promise<void>,
+): Mutation<Input> {
+  const api = useApi();
+  const { refreshSession } = useSessionActions();
+  return useMutation({
+    mutationFn: async (input) => {
+      await sendRequest(api, input);
+      await refreshSession();
+    },
+  });
+}

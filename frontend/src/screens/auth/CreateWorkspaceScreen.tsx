@@ -1,0 +1,55 @@
+/** Creates a workspace, with the signed-in account as its Admin. */
+import type { ReactElement } from 'react';
+import * as v from 'valibot';
+
+import WorkspaceContactFields from '../../components/admin/WorkspaceContactFields';
+import { OWN_NAME_INPUT_PROPS } from '../../components/auth/inputProps';
+import ErrorBanner from '../../components/common/ErrorBanner';
+import FormContent from '../../components/common/FormContent';
+import Screen from '../../components/common/Screen';
+import ScreenHeader from '../../components/common/ScreenHeader';
+import { createValidationOptions, useAppForm } from '../../components/forms/useAppForm';
+import { useDevice } from '../../context/DeviceContext';
+import { useCurrentAccount } from '../../hooks/useSession';
+import { useCreateWorkspace } from '../../hooks/useWorkspace';
+import { WORKSPACE_CONTACT_SCHEMA } from '../../utils/accountValidation';
+import { createOptionalTextSchema, MAX_NAME_LENGTH } from '../../utils/validation';
+
+const SCHEMA = v.object({
+  contact: WORKSPACE_CONTACT_SCHEMA,
+  displayName: createOptionalTextSchema(MAX_NAME_LENGTH),
+});
+
+export default function CreateWorkspaceScreen(): ReactElement {
+  const { regionCode, timeZone } = useDevice().getLocale();
+  const { phone, email } = useCurrentAccount();
+  const createMutation = useCreateWorkspace();
+  const form = useAppForm({
+    defaultValues: {
+      contact: { name: '', contactEmail: email ?? '', contactPhone: phone ?? '' },
+      displayName: '',
+    },
+    ...createValidationOptions(SCHEMA),
+    onSubmit: ({ value: { contact, displayName } }) =>
+      createMutation.mutate({ ...contact, displayName, timeZone, region: regionCode ?? undefined }),
+  });
+
+  return (
+    <Screen>
+      <ScreenHeader title="Create workspace" subtitle="You will be its Admin" />
+      <FormContent
+        footer={
+          <form.AppForm>
+            <ErrorBanner error={createMutation.error} />
+            <form.SubmitButton label="Create" isBusy={createMutation.isPending} />
+          </form.AppForm>
+        }
+      >
+        <WorkspaceContactFields form={form} fields="contact" />
+        <form.AppField name="displayName">
+          {(field) => <field.TextField {...OWN_NAME_INPUT_PROPS} />}
+        </form.AppField>
+      </FormContent>
+    </Screen>
+  );
+}

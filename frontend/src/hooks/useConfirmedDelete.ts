@@ -6,7 +6,7 @@ import type { ConfirmDialog } from '../device/dialogs';
 import { getErrorMessage } from '../services/errorMessages';
 import { showToast } from '../utils/toast';
 
-type DeletionText = Pick<ConfirmDialog, 'title' | 'message'>;
+type DeletionText = Pick<ConfirmDialog, 'title' | 'message'> & { confirmLabel?: string };
 
 interface ConfirmedDeleteOptions<Item> {
   describeDeletion: (item: Item) => DeletionText | Promise<DeletionText>;
@@ -28,7 +28,7 @@ export function useConfirmedDelete<Item>({
   const mutation = useMutation({
     mutationFn: async (item: Item) => {
       const text = await describeDeletion(item);
-      if (!(await dialogs.confirm({ ...text, confirmLabel: 'Delete', isDestructive: true })))
+      if (!(await dialogs.confirm({ confirmLabel: 'Delete', ...text, isDestructive: true })))
         return;
       await deleteRecord(item);
       onDeleted();

@@ -8,10 +8,15 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 
 import { useTheme } from '../context/WorkspaceThemeContext';
+import { useHomeRouteName } from '../hooks/useHomeRouteName';
 import { useSessionStatus } from '../hooks/useSession';
 import type { Theme } from '../styles/theme';
-import { NO_WORKSPACE_SCREENS, SIGNED_OUT_SCREENS } from './areas/authScreens';
-import { LINKING } from './linking';
+import {
+  NO_WORKSPACE_SCREENS,
+  renderEmailLinkScreens,
+  SIGNED_OUT_SCREENS,
+} from './areas/authScreens';
+import { createLinking } from './linking';
 import MainDrawer from './MainDrawer';
 import { MEMBER_SCREENS } from './memberScreens';
 import { RootStack } from './RootStack';
@@ -34,10 +39,12 @@ function createNavigationTheme({ isDark, colors, tones }: Theme): NavigationThem
 export default function AppNavigator(): ReactElement {
   const theme = useTheme();
   const sessionStatus = useSessionStatus();
+  const homeRouteName = useHomeRouteName();
+  const linking = useMemo(() => createLinking(homeRouteName), [homeRouteName]);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
   return (
-    <NavigationContainer theme={navigationTheme} linking={LINKING}>
+    <NavigationContainer theme={navigationTheme} linking={linking}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       <BottomSheetModalProvider>
         <RootStack.Navigator screenOptions={{ headerShown: false }}>
@@ -49,6 +56,7 @@ export default function AppNavigator(): ReactElement {
               {MEMBER_SCREENS}
             </>
           )}
+          {renderEmailLinkScreens(sessionStatus)}
         </RootStack.Navigator>
       </BottomSheetModalProvider>
     </NavigationContainer>

@@ -82,6 +82,8 @@ export default function DrawerContent({ onClose }: DrawerContentProps): ReactEle
           leading={<Avatar name={member.displayName} />}
           title={member.displayName}
           subtitle={APP_ROLE_LABELS[member.appRole]}
+          accessibilityLabel={`Profile, ${member.displayName}`}
+          onPress={() => openRoute('Profile')}
         />
       </Column>
     </View>

@@ -2,16 +2,20 @@
 
 import type { LinkingOptions } from '@react-navigation/native';
 
+import type { HomeRouteName } from '../hooks/useHomeRouteName';
 import type { RootStackParamList } from './types';
 
-export const LINKING: LinkingOptions<RootStackParamList> = {
-  prefixes: ['stepwell://'],
-  config: {
-    // Puts the tabs below a screen that a link opens on a cold start, so that Back has a target.
-    initialRouteName: 'Main',
-    screens: {
-      AssetDetail: 'assets/:assetId',
-      TaskDetail: 'tasks/:taskId',
+export function createLinking(homeRouteName: HomeRouteName): LinkingOptions<RootStackParamList> {
+  return {
+    prefixes: ['stepwell://'],
+    config: {
+      // Lies below a screen that a link opens on a cold start, so that Back has a target.
+      initialRouteName: homeRouteName,
+      screens: {
+        AssetDetail: 'assets/:assetId',
+        EmailLink: 'email-link',
+        TaskDetail: 'tasks/:taskId',
+      },
     },
-  },
-};
+  };
+}

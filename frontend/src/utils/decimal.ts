@@ -24,12 +24,16 @@ function normalizeDigit(character: string): string {
   return zero === undefined ? character : String(codePoint - zero);
 }
 
+/** Replaces the digits of other scripts with 0 to 9. */
+export function normalizeDigits(text: string): string {
+  return text.replace(/\D/g, normalizeDigit);
+}
+
 function normalizeNumberText(text: string): string {
-  return text
+  return normalizeDigits(text)
     .replace(/[\u200e\u200f\u061c]/g, '')
     .trim()
     .replace(/\s/g, ' ')
-    .replace(/\D/g, normalizeDigit)
     .replace(/[\u2212\u2013\uff0d]/g, '-')
     .replace(/[\u066c\u2019]/g, "'")
     .replace(/[\u066b\uff0e]/g, '.');

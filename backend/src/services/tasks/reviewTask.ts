@@ -5,9 +5,13 @@ import { assertStatusAllows } from '../../policies/taskStatus.js';
 import type { ReviewTaskInput } from '../../schemas/taskActions.js';
 import type { Task } from '../../schemas/tasks.js';
 import type { MemberContext } from '../context.js';
+<<<<<<< ours
 import { insertKpiValue } from '../kpis/kpiValues.js';
 import { advanceAfterApproval } from '../series/advanceSeries.js';
 import { writeTaskAndSeries } from '../series/seriesAccess.js';
+=======
+import { findActiveMember } from '../members/membershipLocks.js';
+>>>>>>> theirs
 import { findTask } from './getTask.js';
 import { applyTaskChange, writeTask, type TaskWrite } from './writeTask.js';
 
@@ -25,10 +29,17 @@ async function applyReview(
       `expectedSubmittedAt ${expectedSubmittedAt.toISOString()} is not the submittedAt of task ${task.id}`,
     );
   }
+  // A member who has left cannot redo returned work, so it goes to the reviewer.
+  const isReassigned =
+    status === 'returned' && !task.kpiId && !(await findActiveMember(write, task.assigneeId));
+  const assigneeId = isReassigned ? caller.id : task.assigneeId;
+  const changes = isReassigned
+    ? [{ field: 'assigneeId', oldValue: task.assigneeId, newValue: assigneeId }]
+    : [];
   await applyTaskChange(
     write,
-    { status, reviewerId: caller.id, reviewedAt: performedAt, reviewNote: note },
-    { type: status, note },
+    { status, assigneeId, reviewerId: caller.id, reviewedAt: performedAt, reviewNote: note },
+    { type: status, note, changes },
   );
 }
 

@@ -23,7 +23,7 @@ interface ValidationOptions<Schema> {
   onSubmitInvalid: () => void;
 }
 
-export const { useAppForm, withForm } = createFormHook({
+export const { useAppForm, withFieldGroup, withForm } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: {

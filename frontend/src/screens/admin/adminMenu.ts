@@ -33,6 +33,12 @@ export const ADMIN_MENU: AdminMenuGroup[] = [
     tone: 'success',
     rows: [
       {
+        title: 'Job roles',
+        subtitle: 'Responsibilities, activities and skills',
+        icon: 'briefcase-outline',
+        route: 'JobRoles',
+      },
+      {
         title: 'Checklist templates',
         subtitle: 'Built once, reused on tasks',
         icon: 'list-outline',
@@ -43,6 +49,12 @@ export const ADMIN_MENU: AdminMenuGroup[] = [
         subtitle: 'Machines, vehicles, places and QR codes',
         icon: 'cube-outline',
         route: 'Assets',
+      },
+      {
+        title: 'Playbook pages',
+        subtitle: 'Write and order the company playbook',
+        icon: 'book-outline',
+        route: 'PlaybookOutline',
       },
     ],
   },

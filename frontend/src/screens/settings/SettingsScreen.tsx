@@ -3,6 +3,7 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
+import PrivacyPolicyLink from '../../components/auth/PrivacyPolicyLink';
 import AppText from '../../components/common/AppText';
 import Icon from '../../components/common/Icon';
 import Screen from '../../components/common/Screen';
@@ -11,8 +12,8 @@ import ScrollContent from '../../components/common/ScrollContent';
 import type { SelectOption } from '../../components/common/selectOption';
 import SettingsGroup from '../../components/common/SettingsGroup';
 import SettingsRow from '../../components/common/SettingsRow';
+import SignOutRow from '../../components/profile/SignOutRow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { useSignOut } from '../../hooks/useSignOut';
 import type { ScreenProps } from '../../navigation/types';
 import { saveThemeMode, selectThemeMode } from '../../store/slices/settingsSlice';
 import type { ThemeMode } from '../../styles/theme';
@@ -26,7 +27,6 @@ const THEME_OPTIONS: SelectOption<ThemeMode>[] = [
 export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const dispatch = useAppDispatch();
   const themeMode = useAppSelector(selectThemeMode);
-  const signOut = useSignOut();
 
   return (
     <Screen>
@@ -57,13 +57,14 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
         </SettingsGroup>
         <SettingsGroup title="Account">
           <SettingsRow
-            title="Sign out"
-            icon="log-out-outline"
-            tone="error"
-            trailing={false}
-            onPress={() => void signOut()}
+            title="Profile"
+            subtitle="Name, phone, email and password"
+            icon="person-outline"
+            onPress={() => navigation.navigate('Profile')}
           />
+          <SignOutRow />
         </SettingsGroup>
+        <PrivacyPolicyLink />
         <AppText variant="caption" tone="secondary" align="center">
           Stepwell {Constants.expoConfig?.version}
         </AppText>

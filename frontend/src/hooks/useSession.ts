@@ -24,6 +24,10 @@ export function useSessionStatus(): SessionStatus {
   return useAppSelector(selectSessionStatus);
 }
 
+export function useIsAdmin(): boolean {
+  return useAppSelector((state) => selectMe(state)?.member?.appRole === 'admin');
+}
+
 export function useSessionActions(): SessionActions {
   return useSessionManager();
 }

@@ -9,8 +9,9 @@ import type { ReactElement } from 'react';
 
 import { useTheme } from '../context/WorkspaceThemeContext';
 import { useHomeRouteName } from '../hooks/useHomeRouteName';
-import { useSessionStatus } from '../hooks/useSession';
+import { useIsAdmin, useSessionStatus } from '../hooks/useSession';
 import type { Theme } from '../styles/theme';
+import { ADMIN_SCREENS } from './areas/adminScreens';
 import {
   NO_WORKSPACE_SCREENS,
   renderEmailLinkScreens,
@@ -39,6 +40,7 @@ function createNavigationTheme({ isDark, colors, tones }: Theme): NavigationThem
 export default function AppNavigator(): ReactElement {
   const theme = useTheme();
   const sessionStatus = useSessionStatus();
+  const isAdmin = useIsAdmin();
   const homeRouteName = useHomeRouteName();
   const linking = useMemo(() => createLinking(homeRouteName), [homeRouteName]);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
@@ -54,6 +56,7 @@ export default function AppNavigator(): ReactElement {
             <>
               <RootStack.Screen name="Main" component={MainDrawer} />
               {MEMBER_SCREENS}
+              {isAdmin && ADMIN_SCREENS}
             </>
           )}
           {renderEmailLinkScreens(sessionStatus)}

@@ -3,6 +3,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { AdminParamList } from './areas/adminScreens';
 import type { AuthParamList } from './areas/authScreens';
 import type { MemberParamList } from './memberScreens';
 
@@ -18,7 +19,8 @@ export type DrawerParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };
 
-export type RootStackParamList = AuthParamList &
+export type RootStackParamList = AdminParamList &
+  AuthParamList &
   MemberParamList & { Main: NavigatorScreenParams<DrawerParamList> | undefined };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -4,6 +4,7 @@ import type { Caller } from '../../policies/members.js';
 import type { CreateInviteInput } from '../../schemas/members.js';
 import { getAccount } from '../account/accounts.js';
 import type { AccountContext } from '../context.js';
+import { reconcileMemberKpiTasks } from '../kpis/kpiTasks.js';
 import type { TransactionHooks } from '../transaction.js';
 import { getChainThroughManager } from './managerChains.js';
 
@@ -39,5 +40,6 @@ export async function addMember(
   if (!member) {
     throw new ApiError('ALREADY_MEMBER', `account ${session.accountId} has an active membership`);
   }
+  if (jobRoleId) await reconcileMemberKpiTasks(transaction, member);
   return member;
 }

@@ -4,6 +4,8 @@ import { sql } from 'kysely';
 import type { Caller } from '../../policies/members.js';
 import { disconnectAfterCommit } from '../auth/sessions.js';
 import type { MemberContext } from '../context.js';
+import { reconcileMemberKpiTasks } from '../kpis/kpiTasks.js';
+import { handOverSeries } from '../series/handOverSeries.js';
 import type { TransactionHooks } from '../transaction.js';
 import { handOverTasks } from './handOverTasks.js';
 import { moveReports, rewriteManagerChains } from './managerChains.js';
@@ -53,6 +55,12 @@ export async function deactivateMember(
   const { db } = transaction;
   const accountId = await clearActiveFlag(transaction, member);
   await handOverReports(transaction, member, successor);
+  await handOverSeries(transaction, {
+    workspaceId: member.workspaceId,
+    fromId: member.id,
+    toId: successor.id,
+  });
+  await reconcileMemberKpiTasks(transaction, member);
   await handOverTasks(transaction, member, successor.id);
   // Otherwise a removed Admin could return with a code of their own.
   await db

@@ -2,6 +2,7 @@
 import { createFieldError } from '../../errors.js';
 import type { Member, UpdateMemberInput } from '../../schemas/members.js';
 import type { MemberContext } from '../context.js';
+import { reconcileMemberKpiTasks } from '../kpis/kpiTasks.js';
 import { runTransaction } from '../transaction.js';
 import { getMember } from './directory.js';
 import { getChainThroughManager, moveReports, rewriteManagerChains } from './managerChains.js';
@@ -49,6 +50,7 @@ export function updateMember(
     // An employee cannot review work, so a demoted member's reports move up one level.
     if (appRole === 'employee') await moveReports(transaction, memberId, managerId);
     await rewriteManagerChains(transaction);
+    if (jobRoleId !== member.jobRoleId) await reconcileMemberKpiTasks(transaction, member);
     return getMember(transaction, memberId);
   });
 }

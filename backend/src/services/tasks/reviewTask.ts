@@ -5,13 +5,10 @@ import { assertStatusAllows } from '../../policies/taskStatus.js';
 import type { ReviewTaskInput } from '../../schemas/taskActions.js';
 import type { Task } from '../../schemas/tasks.js';
 import type { MemberContext } from '../context.js';
-<<<<<<< ours
 import { insertKpiValue } from '../kpis/kpiValues.js';
 import { advanceAfterApproval } from '../series/advanceSeries.js';
 import { writeTaskAndSeries } from '../series/seriesAccess.js';
-=======
 import { findActiveMember } from '../members/membershipLocks.js';
->>>>>>> theirs
 import { findTask } from './getTask.js';
 import { applyTaskChange, writeTask, type TaskWrite } from './writeTask.js';
 

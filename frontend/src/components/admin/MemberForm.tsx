@@ -49,9 +49,7 @@ export default function MemberForm({ member, activeMembers }: MemberFormProps): 
 
   function closeEditor(): void {
     disableGuard();
-    const hasLeftAdminRole = isCurrentMember && selectedAppRole !== 'admin';
-    if (hasLeftAdminRole) navigation.popToTop();
-    else navigation.goBack();
+    navigation.goBack();
   }
 
   return (

@@ -1,4 +1,4 @@
-/** Routes of the Admin area. */
+/** Routes of the Admin area. They close when the member stops being an Admin. */
 
 import AccentColorScreen from '../../screens/admin/AccentColorScreen';
 import AdminScreen from '../../screens/admin/AdminScreen';

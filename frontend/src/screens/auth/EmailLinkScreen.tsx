@@ -11,6 +11,12 @@ import { isConnectionError } from '../../services/ApiError';
 import { getErrorMessage } from '../../services/errorMessages';
 import { showToast } from '../../utils/toast';
 
+const NEXT_ROUTE_NAMES = {
+  'sign-in': null,
+  'reset-password': 'SetPassword',
+  'confirm-email': 'Profile',
+} as const;
+
 export default function EmailLinkScreen({
   navigation,
   route,
@@ -24,11 +30,11 @@ export default function EmailLinkScreen({
   useEffect(() => {
     if (isRedeemed === undefined) return;
     if (isRedeemed && action === 'confirm-email') showToast('success', 'Email added');
-    const homeRoute = { name: homeRouteName };
-    const needsPassword = isRedeemed && action === 'reset-password';
-    navigation.reset({
-      routes: needsPassword ? [homeRoute, { name: 'SetPassword' }] : [homeRoute],
-    });
+    const nextRouteName = isRedeemed && NEXT_ROUTE_NAMES[action];
+    const routes = [{ name: homeRouteName }];
+    // An account without a membership has no Profile route.
+    const hasNextRoute = nextRouteName && navigation.getState().routeNames.includes(nextRouteName);
+    navigation.reset({ routes: hasNextRoute ? [...routes, { name: nextRouteName }] : routes });
   }, [isRedeemed, action, homeRouteName, navigation]);
 
   return (

@@ -32,7 +32,10 @@ const DRAWER_SECTIONS: DrawerSection[] = [
   {
     title: 'Admin',
     appRoles: ['admin'],
-    items: [{ label: 'Checklist templates', icon: 'list-outline', route: 'ChecklistTemplates' }],
+    items: [
+      { label: 'Admin area', icon: 'shield-checkmark-outline', route: 'Admin' },
+      { label: 'Checklist templates', icon: 'list-outline', route: 'ChecklistTemplates' },
+    ],
   },
 ];
 

@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 
 import type { Caller } from '../../policies/members.js';
+import { handOverAbsences } from '../absences/absences.js';
 import { disconnectAfterCommit } from '../auth/sessions.js';
 import type { MemberContext } from '../context.js';
 import { reconcileMemberKpiTasks } from '../kpis/kpiTasks.js';
@@ -62,6 +63,7 @@ export async function deactivateMember(
   });
   await reconcileMemberKpiTasks(transaction, member);
   await handOverTasks(transaction, member, successor.id);
+  await handOverAbsences(transaction, member.id, successor.id);
   // Otherwise a removed Admin could return with a code of their own.
   await db
     .deleteFrom('invites')

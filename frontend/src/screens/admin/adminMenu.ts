@@ -39,6 +39,12 @@ export const ADMIN_MENU: AdminMenuGroup[] = [
         route: 'JobRoles',
       },
       {
+        title: 'KPIs',
+        subtitle: 'Targets that each job role reports on',
+        icon: 'stats-chart-outline',
+        route: 'KpiList',
+      },
+      {
         title: 'Checklist templates',
         subtitle: 'Built once, reused on tasks',
         icon: 'list-outline',

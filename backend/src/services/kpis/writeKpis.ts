@@ -1,5 +1,4 @@
 /** Creates, edits, archives and restores KPIs. */
-import { sql } from 'kysely';
 
 import { toJsonb } from '../../db/expressions.js';
 import { createFieldError, createNotFoundError } from '../../errors.js';

@@ -17,7 +17,7 @@ export function describeAsset({ type, location }: Asset): string {
   return [ASSET_TYPES[type].label, location].filter(Boolean).join(' · ');
 }
 
-export function createAssetOption(asset: Asset): SelectOption<string> {
+export function createAssetOption(asset: Asset): SelectOption {
   return {
     value: asset.id,
     label: asset.name,

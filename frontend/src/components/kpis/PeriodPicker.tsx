@@ -33,7 +33,7 @@ const STEPS = [
   { period: 'monthly', name: 'month', add: addMonths },
 ];
 
-function createOptions(today: Date): SelectOption<string>[] {
+function createOptions(today: Date): SelectOption[] {
   return [
     { value: 'latest', label: 'Latest', description: 'The most recent value of each KPI' },
     { value: formatIsoDate(today), label: 'Today' },

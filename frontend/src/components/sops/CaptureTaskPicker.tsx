@@ -38,7 +38,7 @@ export default function CaptureTaskPicker({
   const [isOpen, setIsOpen] = useState(false);
 
   /** Tasks that link to this SOP come first. */
-  function listTaskOptions(): SelectOption<string>[] {
+  function listTaskOptions(): SelectOption[] {
     return tasks
       .filter((task) => isActionAllowed(task, 'fill'))
       .sort(

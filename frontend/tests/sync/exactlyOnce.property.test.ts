@@ -118,7 +118,8 @@ async function runSteps(steps: Step[]) {
 
 test('applies every operation exactly once or lists it as failed, and both phones converge', async () => {
   const stepsArbitrary = fc.array(stepArbitrary, { minLength: 30, maxLength: 40 });
-  await fc.assert(fc.asyncProperty(stepsArbitrary, runSteps).afterEach(closeHeadlessApps), {
+  await fc.assert(fc.asyncProperty(stepsArbitrary, runSteps), {
+    plugins: [fc.afterEach(closeHeadlessApps)],
     seed: Number(process.env.PROPERTY_SEED ?? 20270108),
     numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 6),
     endOnFailure: true,

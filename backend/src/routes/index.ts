@@ -19,6 +19,7 @@ import { sopRoutes } from './sops.js';
 import { notificationRoutes } from './notifications.js';
 import { proofRoutes } from './proof.js';
 import { reviewRoutes } from './review.js';
+import { searchRoutes } from './search.js';
 import { taskActionRoutes } from './taskActions.js';
 import { taskAnswerRoutes } from './taskAnswers.js';
 import { taskRoutes } from './tasks.js';
@@ -32,6 +33,7 @@ export const routes: Route[] = [
   ...collaborationRoutes,
   ...taskActionRoutes,
   ...reviewRoutes,
+  ...searchRoutes,
   ...proofRoutes,
   ...notificationRoutes,
   ...faultRoutes,

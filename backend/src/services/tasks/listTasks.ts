@@ -9,6 +9,7 @@ import type { TaskListQuery } from '../../schemas/taskLists.js';
 import type { TaskSummary } from '../../schemas/tasks.js';
 import type { MemberContext } from '../context.js';
 import { isManagedBy } from '../members/team.js';
+import { buildTaskTextFilter } from '../search/searchTasks.js';
 import { IS_UNFINISHED, isFollowedBy } from './taskExpressions.js';
 import { addPermissions, selectTaskSummaries, type TaskSummaryQuery } from './taskSummaries.js';
 
@@ -22,13 +23,12 @@ const SCOPE_PREDICATES: Record<TaskListQuery['scope'], (caller: Caller) => RawBu
 const cursorSchema = z.tuple([timestampInputSchema, idSchema]);
 
 function applyFilters(summaries: TaskSummaryQuery, filters: TaskListQuery): TaskSummaryQuery {
-  const { status, assigneeId, assetId, text, dueFrom, dueBefore } = filters;
+  const { status, assigneeId, assetId, dueFrom, dueBefore } = filters;
   let query = summaries;
   if (status === 'unfinished') query = query.where(IS_UNFINISHED);
   else if (status) query = query.where('status', '=', sql.lit(status));
   if (assigneeId) query = query.where('assigneeId', '=', assigneeId);
   if (assetId) query = query.where('assetId', '=', assetId);
-  if (text) query = query.where(sql<boolean>`strpos(lower(title), lower(${text})) > 0`);
   if (dueFrom) query = query.where('dueAt', '>=', dueFrom);
   if (dueBefore) query = query.where('dueAt', '<', dueBefore);
   return query;
@@ -38,10 +38,11 @@ export async function listTasks(
   context: MemberContext,
   filters: TaskListQuery,
 ): Promise<Page<TaskSummary>> {
-  const { scope, order, cursor, limit } = filters;
+  const { scope, text, order, cursor, limit } = filters;
   let query = applyFilters(selectTaskSummaries(context), filters).where(
     SCOPE_PREDICATES[scope](context.caller),
   );
+  if (text) query = query.where(await buildTaskTextFilter(context, text));
   if (cursor) {
     const [dueAt, id] = decodeCursor(cursor, cursorSchema);
     query = query.where((eb) =>

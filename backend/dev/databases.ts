@@ -17,8 +17,12 @@ function replaceDatabaseName(databaseUrl: string, name: string): string {
   return url.href;
 }
 
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
 function quoteDatabaseName(databaseUrl: string): string {
-  return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+  return pg.escapeIdentifier(getDatabaseName(databaseUrl));
 }
 
 async function executeStatement(connectionString: string, statement: string): Promise<void> {
@@ -46,6 +50,18 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   await executeStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
 }
 
+/** Ends the connections to the database at `databaseUrl`, and to no other database. */
+export async function terminateConnections(databaseUrl: string): Promise<void> {
+  const name = pg.escapeLiteral(getDatabaseName(databaseUrl));
+  const statement = `select pg_terminate_backend(pid) from pg_stat_activity where datname = ${name}`;
+  await executeStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
+}
+
+export async function setConnectionsAllowed(databaseUrl: string, isAllowed: boolean): Promise<void> {
+  const statement = `alter database ${quoteDatabaseName(databaseUrl)} allow_connections ${String(isAllowed)}`;
+  await executeStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
+}
+
 function generateTemporaryUrl(): string {
   return replaceDatabaseName(
     DEV_DATABASE_URL,
@@ -60,10 +76,15 @@ export async function cloneDatabase(templateUrl: string): Promise<string> {
   return databaseUrl;
 }
 
-/** Returns the URL of a new database with every migration applied. */
-export async function createMigratedDatabase(): Promise<string> {
+export async function createEmptyDatabase(): Promise<string> {
   const databaseUrl = generateTemporaryUrl();
   await createFromTemplate(databaseUrl);
+  return databaseUrl;
+}
+
+/** Returns the URL of a new database with every migration applied. */
+export async function createMigratedDatabase(): Promise<string> {
+  const databaseUrl = await createEmptyDatabase();
   const pool = createPool({ connectionString: databaseUrl }, console.error);
   await migrateDatabase(pool).finally(() => pool.end());
   return databaseUrl;

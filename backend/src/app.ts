@@ -5,28 +5,30 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 
 import { handleError, handleUnknownRoute } from './http/errorHandler.js';
-import { createRequestLogger } from './http/requestLogger.js';
+import { createRequestLogger, REQUEST_ID_HEADER } from './http/requestLogger.js';
+import { createRequestMetrics } from './http/requestMetrics.js';
+import { createHandlerWithTimeout } from './http/requestTimeout.js';
 import { createSignInRateLimiter, RATE_LIMITED_PATHS } from './http/signInRateLimiter.js';
 import { routes } from './routes/index.js';
 import type { Dependencies } from './services/context.js';
 
 export function createApp(dependencies: Dependencies): Express {
-  const { config, logger } = dependencies;
+  const { config, logger, metrics } = dependencies;
   const app = express();
   app.set('etag', false);
+  app.set('trust proxy', config.TRUST_PROXY);
   app.use(createRequestLogger(logger));
+  app.use(createRequestMetrics(metrics));
   app.use(helmet());
   if (config.CORS_ORIGINS) {
     const origin = config.CORS_ORIGINS.includes('*') ? '*' : config.CORS_ORIGINS;
-    app.use(cors({ origin, exposedHeaders: ['Retry-After', 'Content-Disposition'] }));
+    app.use(cors({ origin, exposedHeaders: ['Retry-After', 'Content-Disposition', REQUEST_ID_HEADER] }));
   }
   app.use(compression({ threshold: '8kb' }));
   app.post(RATE_LIMITED_PATHS, createSignInRateLimiter(dependencies));
 
   for (const route of routes) {
-    app[route.contract.method](route.contract.path, (request, response) =>
-      route.handleRequest(dependencies, request, response),
-    );
+    app[route.contract.method](route.contract.path, createHandlerWithTimeout(dependencies, route));
   }
 
   app.use(handleUnknownRoute);

@@ -1,4 +1,5 @@
 /** The server's settings, read from the environment and validated once. */
+import { secondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 const commaSeparatedList = z
@@ -6,14 +7,38 @@ const commaSeparatedList = z
   .transform((value) => value.split(',').map((entry) => entry.trim()));
 
 const httpUrl = z.url({ protocol: /^https?$/ });
+const port = z.coerce.number().int().min(0).max(65_535);
+const seconds = z.coerce.number().max(secondsInDay);
+const timeoutSeconds = seconds.min(0.001);
 
-const environmentSchema = z.object({
-  DATABASE_URL: z.string(),
+const proxyAddress = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+const trustedProxies = z.union(
+  [z.coerce.number().int().min(0), commaSeparatedList.pipe(z.array(proxyAddress))],
+  'expected the number of proxies, or a list of their addresses or subnets',
+);
+
+export const environmentSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
   SESSION_SECRET: z.string().min(32),
   MEDIA_DIRECTORY: z.string(),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  PORT: port.default(4000),
+  TRUST_PROXY: trustedProxies.default(0),
+  METRICS_PORT: port.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(16),
   JOB_CONCURRENCY: z.coerce.number().int().min(0).default(4),
+  REQUEST_TIMEOUT_SECONDS: timeoutSeconds.default(60),
+  // 10 MB take 839 seconds at 100 kbit/s.
+  UPLOAD_TIMEOUT_SECONDS: timeoutSeconds.default(900),
+  STATEMENT_TIMEOUT_SECONDS: timeoutSeconds.default(30),
+  SHUTDOWN_DELAY_SECONDS: seconds.min(0).default(0),
+  SHUTDOWN_TIMEOUT_SECONDS: timeoutSeconds.default(60),
   CORS_ORIGINS: commaSeparatedList.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   PUBLIC_URL: httpUrl.optional(),
@@ -28,17 +53,43 @@ const environmentSchema = z.object({
 
 export type Config = z.output<typeof environmentSchema>;
 
+type Environment = Record<string, string | undefined>;
+
+const DEPENDENT_SETTINGS: { name: keyof Config; requiredBy: keyof Config }[] = [
+  { name: 'WEBHOOK_SECRET', requiredBy: 'SMS_WEBHOOK_URL' },
+  { name: 'WEBHOOK_SECRET', requiredBy: 'PUSH_WEBHOOK_URL' },
+  { name: 'EMAIL_FROM', requiredBy: 'SMTP_URL' },
+  { name: 'PUBLIC_URL', requiredBy: 'SMTP_URL' },
+];
+
 export class ConfigError extends Error {}
 
-/** Throws a `ConfigError` that names each missing or invalid variable. An empty value is missing. */
-export function parseConfig(environment: Record<string, string | undefined>): Config {
+function listInconsistencies(variables: Environment): string[] {
+  const messages = DEPENDENT_SETTINGS.filter(
+    ({ name, requiredBy }) => variables[requiredBy] && !variables[name],
+  ).map(({ name, requiredBy }) => `${name} must be set when ${requiredBy} is set`);
+  const ports = environmentSchema.pick({ PORT: true, METRICS_PORT: true }).safeParse(variables).data;
+  if (ports?.METRICS_PORT && ports.METRICS_PORT === ports.PORT) {
+    messages.push(`METRICS_PORT must differ from PORT (${ports.PORT})`);
+  }
+  return messages;
+}
+
+/**
+ * Throws a `ConfigError` that names each missing, invalid or inconsistent variable. An empty value
+ * is missing.
+ */
+export function parseConfig(environment: Environment): Config {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = environmentSchema.safeParse(variables, {
+  const { data: config, error } = environmentSchema.safeParse(variables, {
     error: (issue) => (issue.input === undefined ? 'not set' : undefined),
   });
-  if (!result.success) {
-    const lines = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
-    throw new ConfigError(`Invalid environment variables:\n${lines.join('\n')}`);
+  const messages = [
+    ...(error?.issues ?? []).map((issue) => `${issue.path.join('.')}: ${issue.message}`),
+    ...listInconsistencies(variables),
+  ];
+  if (!config || messages.length > 0) {
+    throw new ConfigError(`Invalid environment variables:\n${messages.join('\n')}`);
   }
-  return result.data;
+  return config;
 }

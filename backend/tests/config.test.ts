@@ -10,6 +10,17 @@ describe('parseConfig', () => {
     },
   );
 
+  it.each([
+    [{ DATABASE_URL: 'localhost/stepwell' }, 'DATABASE_URL: expected a postgres:// URL'],
+    [{ TRUST_PROXY: 'true' }, 'TRUST_PROXY: expected the number of proxies'],
+    [{ REQUEST_TIMEOUT_SECONDS: '0' }, 'REQUEST_TIMEOUT_SECONDS: '],
+    [{ METRICS_PORT: '4000' }, 'METRICS_PORT must differ from PORT'],
+    [{ SMS_WEBHOOK_URL: 'https://sms.example' }, 'WEBHOOK_SECRET must be set'],
+    [{ SMTP_URL: 'smtp://mail.example' }, /EMAIL_FROM must be set.*\nPUBLIC_URL must be set/],
+  ])('names the fault in %o', (environment, expectedMessage) => {
+    expect(() => parseConfig(environment)).toThrow(expectedMessage);
+  });
+
   it('rejects a SESSION_SECRET shorter than 32 characters', () => {
     expect(() =>
       parseConfig({

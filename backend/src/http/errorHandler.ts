@@ -2,6 +2,7 @@
 import type { NextFunction, Request, Response } from 'express';
 import pg from 'pg';
 
+import { isTransientDatabaseError } from '../db/transientErrors.js';
 import { ApiError, ERROR_STATUSES } from '../errors.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -23,6 +24,12 @@ function convertToApiError(error: unknown): ApiError {
   }
   if (error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION) {
     return new ApiError('ALREADY_EXISTS', `a record with this key exists (${error.constraint})`);
+  }
+  if (isTransientDatabaseError(error)) {
+    return new ApiError('DATABASE_UNAVAILABLE', 'database is unreachable or overloaded', {
+      cause: error,
+      retryAfterSeconds: 2,
+    });
   }
   return new ApiError('INTERNAL_ERROR', 'request failed on the server', { cause: error });
 }

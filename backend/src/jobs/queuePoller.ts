@@ -10,17 +10,21 @@ import { deliverPushes } from '../services/notifications/deliverPushes.js';
 
 type PolledJob = (dependencies: Dependencies, signal: AbortSignal) => Promise<void>;
 
-const POLLED_JOBS: PolledJob[] = [deliverPushes, notifyChecklistChanges];
+const POLLED_JOBS: Record<string, PolledJob> = {
+  deliver_pushes: deliverPushes,
+  notify_checklist_changes: notifyChecklistChanges,
+};
 const POLL_INTERVAL_MS = 1000;
 
 async function pollJob(
   dependencies: Dependencies,
-  runJob: PolledJob,
+  [name, runJob]: [string, PolledJob],
   signal: AbortSignal,
 ): Promise<void> {
+  const { logger, metrics } = dependencies;
   while (!signal.aborted) {
-    await runJob(dependencies, signal).catch((error: unknown) => {
-      dependencies.logger.error({ err: error }, `job ${runJob.name} failed`);
+    await metrics.measureJob(name, () => runJob(dependencies, signal)).catch((error: unknown) => {
+      logger.error({ err: error }, `job ${name} failed`);
     });
     // An abort rejects the timer.
     await sleep(POLL_INTERVAL_MS, undefined, { signal }).catch(() => undefined);
@@ -29,7 +33,7 @@ async function pollJob(
 
 export function startQueuePoller(dependencies: Dependencies): { stop(): Promise<void> } {
   const controller = new AbortController();
-  const loops = POLLED_JOBS.map((runJob) => pollJob(dependencies, runJob, controller.signal));
+  const loops = Object.entries(POLLED_JOBS).map((job) => pollJob(dependencies, job, controller.signal));
   return {
     async stop() {
       controller.abort();

@@ -1,13 +1,17 @@
 /** Runs the jobs on graphile-worker, which executes each one once across all processes. */
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
 
 import type { Dependencies } from '../services/context.js';
 import { JOBS } from './schedule.js';
 
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
+const RESTART_DELAY_MS = 5000;
 
-export function startJobRunner(dependencies: Dependencies): Promise<Runner> {
-  const { config, pool, logger } = dependencies;
+function startWorkers(dependencies: Dependencies): Promise<Runner> {
+  const { config, pool, logger, metrics } = dependencies;
   // A failed scheduled run is not retried, because the next run does the same work.
   const cronItems = JOBS.flatMap(({ name, cron }) =>
     cron
@@ -18,12 +22,44 @@ export function startJobRunner(dependencies: Dependencies): Promise<Runner> {
     pgPool: pool,
     concurrency: config.JOB_CONCURRENCY,
     noHandleSignals: true,
+    // Without batching, a connection error while a job's result is stored is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message) => {
       logger[LOG_LEVELS[level]](message);
     }),
     taskList: Object.fromEntries(
-      JOBS.map((job) => [job.name, (payload: unknown) => job.run(dependencies, payload)]),
+      JOBS.map((job) => [
+        job.name,
+        (payload: unknown) => metrics.measureJob(job.name, () => job.run(dependencies, payload)),
+      ]),
     ),
     parsedCronItems: parseCronItems(cronItems),
   });
+}
+
+/** The workers stop by themselves after a long database outage, so they are started again. */
+async function superviseWorkers(dependencies: Dependencies, signal: AbortSignal): Promise<void> {
+  const abortEvent = once(signal, 'abort');
+  while (!signal.aborted) {
+    try {
+      const runner = await startWorkers(dependencies);
+      const isAborted = await Promise.race([runner.promise, abortEvent.then(() => true)]);
+      if (isAborted) await runner.stop();
+    } catch (error) {
+      dependencies.logger.error({ err: error }, 'job runner failed');
+    }
+    // An abort rejects the timer.
+    await sleep(RESTART_DELAY_MS, undefined, { signal }).catch(() => undefined);
+  }
+}
+
+export function startJobRunner(dependencies: Dependencies): { stop(): Promise<void> } {
+  const controller = new AbortController();
+  const supervision = superviseWorkers(dependencies, controller.signal);
+  return {
+    async stop() {
+      controller.abort();
+      await supervision;
+    },
+  };
 }

@@ -55,7 +55,10 @@ async function setTaskRoom(
 function handleConnection(dependencies: Dependencies, socket: MemberSocket): void {
   void socket.join([getMemberRoom(socket.data.memberId), getSessionRoom(socket.data.sessionId)]);
   // A removal or sign-out that committed during the handshake found this socket in no room.
-  authenticateSocket(dependencies, socket).catch(() => socket.disconnect(true));
+  authenticateSocket(dependencies, socket).catch((error: unknown) => {
+    if (error instanceof ApiError) socket.disconnect(true);
+    else socket.conn.close();
+  });
 
   // Requests run in order, so that a leave cannot overtake the access check of a join.
   let lastRequest = Promise.resolve();
@@ -70,7 +73,10 @@ function handleConnection(dependencies: Dependencies, socket: MemberSocket): voi
   }
 }
 
-/** A refused handshake gives the client a `connect_error` whose message is the API error code. */
+/**
+ * A refused handshake gives the client a `connect_error` whose message is the API error code. Any
+ * other failure closes the transport, because a client reconnects by itself only after that.
+ */
 export function acceptConnections(io: SocketServer, dependencies: Dependencies): void {
   io.use((socket, next) => {
     authenticateSocket(dependencies, socket).then(
@@ -79,7 +85,8 @@ export function acceptConnections(io: SocketServer, dependencies: Dependencies):
       },
       (error: unknown) => {
         logUnexpectedError(dependencies, error);
-        next(new Error(error instanceof ApiError ? error.code : 'INTERNAL_ERROR'));
+        if (error instanceof ApiError) next(new Error(error.code));
+        else socket.conn.close();
       },
     );
   });

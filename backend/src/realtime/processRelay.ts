@@ -1,4 +1,5 @@
 /** Sends socket commands to the other server processes through the Socket.IO Postgres adapter. */
+import type { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createAdapter } from '@socket.io/postgres-adapter';
@@ -32,6 +33,21 @@ function createAdapterPool(connectionString: string, onError: (error: Error) => 
   return pool;
 }
 
+/**
+ * Commands sent while the listener was disconnected are lost. A client whose transport closes
+ * reconnects, is authenticated again and refetches.
+ */
+function closeTransportsOnListenerReconnect(io: SocketServer, pool: pg.Pool): void {
+  let hasListened = false;
+  pool.on('connect', (client: EventEmitter) =>
+    client.on('newListener', (eventName) => {
+      if (eventName !== 'notification') return;
+      if (hasListened) for (const socket of io.sockets.sockets.values()) socket.conn.close();
+      hasListened = true;
+    }),
+  );
+}
+
 export function startProcessRelay(
   io: SocketServer,
   databaseUrl: string,
@@ -41,6 +57,7 @@ export function startProcessRelay(
     logger.warn(`Socket.IO adapter failed: ${error.message}`);
   };
   const pool = createAdapterPool(databaseUrl, errorHandler);
+  closeTransportsOnListenerReconnect(io, pool);
   io.adapter(createAdapter(pool, { payloadThreshold: MAX_NOTIFY_PAYLOAD_BYTES, errorHandler }));
 
   const queuedCommands: SocketCommand[] = [];

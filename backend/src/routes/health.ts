@@ -23,7 +23,7 @@ export const healthRoutes = [
       method: 'get',
       path: '/ready',
       operationId: 'getReadiness',
-      summary: 'Report that the database is reachable',
+      summary: 'Report that the database is reachable and the process is not draining',
       access: 'public',
       response: statusSchema,
     },

@@ -6,6 +6,7 @@ import type { Config } from '../config.js';
 import type { Database } from '../db/database.js';
 import type { MediaStore } from '../integrations/mediaStore.js';
 import type { Integrations } from '../integrations/types.js';
+import type { Metrics } from '../metrics/metrics.js';
 import type { Caller } from '../policies/members.js';
 import type { EventPublisher } from './eventPublisher.js';
 
@@ -19,6 +20,9 @@ export interface Dependencies {
   db: Database;
   clock: Clock;
   logger: Logger;
+  metrics: Metrics;
+  /** Aborted when the process starts to drain. */
+  shutdownSignal: AbortSignal;
   mediaStore: MediaStore;
   integrations: Integrations;
   eventPublisher: EventPublisher;

@@ -47,6 +47,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   QUERY_ALREADY_RESOLVED: 'Someone has already resolved this query.',
   RATE_LIMITED: 'Too many tries from this network. Try again later.',
   REPORT_TOO_LARGE: 'This report is too large. Choose a shorter range, one person, or CSV.',
+  REQUEST_TIMEOUT: 'The server took too long to answer. Try again in a moment.',
   SEND_LIMIT_REACHED: 'We have sent 5 messages in the last hour. Try again later.',
   SENDER_UNAVAILABLE: 'We could not send the message. Try again in a moment.',
   SERIES_STOPPED: 'This task no longer repeats.',

@@ -57,7 +57,10 @@ export async function terminateConnections(databaseUrl: string): Promise<void> {
   await executeStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
 }
 
-export async function setConnectionsAllowed(databaseUrl: string, isAllowed: boolean): Promise<void> {
+export async function setConnectionsAllowed(
+  databaseUrl: string,
+  isAllowed: boolean,
+): Promise<void> {
   const statement = `alter database ${quoteDatabaseName(databaseUrl)} allow_connections ${String(isAllowed)}`;
   await executeStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
 }

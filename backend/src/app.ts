@@ -22,7 +22,9 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(helmet());
   if (config.CORS_ORIGINS) {
     const origin = config.CORS_ORIGINS.includes('*') ? '*' : config.CORS_ORIGINS;
-    app.use(cors({ origin, exposedHeaders: ['Retry-After', 'Content-Disposition', REQUEST_ID_HEADER] }));
+    app.use(
+      cors({ origin, exposedHeaders: ['Retry-After', 'Content-Disposition', REQUEST_ID_HEADER] }),
+    );
   }
   app.use(compression({ threshold: '8kb' }));
   app.post(RATE_LIMITED_PATHS, createSignInRateLimiter(dependencies));

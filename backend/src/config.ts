@@ -68,7 +68,9 @@ function listInconsistencies(variables: Environment): string[] {
   const messages = DEPENDENT_SETTINGS.filter(
     ({ name, requiredBy }) => variables[requiredBy] && !variables[name],
   ).map(({ name, requiredBy }) => `${name} must be set when ${requiredBy} is set`);
-  const ports = environmentSchema.pick({ PORT: true, METRICS_PORT: true }).safeParse(variables).data;
+  const ports = environmentSchema
+    .pick({ PORT: true, METRICS_PORT: true })
+    .safeParse(variables).data;
   if (ports?.METRICS_PORT && ports.METRICS_PORT === ports.PORT) {
     messages.push(`METRICS_PORT must differ from PORT (${ports.PORT})`);
   }

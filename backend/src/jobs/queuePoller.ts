@@ -23,9 +23,11 @@ async function pollJob(
 ): Promise<void> {
   const { logger, metrics } = dependencies;
   while (!signal.aborted) {
-    await metrics.measureJob(name, () => runJob(dependencies, signal)).catch((error: unknown) => {
-      logger.error({ err: error }, `job ${name} failed`);
-    });
+    await metrics
+      .measureJob(name, () => runJob(dependencies, signal))
+      .catch((error: unknown) => {
+        logger.error({ err: error }, `job ${name} failed`);
+      });
     // An abort rejects the timer.
     await sleep(POLL_INTERVAL_MS, undefined, { signal }).catch(() => undefined);
   }
@@ -33,7 +35,9 @@ async function pollJob(
 
 export function startQueuePoller(dependencies: Dependencies): { stop(): Promise<void> } {
   const controller = new AbortController();
-  const loops = Object.entries(POLLED_JOBS).map((job) => pollJob(dependencies, job, controller.signal));
+  const loops = Object.entries(POLLED_JOBS).map((job) =>
+    pollJob(dependencies, job, controller.signal),
+  );
   return {
     async stop() {
       controller.abort();

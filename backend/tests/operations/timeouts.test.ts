@@ -9,7 +9,9 @@ import { startPartialPost } from '../support/partialRequests.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace } from '../support/workspaces.js';
 
-const server = await startTestServer({ environment: { REQUEST_TIMEOUT_SECONDS: '0.2', LOG_LEVEL: 'silent' } });
+const server = await startTestServer({
+  environment: { REQUEST_TIMEOUT_SECONDS: '0.2', LOG_LEVEL: 'silent' },
+});
 const statementServer = await startTestServer({
   environment: { STATEMENT_TIMEOUT_SECONDS: '2', LOG_LEVEL: 'silent' },
 });

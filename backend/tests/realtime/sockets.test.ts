@@ -125,7 +125,8 @@ it('relays a batch that exceeds the payload limit of NOTIFY', async () => {
 
 it('relays again after the listening connections are dropped', async () => {
   const { employee } = await createTestWorkspace(server);
-  const { events } = await connectTestSocket(secondUrl, employee.token);
+  const { socket, events } = await connectTestSocket(secondUrl, employee.token);
+  socket.once('disconnect', () => setImmediate(() => socket.connect()));
 
   await sql`
     select pg_terminate_backend(pid, 1000) from pg_stat_activity

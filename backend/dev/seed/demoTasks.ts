@@ -8,6 +8,7 @@ import {
   type DemoChecklistItem,
 } from './demoChecklists.js';
 import type { DemoMemberKey } from './demoMembers.js';
+import type { DemoSopKey } from './demoSops.js';
 import type { PhotoScene } from './photos.js';
 
 export interface DemoTask {
@@ -17,6 +18,7 @@ export interface DemoTask {
   assignee: DemoMemberKey;
   dueInHours: number;
   asset?: keyof typeof DEMO_ASSETS;
+  sop?: DemoSopKey;
   checklist?: DemoChecklistItem[];
   /** A submitted task has every item answered. */
   answeredItemCount?: number;
@@ -30,6 +32,7 @@ export interface DemoTask {
 export const DEMO_TASKS: DemoTask[] = [
   {
     title: 'Forklift 2 pre-shift check',
+    sop: 'forkliftCheck',
     asset: 'forklift2',
     description: 'Do this before the first lift. Tag the truck out if anything fails.',
     creator: 'marcus',
@@ -90,6 +93,7 @@ export const DEMO_TASKS: DemoTask[] = [
   },
   {
     title: 'Forklift 1 pre-shift check',
+    sop: 'forkliftCheck',
     asset: 'forklift1',
     creator: 'marcus',
     assignee: 'aisha',
@@ -99,6 +103,7 @@ export const DEMO_TASKS: DemoTask[] = [
   },
   {
     title: 'Inspect the racking in aisle F',
+    sop: 'rackingInspection',
     creator: 'marcus',
     assignee: 'ben',
     dueInHours: 28,
@@ -119,6 +124,7 @@ export const DEMO_TASKS: DemoTask[] = [
   },
   {
     title: 'Van 3 walk-round',
+    sop: 'vanCheck',
     asset: 'van3',
     creator: 'priya',
     assignee: 'lena',
@@ -128,6 +134,7 @@ export const DEMO_TASKS: DemoTask[] = [
   },
   {
     title: 'Van 1 walk-round',
+    sop: 'vanCheck',
     asset: 'van1',
     creator: 'priya',
     assignee: 'omar',

@@ -4,6 +4,7 @@ import { runTransaction } from '../../src/services/transaction.js';
 import { seedAbsences } from './absences.js';
 import { seedAssets } from './assets.js';
 import { seedChecklistTemplates } from './checklistTemplates.js';
+import { seedContent } from './content.js';
 import {
   DEMO_ADMIN,
   DEMO_ADMIN_EMAIL,
@@ -11,6 +12,8 @@ import {
   INVITED_DEMO_MEMBERS,
   type DemoMember,
 } from './demoMembers.js';
+import { seedKpis } from './kpis.js';
+import { seedSeries } from './series.js';
 import { seedTasks } from './tasks.js';
 import { seedWorkspace } from './workspace.js';
 
@@ -27,6 +30,9 @@ export function seedDemoDepot(dependencies: Dependencies): Promise<void> {
     const demo = await seedWorkspace(transaction);
     await seedAssets(demo);
     await seedChecklistTemplates(demo);
+    await seedContent(demo);
+    await seedKpis(demo);
+    await seedSeries(demo);
     await seedTasks(demo);
     await seedAbsences(demo);
   });

@@ -15,6 +15,7 @@ import { approveTask, returnTask } from '../../src/services/tasks/reviewTask.js'
 import { submitTask } from '../../src/services/tasks/submitTask.js';
 import { DEMO_ASSETS } from './assets.js';
 import type { DemoMemberKey } from './demoMembers.js';
+import { DEMO_SOPS } from './demoSops.js';
 import { DEMO_TASKS, type DemoTask } from './demoTasks.js';
 import { uploadDemoPhoto } from './photos.js';
 import type { DemoWorkspace } from './workspace.js';
@@ -94,6 +95,7 @@ async function seedTask(demo: DemoWorkspace, definition: DemoTask): Promise<void
     assigneeId: demo.getMemberId(definition.assignee),
     dueAt: addHours(startOfHour(demo.now), definition.dueInHours).toISOString(),
     assetId: definition.asset && DEMO_ASSETS[definition.asset].id,
+    sopId: definition.sop && DEMO_SOPS[definition.sop].id,
     checklistItems: definition.checklist,
   });
   const task = await createTask(getNextContext(definition.creator), input);

@@ -2,6 +2,8 @@
 import { expect, it } from 'vitest';
 
 import { applyAllAbsences } from '../../src/services/absences/applyAbsences.js';
+import { markOverdueTasks } from '../../src/services/tasks/markOverdueTasks.js';
+import { createTestKpi, listKpiTasks, runKpiJob } from '../support/kpis.js';
 import { listTestNotifications } from '../support/notifications.js';
 import { createTestTask, getTestTask, submitTestTask } from '../support/tasks.js';
 import { startTestServer } from '../support/testServer.js';
@@ -143,4 +145,37 @@ it.each([
   const response = await postAbsence(employee, colleague, dates);
 
   expect(response.body.error.code).toBe(expectedCode);
+});
+
+it('creates no daily KPI task for a day within the absence', async () => {
+  server.clock.setTime('2027-03-07T09:00:00Z');
+  const { employee, colleague } = await createTestKpi(server);
+  await postAbsence(employee, colleague).expect(201);
+
+  await runKpiJob(server, '2027-03-15T00:00:00Z');
+
+  expect(await listKpiTasks(colleague)).toHaveLength(9);
+  expect(await listKpiTasks(employee)).toMatchObject([{ periodStart: '2027-03-15' }, { periodStart: '2027-03-07' }]);
+});
+
+it("deletes today's untouched KPI task, and restores it when the absence is cancelled", async () => {
+  server.clock.setTime('2027-03-08T09:00:00Z');
+  const { employee, colleague } = await createTestKpi(server);
+
+  const { body: absence } = await postAbsence(employee, colleague).expect(201);
+  expect(await listKpiTasks(employee)).toEqual([]);
+
+  await employee.api.delete(`/absences/${absence.id}`).expect(204);
+  expect(await listKpiTasks(employee)).toMatchObject([{ periodStart: '2027-03-08' }]);
+});
+
+it('postpones the KPI task of a partly worked week to the first working day back', async () => {
+  server.clock.setTime('2027-03-08T09:00:00Z');
+  const { employee, colleague } = await createTestKpi(server, { period: 'weekly' });
+  await postAbsence(employee, colleague, { startDate: '2027-03-11' }).expect(201);
+
+  server.clock.setTime('2027-03-15T09:00:00Z');
+  await markOverdueTasks(server.dependencies);
+
+  expect(await listKpiTasks(employee)).toMatchObject([{ status: 'open', dueAt: '2027-03-15T23:59:00.000Z' }]);
 });

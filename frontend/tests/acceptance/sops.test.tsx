@@ -1,18 +1,17 @@
 /** Running an SOP without a connection, and acknowledging a changed one. */
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { screen, waitFor } from '@testing-library/react-native';
 import { endOfDay } from 'date-fns/endOfDay';
 
 import { createDriverRole, createTestSop, openSopLibrary } from '../support/content';
+import { SAMPLE_PHOTO } from '../support/device/fakeMedia';
 import { fillField, pressButton, pressControl } from '../support/interactions';
 import { restartApp, setOnline, signInAs, waitUntilOutboxEmpty } from '../support/renderApp';
 import { createTestWorkspace, type TestMember } from '../support/workspace';
 
 async function uploadPhoto(member: TestMember): Promise<string> {
-  const file = new Blob([readFileSync(join(__dirname, '../support/fixtures/photo.jpg'))]);
-  return (await member.api.postForm('/media', { file })).data.mediaKey;
+  const form = new FormData();
+  form.append('file', new Blob([new Uint8Array(SAMPLE_PHOTO)]));
+  return (await member.api.post('/media', form)).data.mediaKey;
 }
 
 it('gives the reviewer the photo and voice note of an SOP that was run offline', async () => {

@@ -6,7 +6,7 @@ import type { CreateTaskInput } from '../../src/api';
 import * as tickInputModule from '../../src/components/checklistPanel/TickInput';
 import { assignTask, fetchTask } from '../support/assignedTasks';
 import { fillField, pressButton, pressControl } from '../support/interactions';
-import { restartApp, signInAs, waitUntilOutboxEmpty } from '../support/renderApp';
+import { restartApp, setOnline, signInAs, waitUntilOutboxEmpty } from '../support/renderApp';
 import { createTestWorkspace } from '../support/workspace';
 
 const PRESSURE_ITEM = { label: 'Pressure', kind: 'number', required: true, unit: 'psi' } as const;
@@ -198,8 +198,9 @@ describe('actions', () => {
     expect((await fetchSyncedTask()).submittedNote).toBe('Left tyre is worn');
   });
 
-  it('submits Not done with a reason in place of the required answers', async () => {
-    const { fetchSyncedTask } = await openAssignedTask({ checklistItems: [PRESSURE_ITEM] });
+  it('submits Not done offline, with a reason in place of the required answers', async () => {
+    const { app, fetchSyncedTask } = await openAssignedTask({ checklistItems: [PRESSURE_ITEM] });
+    setOnline(app, false);
     await pressButton('More actions');
     await pressButton('Mark as not done');
 
@@ -207,6 +208,8 @@ describe('actions', () => {
     await screen.findByText('Enter a reason.');
     await pressControl('radio', 'Off sick');
     await pressButton('Submit as not done');
+    await screen.findAllByText(/^Not done/);
+    setOnline(app, true);
 
     expect(await fetchSyncedTask()).toMatchObject({
       status: 'submitted',
@@ -214,7 +217,7 @@ describe('actions', () => {
     });
   });
 
-  it("takes a colleague's unstarted task on an asset", async () => {
+  it("takes a colleague's unstarted task on an asset while offline", async () => {
     const { admin, employee, colleague } = await createTestWorkspace();
     const { data: asset } = await admin.api.post('/assets', { name: 'Van 3', type: 'vehicle' });
     const task = await assignTask(admin, employee, { assetId: asset.id });
@@ -223,10 +226,13 @@ describe('actions', () => {
     await pressButton('Assets');
     await pressButton(/Van 3/);
     await pressButton(/Forklift check/);
+    await screen.findByRole('button', { name: 'Take this task' });
+    setOnline(app, false);
 
     await pressButton('Take this task');
 
     expect(await screen.findByRole('button', { name: 'Start' })).toBeEnabled();
+    setOnline(app, true);
     await waitUntilOutboxEmpty(app);
     expect((await fetchTask(admin, task.id)).assigneeId).toBe(colleague.id);
   });

@@ -9,20 +9,20 @@ import type { PhotosAdapter, PhotoSource } from '../../../src/device/photos';
 import { createMock } from './createMock';
 import type { FakeFiles } from './fakeFiles';
 
-const PHOTO = readFileSync(join(__dirname, '../../../dev/samples/photo.jpg'));
+export const SAMPLE_PHOTO = readFileSync(join(__dirname, '../../../dev/samples/photo.jpg'));
 const VOICE_NOTE = readFileSync(join(__dirname, '../../../dev/samples/voice-note.m4a'));
 const VOICE_NOTE_DURATION_MS = 2000;
 
 export function createFakePhotos(files: FakeFiles) {
   function createPhoto(source: PhotoSource = 'camera') {
-    const uri = files.writeCacheFile(`${randomUUID()}.jpg`, PHOTO);
+    const uri = files.writeCacheFile(`${randomUUID()}.jpg`, SAMPLE_PHOTO);
     return {
       uri,
       mimeType: 'image/jpeg',
       source,
       width: 640,
       height: 480,
-      sizeBytes: PHOTO.length,
+      sizeBytes: SAMPLE_PHOTO.length,
     };
   }
 

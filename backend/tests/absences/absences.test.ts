@@ -155,7 +155,10 @@ it('creates no daily KPI task for a day within the absence', async () => {
   await runKpiJob(server, '2027-03-15T00:00:00Z');
 
   expect(await listKpiTasks(colleague)).toHaveLength(9);
-  expect(await listKpiTasks(employee)).toMatchObject([{ periodStart: '2027-03-15' }, { periodStart: '2027-03-07' }]);
+  expect(await listKpiTasks(employee)).toMatchObject([
+    { periodStart: '2027-03-15' },
+    { periodStart: '2027-03-07' },
+  ]);
 });
 
 it("deletes today's untouched KPI task, and restores it when the absence is cancelled", async () => {
@@ -177,5 +180,7 @@ it('postpones the KPI task of a partly worked week to the first working day back
   server.clock.setTime('2027-03-15T09:00:00Z');
   await markOverdueTasks(server.dependencies);
 
-  expect(await listKpiTasks(employee)).toMatchObject([{ status: 'open', dueAt: '2027-03-15T23:59:00.000Z' }]);
+  expect(await listKpiTasks(employee)).toMatchObject([
+    { status: 'open', dueAt: '2027-03-15T23:59:00.000Z' },
+  ]);
 });

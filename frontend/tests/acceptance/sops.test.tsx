@@ -17,8 +17,15 @@ async function uploadPhoto(member: TestMember): Promise<string> {
 it('gives the reviewer the photo and voice note of an SOP that was run offline', async () => {
   const { manager, employee } = await createTestWorkspace();
   const mediaKey = await uploadPhoto(manager);
-  const sop = await createTestSop(manager, { steps: [{ text: 'Check the tyres', mediaKey }, { text: 'Start the engine' }] });
-  const { data: task } = await manager.api.post('/tasks', { title: 'Morning check', assigneeId: employee.id, dueAt: endOfDay(new Date()), sopId: sop.id });
+  const sop = await createTestSop(manager, {
+    steps: [{ text: 'Check the tyres', mediaKey }, { text: 'Start the engine' }],
+  });
+  const { data: task } = await manager.api.post('/tasks', {
+    title: 'Morning check',
+    assigneeId: employee.id,
+    dueAt: endOfDay(new Date()),
+    sopId: sop.id,
+  });
   const app = await signInAs(employee);
   await waitFor(() => {
     expect(app.device.files.listDescendants('members').join()).toContain(mediaKey);
@@ -49,7 +56,10 @@ it('gives the reviewer the photo and voice note of an SOP that was run offline',
   expect((await manager.api.get(`/tasks/${task.id}`)).data).toMatchObject({
     status: 'submitted',
     sopVersion: 1,
-    attachments: [{ type: 'image', stepId: sop.steps[0]!.id }, { type: 'audio', stepId: sop.steps[1]!.id }],
+    attachments: [
+      { type: 'image', stepId: sop.steps[0]!.id },
+      { type: 'audio', stepId: sop.steps[1]!.id },
+    ],
   });
   const { device } = await signInAs(manager);
   await pressButton('Open menu');
@@ -89,6 +99,8 @@ it('shows the manager which of two members acknowledged a changed SOP', async ()
   await pressButton(/Van inspection/);
   await pressButton(/Who has read it/);
   expect(await screen.findByText('1 of 2 confirmed')).toBeOnTheScreen();
-  const rowTexts = screen.getAllByText(/^(Eve Employee|Cal Colleague|Read|Not yet)$/).map((text) => text.props.children);
+  const rowTexts = screen
+    .getAllByText(/^(Eve Employee|Cal Colleague|Read|Not yet)$/)
+    .map((text) => text.props.children);
   expect(rowTexts).toEqual(['Cal Colleague', 'Not yet', 'Eve Employee', 'Read']);
 });

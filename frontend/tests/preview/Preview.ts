@@ -19,7 +19,7 @@ export interface PreviewOptions {
   outputDirectory: string;
 }
 
-const SAMPLE_PHOTO_PATH = join(__dirname, '../../dev/samples/photo.jpg');
+export const SAMPLE_PHOTO_PATH = join(__dirname, '../../dev/samples/photo.jpg');
 const NOTCHED_INSETS = { top: 47, bottom: 34 };
 const SMALL_PHONE_INSETS = { top: 24, bottom: 16 };
 const ACTION_TIMEOUT_MS = 20_000;
@@ -96,6 +96,12 @@ export class Preview {
     await chooser.setFiles(path);
   }
 
+  /** Scrolls the topmost visible `text` to the top of its list. */
+  async scrollToText(text: Name) {
+    const element = this.page.getByText(text, { exact: true }).filter({ visible: true }).last();
+    await element.evaluate((node) => node.scrollIntoView());
+  }
+
   setOnline(isOnline: boolean) {
     return this.page.context().setOffline(!isOnline);
   }
@@ -109,6 +115,20 @@ export class Preview {
         path: join(this.options.outputDirectory, `${name}-${colorScheme}.png`),
       });
     }
+  }
+
+  /** Presses a button that shares a PDF, and prints the shared document to `<name>.pdf`. */
+  async savePdf(buttonName: Name, name: string) {
+    const [documentPage] = await Promise.all([
+      this.page.waitForEvent('popup'),
+      this.pressButton(buttonName),
+    ]);
+    await documentPage.waitForLoadState();
+    await documentPage.pdf({
+      path: join(this.options.outputDirectory, `${name}.pdf`),
+      preferCSSPageSize: true,
+    });
+    await documentPage.close();
   }
 
   /** Saves `failure.png`, and returns the roles and names that are on screen. */

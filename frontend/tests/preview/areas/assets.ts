@@ -26,6 +26,24 @@ async function assertQrCodesDecode(preview: Preview, asset: Asset) {
   await labelSheet.close();
 }
 
+/** With the demo's own assets, enough labels for three pages. */
+async function captureLabelSheet(preview: Preview) {
+  const { api } = await preview.server.getSession('admin');
+  const bayNames = Array.from({ length: 18 }, (_name, index) => `Racking bay ${index + 1}`);
+  for (const name of [...bayNames, 'Hydraulic dock leveller with telescopic lip, north wall']) {
+    await api.post('/assets', { name, type: 'place', location: 'Main warehouse' });
+  }
+  await preview.openApp('admin');
+  await preview.pressButton('Open menu');
+  await preview.pressButton('Assets');
+  await preview.pressButton('Print labels');
+  await preview.saveScreenshots('labels');
+  await preview.pressButton('Assets');
+  await preview.pressButton(/^Select all/);
+  await preview.pressButton(/^Done/);
+  await preview.savePdf(/^Print \d+ labels/, 'labels');
+}
+
 export default async function captureAssets(preview: Preview) {
   const { api } = await preview.server.getSession('admin');
   const { items: assets } = (await api.get<{ items: Asset[] }>('/assets')).data;
@@ -51,6 +69,5 @@ export default async function captureAssets(preview: Preview) {
   await preview.saveScreenshots('scanner-denied');
   await preview.pressButton('Search for an asset');
   await preview.saveScreenshots('list');
-  await preview.pressButton('Print labels');
-  await preview.saveScreenshots('labels');
+  await captureLabelSheet(preview);
 }

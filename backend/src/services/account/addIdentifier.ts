@@ -41,9 +41,12 @@ export function addVerifiedIdentifier(
     }
     const otherAccount = await findAccount(transaction, column, identifier);
     if (otherAccount) await mergeAccount(transaction, otherAccount.id);
+    // A password belongs to its email address.
+    const passwordHash = column === 'email' ? otherAccount?.passwordHash : undefined;
     await transaction.db
       .updateTable('accounts')
       .set(column, identifier)
+      .set({ passwordHash })
       .where('id', '=', account.id)
       .execute();
   });

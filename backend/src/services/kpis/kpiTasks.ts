@@ -12,6 +12,7 @@ import { insertGeneratedTasks } from '../generation/insertGeneratedTasks.js';
 import { clearRecurrence, HAS_NO_ACTIVITY } from '../generation/retireTasks.js';
 import { runDueWorkspaces } from '../generation/runDueWorkspaces.js';
 import { lockCalendar, type WorkspaceCalendar } from '../generation/workspaceCalendar.js';
+import { DIRECT_MANAGER_OR_ADMIN_ID } from '../members/team.js';
 import { deleteMatchingTasks } from '../tasks/deleteMatchingTasks.js';
 import { runTransaction, type TransactionHooks } from '../transaction.js';
 
@@ -34,11 +35,7 @@ async function listKpiAssignees(
 ): Promise<{ assigneeId: string; creatorId: string }[]> {
   const periodEnd = getPeriodEnd(periodStart, kpi.period);
   const { rows } = await sql<{ assigneeId: string; creatorId: string }>`
-    select id as assignee_id, coalesce(manager_id, (
-      select id from members
-      where workspace_id = ${kpi.workspaceId} and app_role = 'admin' and active
-      order by created_at, id limit 1
-    )) as creator_id
+    select id as assignee_id, ${DIRECT_MANAGER_OR_ADMIN_ID} as creator_id
     from members
     where workspace_id = ${kpi.workspaceId} and job_role_id = ${kpi.jobRoleId} and active
       and ${memberId ? sql`id = ${memberId}` : sql`true`}

@@ -8,8 +8,9 @@ import type { MemberContext } from '../context.js';
 import { reconcileMemberKpiTasks } from '../kpis/kpiTasks.js';
 import { handOverSeries } from '../series/handOverSeries.js';
 import type { TransactionHooks } from '../transaction.js';
-import { handOverTasks } from './handOverTasks.js';
+import { handOverTasks, updateKpiTaskCreators } from './handOverTasks.js';
 import { moveReports, rewriteManagerChains } from './managerChains.js';
+import { revokeMemberInvites } from './revokeMemberInvites.js';
 
 /** Returns the account's id. `for update` waits for the writes that are assigning to the member. */
 async function clearActiveFlag({ db }: MemberContext, member: Caller): Promise<string | null> {
@@ -55,6 +56,14 @@ export async function deactivateMember(
 ): Promise<string[]> {
   const { db } = transaction;
   const accountId = await clearActiveFlag(transaction, member);
+  const sessions = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('accountId', '=', accountId)
+    .execute();
+  // Commit callbacks run in order, so the sockets close before the handover's events are published.
+  disconnectAfterCommit(transaction, sessions);
+
   await handOverReports(transaction, member, successor);
   await handOverSeries(transaction, {
     workspaceId: member.workspaceId,
@@ -62,21 +71,9 @@ export async function deactivateMember(
     toId: successor.id,
   });
   await reconcileMemberKpiTasks(transaction, member);
+  await updateKpiTaskCreators(transaction, member);
   await handOverTasks(transaction, member, successor.id);
   await handOverAbsences(transaction, member.id, successor.id);
-  // Otherwise a removed Admin could return with a code of their own.
-  await db
-    .deleteFrom('invites')
-    .where('workspaceId', '=', member.workspaceId)
-    .where('createdBy', '=', member.id)
-    .where('usedBy', 'is', null)
-    .execute();
-
-  const sessions = await db
-    .selectFrom('sessions')
-    .select('id')
-    .where('accountId', '=', accountId)
-    .execute();
-  disconnectAfterCommit(transaction, sessions);
+  await revokeMemberInvites(transaction, member.id);
   return sessions.map(({ id }) => id);
 }

@@ -1,15 +1,21 @@
-/** Moves a departing member's tasks to their successor, with a history entry on each. */
+/** Updates the assignee and creator of unfinished tasks when a member leaves or changes position. */
 import { sql } from 'kysely';
 
+import { isAnyOf } from '../../db/expressions.js';
 import type { Caller } from '../../policies/members.js';
 import type { MemberContext } from '../context.js';
 import { FOLLOWER_IDS, IS_UNFINISHED } from '../tasks/taskExpressions.js';
 import { applyTaskChange, type LockedTask } from '../tasks/writeTask.js';
 import type { TransactionHooks } from '../transaction.js';
+import { DIRECT_MANAGER_OR_ADMIN_ID } from './team.js';
 
 type MemberField = 'assigneeId' | 'creatorId';
 
-function lockMemberTasks({ db }: MemberContext, member: Caller): Promise<LockedTask[]> {
+function lockMemberTasks(
+  { db }: MemberContext,
+  member: Caller,
+  { isKpiTask }: { isKpiTask: boolean },
+): Promise<LockedTask[]> {
   return db
     .selectFrom('tasks')
     .selectAll()
@@ -30,14 +36,15 @@ function lockMemberTasks({ db }: MemberContext, member: Caller): Promise<LockedT
         ),
     )
     .where((eb) => eb.or({ assigneeId: member.id, creatorId: member.id }))
+    .where('kpiId', isKpiTask ? 'is not' : 'is', null)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
 }
 
-/** Submitted work and KPI reports keep their assignee. Queries are addressed to the creator. */
+/** Submitted work keeps its assignee. Queries are addressed to the creator. */
 function getHandoverFields(task: LockedTask, memberId: string): MemberField[] {
-  const isReassignable = !task.kpiId && task.status !== 'submitted' && task.status !== 'approved';
+  const isReassignable = task.status !== 'submitted' && task.status !== 'approved';
   const fields: MemberField[] = isReassignable ? ['assigneeId', 'creatorId'] : ['creatorId'];
   return fields.filter((field) => task[field] === memberId);
 }
@@ -48,7 +55,7 @@ export async function handOverTasks(
   successorId: string,
 ): Promise<void> {
   const performedAt = transaction.clock.now();
-  for (const task of await lockMemberTasks(transaction, member)) {
+  for (const task of await lockMemberTasks(transaction, member, { isKpiTask: false })) {
     const fields = getHandoverFields(task, member.id);
     if (fields.length === 0) continue;
     await applyTaskChange(
@@ -61,4 +68,27 @@ export async function handOverTasks(
       },
     );
   }
+}
+
+/**
+ * Submissions and queries on a KPI task go to its creator, who must therefore stay the assignee's
+ * manager. Call it after the manager chains that include `member` have changed.
+ */
+export async function updateKpiTaskCreators(
+  transaction: MemberContext,
+  member: Caller,
+): Promise<void> {
+  const tasks = await lockMemberTasks(transaction, member, { isKpiTask: true });
+  const taskIds = tasks.map(({ id }) => id);
+  await transaction.db
+    .updateTable('tasks')
+    .set({
+      creatorId: sql`(
+        select ${DIRECT_MANAGER_OR_ADMIN_ID} from members
+        where members.workspace_id = tasks.workspace_id and members.id = tasks.assignee_id
+      )`,
+    })
+    .where('workspaceId', '=', member.workspaceId)
+    .where(isAnyOf('id', taskIds))
+    .execute();
 }

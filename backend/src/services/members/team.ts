@@ -8,6 +8,13 @@ import type { MemberContext } from '../context.js';
 
 export type Viewer = Pick<Caller, 'id' | 'workspaceId' | 'appRole'>;
 
+/** SQL, for a row of `members`: its direct manager, or else the longest-serving Admin. */
+export const DIRECT_MANAGER_OR_ADMIN_ID = sql<string>`coalesce(members.manager_id, (
+  select admins.id from members admins
+  where admins.workspace_id = members.workspace_id and admins.app_role = 'admin' and admins.active
+  order by admins.created_at, admins.id limit 1
+))`;
+
 /** SQL: `viewer` is an Admin, or a Manager above the member whose id is in `memberIdColumn`. */
 export function isManagedBy(
   viewer: Viewer,

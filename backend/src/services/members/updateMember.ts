@@ -5,6 +5,7 @@ import type { MemberContext } from '../context.js';
 import { reconcileMemberKpiTasks } from '../kpis/kpiTasks.js';
 import { runTransaction } from '../transaction.js';
 import { getMember } from './directory.js';
+import { updateKpiTaskCreators } from './handOverTasks.js';
 import { getChainThroughManager, moveReports, rewriteManagerChains } from './managerChains.js';
 import {
   getActiveMember,
@@ -12,6 +13,7 @@ import {
   lockWorkspaceAsAdmin,
   requireOtherAdmin,
 } from './membershipLocks.js';
+import { revokeMemberInvites } from './revokeMemberInvites.js';
 
 async function assertCanReportTo(
   { db, caller }: MemberContext,
@@ -50,6 +52,10 @@ export function updateMember(
     // An employee cannot review work, so a demoted member's reports move up one level.
     if (appRole === 'employee') await moveReports(transaction, memberId, managerId);
     await rewriteManagerChains(transaction);
+    if (appRole !== 'admin') await revokeMemberInvites(transaction, memberId, 'admin');
+    if (appRole !== member.appRole || managerId !== member.managerId) {
+      await updateKpiTaskCreators(transaction, member);
+    }
     if (jobRoleId !== member.jobRoleId) await reconcileMemberKpiTasks(transaction, member);
     return getMember(transaction, memberId);
   });

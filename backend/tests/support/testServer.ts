@@ -9,6 +9,7 @@ import { afterAll, beforeEach, inject } from 'vitest';
 import { cloneDatabase, dropDatabase } from '../../dev/databases.js';
 import { createFakeIntegrations } from '../../dev/fakeIntegrations.js';
 import { parseConfig } from '../../src/config.js';
+import { createIntegrations } from '../../src/integrations/createIntegrations.js';
 import type { Integrations } from '../../src/integrations/types.js';
 import { startServer } from '../../src/startServer.js';
 
@@ -18,6 +19,8 @@ export const START_TIME = '2027-03-01T09:00:00.000Z';
 interface TestServerOptions {
   environment?: Record<string, string>;
   integrations?: Integrations;
+  /** Uses the integrations that `environment` configures, in place of the fakes. */
+  hasProductionIntegrations?: boolean;
 }
 
 function createTestClock() {
@@ -34,7 +37,8 @@ function createTestClock() {
 }
 
 /** Call at the top level of a test file. The job runner is off unless `JOB_CONCURRENCY` is set. */
-export async function startTestServer({ environment, integrations }: TestServerOptions = {}) {
+export async function startTestServer(options: TestServerOptions = {}) {
+  const { environment, integrations, hasProductionIntegrations } = options;
   const config = parseConfig({
     DATABASE_URL: await cloneDatabase(inject('templateDatabaseUrl')),
     SESSION_SECRET: 'test-only-session-secret-test-only',
@@ -47,7 +51,8 @@ export async function startTestServer({ environment, integrations }: TestServerO
   });
   const clock = createTestClock();
   const fakes = createFakeIntegrations(() => undefined);
-  const server = await startServer(config, { ...fakes, ...integrations }, clock);
+  const baseIntegrations = hasProductionIntegrations ? createIntegrations(config) : fakes;
+  const server = await startServer(config, { ...baseIntegrations, ...integrations }, clock);
   const url = `http://127.0.0.1:${server.port}`;
 
   beforeEach(() => {

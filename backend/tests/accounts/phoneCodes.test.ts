@@ -18,7 +18,8 @@ async function createCode() {
   const phone = generatePhone();
   const code = await requestPhoneCode(server, phone);
   const wrongCode = code === '000000' ? '111111' : '000000';
-  const verifyCode = (value = code) => client.post('/auth/phone/verify').send({ phone, code: value });
+  const verifyCode = (value = code) =>
+    client.post('/auth/phone/verify').send({ phone, code: value });
   async function failAttempts(attemptCount: number) {
     for (let index = 0; index < attemptCount; index += 1) {
       expect(await getOutcome(verifyCode(wrongCode))).toBe('422 INVALID_CODE');

@@ -155,7 +155,8 @@ describe('handover', () => {
   });
 
   it('promotes a successor from their own team into their position', async () => {
-    const { admin, manager, otherManager, employee, workspaceId } = await createTestWorkspace(server);
+    const { admin, manager, otherManager, employee, workspaceId } =
+      await createTestWorkspace(server);
     const deputy = await createTestMember(server, workspaceId, { appRole: 'manager', manager });
     await admin.api.patch(`/members/${manager.id}`).send({ managerId: otherManager.id });
 
@@ -165,7 +166,7 @@ describe('handover', () => {
     expect(await getManagerId(deputy)).toBe(otherManager.id);
   });
 
-  it("gives the team and its KPI submissions to the Admin if the successor is an employee", async () => {
+  it('gives the team and its KPI submissions to the Admin if the successor is an employee', async () => {
     const { admin, manager, employee, colleague } = await createTestKpi(server);
 
     await removeMember(admin, manager, colleague).expect(204);

@@ -17,7 +17,7 @@ interface MemberLookup {
   getMemberName: (memberId: string) => string;
 }
 
-export const MEMBERS_KEY = ['members'] as const;
+const MEMBERS_KEY = ['members'] as const;
 
 function createMembersQuery(api: ApiClient): QueryDefinition<Member[]> {
   return { queryKey: MEMBERS_KEY, queryFn: () => fetchAllPages((page) => listMembers(api, page)) };

@@ -6,7 +6,7 @@ import { truncateText } from '../../src/policies/notificationText.js';
 import { notifyChecklistChanges } from '../../src/services/notifications/checklistNotifications.js';
 import { markOverdueTasks } from '../../src/services/tasks/markOverdueTasks.js';
 import { listTestNotifications, listUnreadTypes, markAllRead } from '../support/notifications.js';
-import { answerTestItem, createTestTask, submitTestTask } from '../support/tasks.js';
+import { answerTestItem, createTestTask, getTestTask, submitTestTask } from '../support/tasks.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace } from '../support/workspaces.js';
 
@@ -97,6 +97,20 @@ it('notifies of an overdue task once per dueAt', async () => {
   expect(await runOverdueJob('2027-03-01T17:02:00Z')).toEqual([]);
   await manager.api.patch(`/tasks/${task.id}`).send({ dueAt: '2027-03-01T18:00:00Z' }).expect(200);
   expect(await runOverdueJob('2027-03-01T18:01:00Z')).toEqual(['update']);
+});
+
+it('leaves a task submitted before dueAt as submitted, and notifies nobody after dueAt', async () => {
+  const { manager, employee, colleague, task } = await createFollowedTask();
+  const members = [manager, employee, colleague];
+  server.clock.setTime('2027-03-01T15:00:00Z');
+  await submitTestTask(employee, task.id);
+  await markAllRead(...members);
+
+  server.clock.setTime('2027-03-01T17:01:00Z');
+  await markOverdueTasks(server.dependencies);
+
+  expect((await getTestTask(employee, task.id)).status).toBe('submitted');
+  expect(await Promise.all(members.map(listUnreadTypes))).toEqual([[], [], []]);
 });
 
 it('truncates text without splitting a surrogate pair', () => {

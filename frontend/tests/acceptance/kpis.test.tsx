@@ -3,8 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { DEFAULT_ACCENT_COLOR } from '../../src/styles/palette';
 import { createTheme } from '../../src/styles/theme';
-import { fillField, pressButton, pressControl } from '../support/interactions';
-import { createWorkspaceWithKpi, openTeamPerformance } from '../support/kpis';
+import { fillField, pressButton } from '../support/interactions';
+import { createWorkspaceWithKpi, openKpisTab, openTeamPerformance } from '../support/kpis';
 import { restartApp, signInAs, waitUntilOutboxEmpty } from '../support/renderApp';
 
 it('shows an approved 40 of 50 as 80% on the dashboard and amber in the team grid', async () => {
@@ -31,7 +31,7 @@ it('shows an approved 40 of 50 as 80% on the dashboard and amber in the team gri
   expect(cell).toHaveStyle({ backgroundColor: tones.warning.tint });
 
   await restartApp(employeeApp);
-  await pressControl('tab', /KPIs/);
+  await openKpisTab();
   expect(await screen.findByText('80%')).toBeOnTheScreen();
 });
 
@@ -41,7 +41,7 @@ it('shares a CSV file with member, KPI, period and value columns', async () => {
   const { today } = (await employee.api.get('/kpi-dashboard')).data;
   const { device } = await signInAs(employee);
 
-  await pressControl('tab', /KPIs/);
+  await openKpisTab();
   await pressButton('Export report');
   await pressButton('Export CSV');
 

@@ -1,5 +1,7 @@
 /** Sets up a KPI and its values through the API. */
-import { pressButton, pressControl } from './interactions';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { pressButton } from './interactions';
 import { createTestWorkspace } from './workspace';
 
 /** `employee` has the job role Picker, which has no KPI yet. */
@@ -35,7 +37,12 @@ export async function createWorkspaceWithKpi() {
   return { ...workspace, approveValue };
 }
 
+/** Finds the tab by label, because its role is `button` on iOS and `tab` on Android. */
+export async function openKpisTab() {
+  await fireEventAsync.press(await screen.findByLabelText('KPIs'));
+}
+
 export async function openTeamPerformance() {
-  await pressControl('tab', /KPIs/);
+  await openKpisTab();
   await pressButton('Open team performance');
 }

@@ -1,5 +1,7 @@
-/** The demo's checklists. Each item holds the answer that the assignee gives. */
+/** The depot pack's checklists in the demo. Each item holds the answer that the assignee gives. */
 import type { AnswerInput, ChecklistItemDefinition } from '../../src/schemas/checklists.js';
+import type { ChecklistTemplateInput } from '../../src/schemas/checklistTemplates.js';
+import { DEPOT_TEMPLATES } from '../../src/services/starterPacks/packs/depot.js';
 import type { PhotoScene } from './photos.js';
 
 export interface DemoChecklistItem extends Partial<ChecklistItemDefinition> {
@@ -7,85 +9,43 @@ export interface DemoChecklistItem extends Partial<ChecklistItemDefinition> {
   photo?: PhotoScene;
 }
 
-function createTickItem(label: string): DemoChecklistItem {
-  return { label, kind: 'tick', required: true, answer: { checked: true } };
+const TICKED: DemoChecklistItem = { answer: { checked: true } };
+const PASSED: DemoChecklistItem = { answer: { result: 'pass' } };
+
+function addAnswers(
+  { items }: ChecklistTemplateInput,
+  answers: DemoChecklistItem[],
+): DemoChecklistItem[] {
+  return items.map((item, index) => ({ ...item, ...answers[index] }));
 }
 
-export const FORKLIFT_CHECKLIST: DemoChecklistItem[] = [
-  createTickItem('Tyres and forks show no damage'),
-  createTickItem('Horn, lights and reversing alarm work'),
-  {
-    label: 'Battery charge',
-    kind: 'number',
-    required: true,
-    min: 0,
-    max: 100,
-    unit: '%',
-    answer: { numberValue: 86 },
-  },
-  {
-    label: 'Brakes hold on the ramp',
-    kind: 'pass_fail',
-    required: true,
-    answer: { result: 'pass' },
-  },
-  { label: 'Photo of the truck', kind: 'photo', required: true, photo: 'forklift' },
-];
+export const FORKLIFT_CHECKLIST = addAnswers(DEPOT_TEMPLATES.forklift, [
+  TICKED,
+  TICKED,
+  { answer: { numberValue: 86 } },
+  PASSED,
+  { photo: 'forklift' },
+]);
 
-export const VAN_CHECKLIST: DemoChecklistItem[] = [
-  createTickItem('Mirrors and windscreen are clean'),
-  {
-    label: 'Lights and indicators',
-    kind: 'pass_fail',
-    required: true,
-    answer: { result: 'fail', note: 'Left brake light is out.' },
-  },
-  {
-    label: 'Odometer',
-    kind: 'number',
-    required: true,
-    min: 0,
-    unit: 'km',
-    answer: { numberValue: 48_215 },
-  },
-  {
-    label: 'Fuel level',
-    kind: 'choice',
-    options: ['Full', 'Half', 'Reserve'],
-    answer: { textValue: 'Half' },
-  },
-  { label: 'Photo of the van', kind: 'photo', required: true, photo: 'van' },
-];
+export const VAN_CHECKLIST = addAnswers(DEPOT_TEMPLATES.van, [
+  TICKED,
+  { answer: { result: 'fail', note: 'Left brake light is out.' } },
+  PASSED,
+  PASSED,
+  { answer: { numberValue: 48_215 } },
+  { answer: { textValue: 'Half' } },
+  { photo: 'van' },
+]);
 
-export const COLD_ROOM_CHECKLIST: DemoChecklistItem[] = [
-  {
-    label: 'Air temperature',
-    kind: 'number',
-    required: true,
-    min: -30,
-    max: 30,
-    expectedMin: 2,
-    expectedMax: 5,
-    unit: '°C',
-    answer: { numberValue: 3.5 },
-  },
-  createTickItem('Door seals are intact'),
-  { label: 'Photo of the thermometer', kind: 'photo', required: true, photo: 'thermometer' },
-];
+export const COLD_ROOM_CHECKLIST = addAnswers(DEPOT_TEMPLATES.coldRoom, [
+  { answer: { numberValue: 3.5 } },
+  TICKED,
+  { photo: 'thermometer' },
+]);
 
-export const STOCK_COUNT_CHECKLIST: DemoChecklistItem[] = [
-  {
-    label: 'Pallets counted',
-    kind: 'number',
-    required: true,
-    min: 0,
-    answer: { numberValue: 142 },
-  },
-  createTickItem('Every pallet label can be read'),
-  {
-    label: 'Differences found',
-    kind: 'text',
-    answer: { textValue: 'Two pallets in the wrong bay.' },
-  },
-  { label: 'Photo of the aisle', kind: 'photo', photo: 'racking' },
-];
+export const STOCK_COUNT_CHECKLIST = addAnswers(DEPOT_TEMPLATES.stockCount, [
+  { answer: { numberValue: 142 } },
+  TICKED,
+  { answer: { textValue: 'Two pallets in the wrong bay.' } },
+  { photo: 'racking' },
+]);

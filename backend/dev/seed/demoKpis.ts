@@ -1,5 +1,6 @@
-/** The demo's KPIs. */
+/** The history of the depot pack's KPIs in the demo. */
 import type { CreateKpiInput } from '../../src/schemas/kpis.js';
+import { DEPOT_JOB_ROLES, DEPOT_KPIS } from '../../src/services/starterPacks/packs/depot.js';
 
 export interface DemoKpi extends Omit<CreateKpiInput, 'jobRoleId'> {
   jobRoleName: string;
@@ -9,11 +10,8 @@ export interface DemoKpi extends Omit<CreateKpiInput, 'jobRoleId'> {
 
 export const DEMO_KPIS: DemoKpi[] = [
   {
-    jobRoleName: 'Forklift operator',
-    name: 'Pallets moved',
-    unit: 'pallets',
-    target: 50,
-    period: 'daily',
+    jobRoleName: DEPOT_JOB_ROLES.operator.name,
+    ...DEPOT_KPIS.palletsMoved,
     graceHours: 7,
     values: [
       41,
@@ -42,45 +40,28 @@ export const DEMO_KPIS: DemoKpi[] = [
     ],
   },
   {
-    jobRoleName: 'Forklift operator',
-    name: 'Put-away accuracy',
-    unit: '%',
-    target: 98,
-    period: 'weekly',
+    jobRoleName: DEPOT_JOB_ROLES.operator.name,
+    ...DEPOT_KPIS.putAwayAccuracy,
     values: [96.2, 96.8, 97.5, 97.1, 98.2, 98.6, 97.9, 98.4, 99.1, 98.8, 97.6, 98.3, 97.4],
   },
   {
-    jobRoleName: 'Forklift operator',
-    name: 'Stock damaged',
-    unit: 'cases',
-    target: 4,
-    direction: 'lower',
-    period: 'monthly',
+    jobRoleName: DEPOT_JOB_ROLES.operator.name,
+    ...DEPOT_KPIS.stockDamaged,
     values: [9, 7, 8, 6, 5, 6, 4, 3, 7, 2, 0, 3, 5],
   },
   {
-    jobRoleName: 'Delivery driver',
-    name: 'Deliveries on time',
-    unit: '%',
-    target: 95,
-    period: 'daily',
+    jobRoleName: DEPOT_JOB_ROLES.driver.name,
+    ...DEPOT_KPIS.deliveriesOnTime,
     values: [92, 96, 97, 88, 95, 100, 94, 98, 64, 91, 96, 99, 93],
   },
   {
-    jobRoleName: 'Delivery driver',
-    name: 'Fuel use',
-    unit: 'l/100 km',
-    target: 11,
-    direction: 'lower',
-    period: 'weekly',
+    jobRoleName: DEPOT_JOB_ROLES.driver.name,
+    ...DEPOT_KPIS.fuelUse,
     values: [12.4, 12.1, 11.6, 11.9, 11.2, 10.8, 11.4, 10.9, 10.6, 10.7, 11.3, 11.8, 12.2],
   },
   {
-    jobRoleName: 'Shift supervisor',
-    name: 'Safety walks',
-    unit: 'walks',
-    target: 5,
-    period: 'weekly',
+    jobRoleName: DEPOT_JOB_ROLES.supervisor.name,
+    ...DEPOT_KPIS.safetyWalks,
     values: [3, 4, 5, 5, 4, 6, 5, 3, 5, 6, 5, 4, 4],
   },
 ];

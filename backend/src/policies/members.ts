@@ -2,6 +2,12 @@
 
 export type AppRole = 'admin' | 'manager' | 'employee';
 
+export const APP_ROLE_LABELS: Record<AppRole, string> = {
+  admin: 'Admin',
+  manager: 'Manager',
+  employee: 'Employee',
+};
+
 export interface Caller {
   id: string;
   workspaceId: string;

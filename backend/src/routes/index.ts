@@ -20,6 +20,7 @@ import { notificationRoutes } from './notifications.js';
 import { proofRoutes } from './proof.js';
 import { reviewRoutes } from './review.js';
 import { searchRoutes } from './search.js';
+import { setupRoutes } from './setup.js';
 import { taskActionRoutes } from './taskActions.js';
 import { taskAnswerRoutes } from './taskAnswers.js';
 import { taskRoutes } from './tasks.js';
@@ -51,6 +52,7 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...memberRoutes,
   ...workspaceRoutes,
+  ...setupRoutes,
   ...authRoutes,
   ...healthRoutes,
 ];

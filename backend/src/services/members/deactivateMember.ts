@@ -9,6 +9,7 @@ import { reconcileMemberKpiTasks } from '../kpis/kpiTasks.js';
 import { handOverSeries } from '../series/handOverSeries.js';
 import type { TransactionHooks } from '../transaction.js';
 import { handOverTasks, updateKpiTaskCreators } from './handOverTasks.js';
+import { eraseInvitedName } from './invites.js';
 import { moveReports, rewriteManagerChains } from './managerChains.js';
 import { revokeMemberInvites } from './revokeMemberInvites.js';
 
@@ -75,5 +76,6 @@ export async function deactivateMember(
   await handOverTasks(transaction, member, successor.id);
   await handOverAbsences(transaction, member.id, successor.id);
   await revokeMemberInvites(transaction, member.id);
+  await eraseInvitedName(transaction, member.id);
   return sessions.map(({ id }) => id);
 }

@@ -5,6 +5,7 @@ import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
+import { toJsonb } from '../../db/expressions.js';
 import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
 import { ApiError, createFieldError } from '../../errors.js';
 import { timestampInputSchema, type PageQuery } from '../../schemas/common.js';
@@ -30,24 +31,44 @@ function generateInviteCode(): string {
   ).join('');
 }
 
+/** The caller holds the workspace lock, and has checked each job role and manager. */
+export async function insertInvites(
+  context: MemberContext,
+  inputs: CreateInviteInput[],
+): Promise<Invite[]> {
+  if (inputs.length === 0) return [];
+  const { db, caller, clock } = context;
+  const codes = new Set<string>();
+  while (codes.size < inputs.length) codes.add(generateInviteCode());
+  const rows = [...codes].map((code, index) => ({ ...inputs[index], code }));
+  const { rows: invites } = await sql<Invite>`
+    insert into invites
+      (workspace_id, created_by, expires_at, code, app_role, display_name, job_role_id, manager_id)
+    select ${caller.workspaceId}, ${caller.id}, ${addHours(clock.now(), INVITE_LIFETIME_HOURS)}, invite.*
+    from jsonb_to_recordset(${toJsonb(rows)})
+      as invite (code text, "appRole" app_role, "displayName" text, "jobRoleId" uuid, "managerId" uuid)
+    on conflict do nothing
+    returning *`.execute(db);
+
+  // An input whose code another invite already has gets a new code.
+  const insertedCodes = new Set(invites.map((invite) => invite.code));
+  const remainingInputs = inputs.filter((_, index) => !insertedCodes.has(rows[index]?.code ?? ''));
+  return [...invites, ...(await insertInvites(context, remainingInputs))];
+}
+
 export function createInvite(context: MemberContext, input: CreateInviteInput): Promise<Invite> {
   return runTransaction(context, async (transaction) => {
-    const { db, caller, clock } = transaction;
+    const { db, caller } = transaction;
     await lockWorkspaceAsAdmin(transaction);
     if (input.jobRoleId) await lockJobRole(transaction, input.jobRoleId);
-    const [managerId] = await getChainThroughManager(db, caller.workspaceId, input.managerId);
-    return db
-      .insertInto('invites')
-      .values({
-        ...input,
-        managerId,
-        workspaceId: caller.workspaceId,
-        code: generateInviteCode(),
-        createdBy: caller.id,
-        expiresAt: addHours(clock.now(), INVITE_LIFETIME_HOURS),
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    const [managerId = null] = await getChainThroughManager(
+      db,
+      caller.workspaceId,
+      input.managerId,
+    );
+    const [invite] = await insertInvites(transaction, [{ ...input, managerId }]);
+    if (!invite) throw new Error('insertInvites returned no row for one input');
+    return invite;
   });
 }
 
@@ -85,6 +106,19 @@ export function revokeInvite(context: MemberContext, code: string): Promise<void
   });
 }
 
+/** A used invite keeps its name while the membership lasts, so that an import recognizes it. */
+export async function eraseInvitedName(
+  { db, caller }: MemberContext,
+  memberId: string,
+): Promise<void> {
+  await db
+    .updateTable('invites')
+    .set({ displayName: null })
+    .where('workspaceId', '=', caller.workspaceId)
+    .where('usedBy', '=', memberId)
+    .execute();
+}
+
 function getUsableInvite(
   { db, clock }: Dependencies,
   code: string,
@@ -114,11 +148,7 @@ export async function joinWorkspace(
       ...invite,
       displayName: displayName ?? invite.displayName,
     });
-    await db
-      .updateTable('invites')
-      .set({ usedBy: member.id, displayName: null })
-      .where('code', '=', code)
-      .execute();
+    await db.updateTable('invites').set({ usedBy: member.id }).where('code', '=', code).execute();
     return workspace;
   });
 }

@@ -29,7 +29,9 @@ async function readDeepLink(email: string) {
 
 function openDeepLink(url: string) {
   const [, handleUrl] = jest.mocked(Linking).addEventListener.mock.lastCall!;
-  act(() => void handleUrl({ url }));
+  act(() => {
+    handleUrl({ url });
+  });
 }
 
 describe('phone', () => {
@@ -118,6 +120,18 @@ describe('email', () => {
     await screen.findByText('No tasks yet');
     expect(device.dialogs.confirm).toHaveBeenCalled();
     expect(proxy.requests.map(({ path }) => path)).not.toContain('/auth/email/verify');
+  });
+
+  it('switches accounts when a signed-in member accepts a sign-in link', async () => {
+    const email = generateEmail();
+    const { employee } = await createTestWorkspace();
+    await signInAs(employee);
+    await screen.findByText('No tasks yet');
+    await employee.api.post('/auth/email/start', { email });
+
+    openDeepLink(await readDeepLink(email));
+
+    expect(await screen.findByText(`Signed in with ${email}`)).toBeOnTheScreen();
   });
 
   it('sets a password through a pasted reset link, and signs in with it', async () => {

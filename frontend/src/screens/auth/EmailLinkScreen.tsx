@@ -33,7 +33,7 @@ export default function EmailLinkScreen({
     const nextRouteName = isRedeemed && NEXT_ROUTE_NAMES[action];
     const routes = [{ name: homeRouteName }];
     // An account without a membership has no Profile route.
-    const hasNextRoute = nextRouteName && navigation.getState().routeNames.includes(nextRouteName);
+    const hasNextRoute = nextRouteName && (nextRouteName !== 'Profile' || homeRouteName === 'Main');
     navigation.reset({ routes: hasNextRoute ? [...routes, { name: nextRouteName }] : routes });
   }, [isRedeemed, action, homeRouteName, navigation]);
 

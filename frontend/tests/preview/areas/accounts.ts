@@ -16,6 +16,26 @@ async function captureEmailSignIn(preview: Preview) {
   await preview.pressButton('Back');
   await preview.pressButton('Send link');
   await preview.saveScreenshots('email-sent');
+  const linkField = preview.page.getByLabel('Or paste the link here');
+  await linkField.fill(`stepwell://email-link?action=sign-in&token=${'0'.repeat(64)}`);
+  await preview.saveScreenshots('email-link-expired');
+  await preview.pressButton('Go back');
+  await linkField.fill(await preview.server.waitForServerLine('Email to sam@example.com:'));
+}
+
+async function captureAddPhone(preview: Preview) {
+  const { api } = await preview.server.getSession('admin');
+  await preview.fillField('Invite code', (await api.post('/invites', {})).data.code);
+  await preview.pressButton('Join');
+  await preview.pressButton('Open menu');
+  await preview.pressButton(/^Profile,/);
+  await preview.saveScreenshots('profile-without-phone');
+  await preview.pressButton('Add phone number');
+  await preview.saveScreenshots('add-phone');
+  await preview.pressButton('Back');
+  await preview.pressButton('Delete account');
+  await preview.pressButton('Delete account');
+  await preview.page.getByRole('button', { name: 'Send code' }).waitFor();
 }
 
 async function captureNewWorkspace(preview: Preview) {
@@ -46,6 +66,7 @@ async function captureNewWorkspace(preview: Preview) {
 
 export default async function captureAccounts(preview: Preview) {
   await captureEmailSignIn(preview);
+  await captureAddPhone(preview);
   await captureNewWorkspace(preview);
   await preview.openApp('admin');
   await preview.pressButton('Open menu');

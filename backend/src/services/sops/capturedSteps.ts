@@ -1,9 +1,23 @@
 /** Finds the SOP steps of a task's captures, which need not be steps of the task's own SOP. */
 import { sql } from 'kysely';
 
+import { createFieldError } from '../../errors.js';
 import type { CapturedStep } from '../../schemas/sops.js';
 import type { MemberContext } from '../context.js';
 import { assertTaskVisible } from '../tasks/taskAccess.js';
+
+/** A step of any version counts, because a queued capture can arrive after the SOP was edited. */
+export async function assertStepExists({ db, caller }: MemberContext, stepId: string): Promise<void> {
+  await db
+    .selectFrom('sopSteps')
+    .select('id')
+    .where('workspaceId', '=', caller.workspaceId)
+    .where('id', '=', stepId)
+    .limit(1)
+    .executeTakeFirstOrThrow(() =>
+      createFieldError('INVALID_REFERENCE', 'stepId', `stepId ${stepId} is not a step of any SOP`),
+    );
+}
 
 /** Each step is read from the task's pinned version, else from the version of the capture's time. */
 export async function listCapturedSteps(

@@ -14,6 +14,7 @@ import type { TaskVersions } from '../../schemas/taskWrites.js';
 import type { MemberContext } from '../context.js';
 import { generateResourceId } from '../idempotency.js';
 import { getReferencedMedia } from '../media/readMedia.js';
+import { assertStepExists } from '../sops/capturedSteps.js';
 import { findTask } from './getTask.js';
 import { applyTaskChange, findRepeatedResult, writeTask, type TaskWrite } from './writeTask.js';
 
@@ -79,6 +80,7 @@ export async function addAttachment(
   const result = await writeTask(context, taskId, input, async (write) => {
     assertCanChangeAttachments(write);
     assertWithinLimits([...(await listAttachments(write)), { id, mediaKey, stepId }]);
+    if (stepId) await assertStepExists(write, stepId);
 
     const attachment = await insertAttachment(write, { id, mediaKey, stepId });
     const changes = [{ field: 'mediaKey', oldValue: null, newValue: mediaKey }];

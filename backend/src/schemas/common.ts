@@ -9,8 +9,9 @@ const MAX_DECIMAL = 1e12;
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2199;
 
+/** The year is taken in UTC, so that an accepted instant is also accepted back in a cursor. */
 function hasSupportedYear(isoText: string): boolean {
-  const year = Number(isoText.slice(0, 4));
+  const year = new Date(isoText).getUTCFullYear();
   return year >= MIN_YEAR && year <= MAX_YEAR;
 }
 

@@ -13,7 +13,7 @@ export function createOptionalTextSchema(maxLength = MAX_TEXT_LENGTH): TextSchem
   return v.pipe(
     v.string(),
     v.trim(),
-    v.maxLength(maxLength, `Use ${maxLength.toLocaleString('en')} characters or fewer.`),
+    v.maxCodePoints(maxLength, `Use ${maxLength.toLocaleString('en')} characters or fewer.`),
   );
 }
 

@@ -32,7 +32,7 @@ test.each([
   [120, true],
   [121, false],
 ])('validates a title of %i characters between spaces as %s', (length, expectedValidity) => {
-  expect(v.is(TASK_FORM_SCHEMA, { ...NEW_VALUES, title: ` ${'x'.repeat(length)} ` })).toBe(
+  expect(v.is(TASK_FORM_SCHEMA, { ...NEW_VALUES, title: ` ${'🚚'.repeat(length)} ` })).toBe(
     expectedValidity,
   );
 });

@@ -1,4 +1,4 @@
-/** The work recorded on a task: checklist answers and attachments. */
+/** The work recorded on a task: checklist items, their answers, and attachments. */
 import { defineRoute } from '../http/defineRoute.js';
 import {
   attachmentInputSchema,
@@ -8,10 +8,13 @@ import {
 import {
   answerInputSchema,
   answerResultSchema,
+  checklistItemInputSchema,
   checklistItemParamsSchema,
+  checklistItemResultSchema,
 } from '../schemas/checklists.js';
 import { idParamsSchema } from '../schemas/common.js';
 import { taskSchema } from '../schemas/tasks.js';
+import { addChecklistItem } from '../services/checklists/addChecklistItem.js';
 import { answerChecklistItem } from '../services/checklists/answerChecklistItem.js';
 import { addAttachment, removeAttachment } from '../services/tasks/attachments.js';
 
@@ -28,6 +31,20 @@ export const taskAnswerRoutes = [
       response: answerResultSchema,
     },
     (context, { params, body }) => answerChecklistItem(context, params.id, params.itemId, body),
+  ),
+  defineRoute(
+    {
+      method: 'post',
+      path: '/tasks/:id/checklist-items',
+      operationId: 'addChecklistItem',
+      summary: "Append an item to a task's checklist",
+      isIdempotent: true,
+      params: idParamsSchema,
+      body: checklistItemInputSchema,
+      status: 201,
+      response: checklistItemResultSchema,
+    },
+    (context, { params, body }) => addChecklistItem(context, params.id, body),
   ),
   defineRoute(
     {

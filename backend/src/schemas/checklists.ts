@@ -17,7 +17,7 @@ import {
   taskVersionsSchema,
 } from './taskWrites.js';
 
-const MAX_CHECKLIST_ITEM_COUNT = 500;
+export const MAX_CHECKLIST_ITEM_COUNT = 500;
 const MAX_OPTION_COUNT = 50;
 
 const itemKindSchema = z
@@ -64,13 +64,13 @@ export const checklistDefinitionInputSchema = z
   .array(definitionInputSchema.meta({ id: 'ChecklistItemDefinitionInput' }))
   .max(MAX_CHECKLIST_ITEM_COUNT);
 
+export const checklistItemInputSchema = definitionInputSchema
+  .safeExtend({ id: idSchema.optional() })
+  .meta({ id: 'ChecklistItemInput' });
+
 /** The checklist of a task in a request. An item that keeps its id and kind keeps its answer. */
 export const checklistInputSchema = z
-  .array(
-    definitionInputSchema
-      .safeExtend({ id: idSchema.optional() })
-      .meta({ id: 'ChecklistItemInput' }),
-  )
+  .array(checklistItemInputSchema)
   .max(MAX_CHECKLIST_ITEM_COUNT)
   .refine(
     (items) => hasUniqueValues(items.flatMap((item) => item.id ?? [])),
@@ -118,12 +118,16 @@ export const answerInputSchema = fieldWriteSchema
   .extend({ ...answerSchema.partial().shape, sopVersion: deviceSopVersionSchema })
   .meta({ id: 'ChecklistAnswerInput' });
 
-export const answerResultSchema = checklistItemSchema
-  .extend({ ...taskVersionsSchema.shape, overwrittenFields: overwrittenFieldsSchema })
+export const checklistItemResultSchema = checklistItemSchema
+  .extend(taskVersionsSchema.shape)
+  .meta({ id: 'ChecklistItemResult' });
+
+export const answerResultSchema = checklistItemResultSchema
+  .extend({ overwrittenFields: overwrittenFieldsSchema })
   .meta({ id: 'ChecklistAnswerResult' });
 
 export type ChecklistItemDefinition = z.output<typeof checklistItemDefinitionSchema>;
-export type ChecklistItemInput = z.output<typeof checklistInputSchema>[number];
+export type ChecklistItemInput = z.output<typeof checklistItemInputSchema>;
 export type ChecklistAnswer = z.output<typeof answerSchema>;
 export type ChecklistItem = z.output<typeof checklistItemSchema>;
 export type AnswerInput = z.output<typeof answerInputSchema>;

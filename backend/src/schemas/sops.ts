@@ -112,7 +112,7 @@ export const createSopSchema = editableFieldsSchema
 export const updateSopSchema = editableFieldsSchema
   .partial()
   .extend({
-    baseVersion: sopVersionNumberSchema.meta({
+    baseVersion: sopVersionNumberSchema.optional().meta({
       description: 'The version that was edited. Any but the current one answers 409.',
     }),
   })

@@ -97,7 +97,7 @@ async function saveContent(
 export function updateSop(context: MemberContext, id: string, input: UpdateSopInput): Promise<Sop> {
   return runTransaction(context, async (transaction) => {
     const sop = await lockSop(transaction, id);
-    assertCurrentVersion(sop, input.baseVersion);
+    assertCurrentVersion(sop, input.baseVersion ?? sop.version);
     const version = await saveContent(transaction, sop, input);
     if (input.activityId !== undefined) await moveToActivity(transaction, sop, input.activityId);
     return input.requestAcknowledgement

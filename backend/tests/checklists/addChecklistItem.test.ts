@@ -10,7 +10,9 @@ const server = await startTestServer();
 const { employee } = await createTestWorkspace(server);
 
 function addItem(taskId: string) {
-  return employee.api.post(`/tasks/${taskId}/checklist-items`).send({ label: 'Hours', kind: 'number' });
+  return employee.api
+    .post(`/tasks/${taskId}/checklist-items`)
+    .send({ label: 'Hours', kind: 'number' });
 }
 
 describe('POST /tasks/:id/checklist-items', () => {
@@ -23,7 +25,10 @@ describe('POST /tasks/:id/checklist-items', () => {
     expect(await getTestTask(employee, task.id)).toMatchObject({
       version: item.version,
       checklistItemCount: 2,
-      checklistItems: [{ label: 'Horn', checked: true }, { id: item.id, label: 'Hours', order: 1 }],
+      checklistItems: [
+        { label: 'Horn', checked: true },
+        { id: item.id, label: 'Hours', order: 1 },
+      ],
     });
   });
 

@@ -21,7 +21,10 @@ export const TASK_FORM_SCHEMA = v.pipe(
   v.object({
     title: v.pipe(
       createOptionalTextSchema(MAX_NAME_LENGTH),
-      v.minCodePoints(MIN_TITLE_LENGTH, `Enter a title of at least ${MIN_TITLE_LENGTH} characters.`),
+      v.minCodePoints(
+        MIN_TITLE_LENGTH,
+        `Enter a title of at least ${MIN_TITLE_LENGTH} characters.`,
+      ),
     ),
     description: createOptionalTextSchema(),
     assigneeId: v.string(),

@@ -19,7 +19,10 @@ function assertCanAppend(items: ChecklistItem[], id: string): void {
     throw new ApiError('ALREADY_EXISTS', `checklist item ${id} exists`);
   }
   if (items.length >= MAX_CHECKLIST_ITEM_COUNT) {
-    throw new ApiError('LIMIT_EXCEEDED', `a checklist has at most ${MAX_CHECKLIST_ITEM_COUNT} items`);
+    throw new ApiError(
+      'LIMIT_EXCEEDED',
+      `a checklist has at most ${MAX_CHECKLIST_ITEM_COUNT} items`,
+    );
   }
 }
 
@@ -40,6 +43,8 @@ export async function addChecklistItem(
   });
   return (
     result ??
-    findRepeatedResult(context, taskId, (task) => task.checklistItems.find((item) => item.id === id))
+    findRepeatedResult(context, taskId, (task) =>
+      task.checklistItems.find((item) => item.id === id),
+    )
   );
 }

@@ -7,7 +7,10 @@ import type { MemberContext } from '../context.js';
 import { assertTaskVisible } from '../tasks/taskAccess.js';
 
 /** A step of any version counts, because a queued capture can arrive after the SOP was edited. */
-export async function assertStepExists({ db, caller }: MemberContext, stepId: string): Promise<void> {
+export async function assertStepExists(
+  { db, caller }: MemberContext,
+  stepId: string,
+): Promise<void> {
   await db
     .selectFrom('sopSteps')
     .select('id')

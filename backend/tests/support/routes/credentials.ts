@@ -1,0 +1,40 @@
+/** Creates an account without a membership, and an unused secret for each sign-in route. */
+import type { TestServer } from '../testServer.js';
+
+export async function createCredentials({ createClient, fakes }: TestServer) {
+  const phone = '+12025550123';
+  const email = 'sam@example.com';
+  const password = 'a long password';
+
+  async function requestCode() {
+    await createClient().post('/auth/phone/start').send({ phone }).expect(200);
+    return /\d{6}/.exec(fakes.smsMessages.at(-1)?.text ?? '')?.[0];
+  }
+
+  async function requestLinkToken(path: string, sessionToken?: string) {
+    await createClient(sessionToken).post(path).send({ email }).expect(204);
+    return new URL(fakes.emailLinks.at(-1)?.link ?? '').searchParams.get('token');
+  }
+
+  async function signIn(path: string, body: object): Promise<string> {
+    return (await createClient().post(path).send(body).expect(200)).body.token;
+  }
+
+  const googleAccountToken = await signIn('/auth/google', { idToken: 'id-token' });
+  const emailAccountToken = await signIn('/auth/email/verify', {
+    token: await requestLinkToken('/auth/email/start'),
+  });
+  await createClient(emailAccountToken).put('/me/password').send({ password }).expect(204);
+  return {
+    phone,
+    email,
+    password,
+    googleAccountToken,
+    emailAccountToken,
+    code: await requestCode(),
+    signInLinkToken: await requestLinkToken('/auth/email/start'),
+    confirmationLinkToken: await requestLinkToken('/me/email/start', googleAccountToken),
+  };
+}
+
+export type Credentials = Awaited<ReturnType<typeof createCredentials>>;

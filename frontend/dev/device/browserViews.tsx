@@ -53,6 +53,7 @@ export function BrowserHtmlView({ html, accessibilityLabel }: HtmlViewProps): Re
 export function BrowserHtmlEditor({
   ref,
   initialHtml,
+  placeholder,
   accessibilityLabel,
   colors,
   onChange,
@@ -91,23 +92,27 @@ export function BrowserHtmlEditor({
   }));
 
   return (
-    <div
-      ref={editorRef}
-      contentEditable
-      role="textbox"
-      aria-label={accessibilityLabel}
-      dangerouslySetInnerHTML={initialContent}
-      onBlur={saveSelection}
-      onInput={({ currentTarget }) => onChange(currentTarget.innerHTML)}
-      style={{
-        flex: 1,
-        overflowY: 'auto',
-        padding: 16,
-        outline: 0,
-        font: '16px/1.5 Roboto, sans-serif',
-        background: colors.background,
-        color: colors.text,
-      }}
-    />
+    <>
+      <style>{`[contenteditable]:empty::before { content: attr(aria-placeholder); color: ${colors.placeholder}; }`}</style>
+      <div
+        ref={editorRef}
+        aria-placeholder={placeholder}
+        contentEditable
+        role="textbox"
+        aria-label={accessibilityLabel}
+        dangerouslySetInnerHTML={initialContent}
+        onBlur={saveSelection}
+        onInput={({ currentTarget }) => onChange(currentTarget.innerHTML)}
+        style={{
+          flex: 1,
+          overflowY: 'auto',
+          padding: 16,
+          outline: 0,
+          font: '16px/1.5 Roboto, sans-serif',
+          background: colors.background,
+          color: colors.text,
+        }}
+      />
+    </>
   );
 }

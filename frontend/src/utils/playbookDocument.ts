@@ -6,7 +6,7 @@ import { html } from './html';
 
 function createStyleSheet({ colors, tones, isDark }: Theme, bottomInset: number): string {
   return `
-    html { color-scheme: ${isDark ? 'dark' : 'light'}; font: 16px system-ui, sans-serif; font: -apple-system-body; }
+    html { color-scheme: ${isDark ? 'dark' : 'light'}; font: 16px Roboto, sans-serif; font: -apple-system-body; }
     body { margin: 0; padding: 24px 20px ${bottomInset + 32}px; line-height: 1.55; overflow-wrap: anywhere;
       background: ${colors.page}; color: ${colors.text}; }
     header { margin-bottom: 20px; padding-bottom: 16px; border-bottom: 1px solid ${colors.border}; }

@@ -19,7 +19,9 @@ function createStyleSheet({ colors, tones }: Theme): string {
     ([tone, { tint, text }]) => `.badge.${tone} { background: ${tint}; color: ${text}; }`,
   );
   return `
-    @page { size: A4; margin: 14mm; }
+    @page { size: A4; margin: 14mm;
+      @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages);
+        color: ${colors.textSecondary}; font: 8pt Roboto, sans-serif; } }
     * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
     body { margin: 0; color: ${colors.text}; overflow-wrap: break-word;
       font: 10pt/1.4 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; }

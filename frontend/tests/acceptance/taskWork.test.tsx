@@ -108,7 +108,8 @@ it('exports 31 days of checks on Van 3 as 31 rows, with the missed day visible',
   await pressButton('Proof of checks');
   await pressButton('From');
   await fireEventAsync(screen.getByTestId('date-time-picker'), 'confirm', firstDay);
-  await screen.findByLabelText('Expected: 31');
+  await screen.findByText('31 expected checks · Van 3');
+  expect(screen.getByLabelText('Missed: 1')).toBeOnTheScreen();
   await pressButton('Export CSV');
   await waitFor(() => expect(sharing.shareTextFile).toHaveBeenCalled());
   await pressButton('Export PDF');

@@ -46,10 +46,12 @@ function FaultBanner({ followUp }: { followUp: FollowUp }): ReactElement {
   );
 }
 
-/** A warning that appeared above a checklist for its own answer would move the rows being filled. */
 function isWarningRedundant({ taskId, reportCount, latestReport }: FollowUp, task: Task): boolean {
-  const isOwnReport = reportCount === 1 && latestReport.sourceTaskId === task.id;
-  return taskId === task.id || (isOwnReport && isActionAllowed(task, 'fill'));
+  const isOwnReport = latestReport.sourceTaskId === task.id;
+  // On an approved task, another task's fault would read as part of this one's record.
+  if (task.status === 'approved') return !isOwnReport;
+  // A warning that appeared above a checklist for its own answer would move the rows being filled.
+  return taskId === task.id || (isOwnReport && reportCount === 1 && isActionAllowed(task, 'fill'));
 }
 
 export default function OpenFaults({ assetId, task }: OpenFaultsProps): ReactElement {

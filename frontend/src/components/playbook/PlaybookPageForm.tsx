@@ -70,14 +70,18 @@ export default function PlaybookPageForm({ page }: PlaybookPageFormProps): React
       <Column style={isKeyboardVisible && !isFieldFocused ? styles.collapsedFields : styles.fields}>
         <form.AppField name="title">
           {(field) => (
-            <field.TextField label="Title" placeholder="Reporting an accident" {...focusHandlers} />
+            <field.TextField
+              label="Title"
+              placeholder="For example, Reporting an accident"
+              {...focusHandlers}
+            />
           )}
         </form.AppField>
         <form.AppField name="section">
           {(field) => (
             <field.TextField
               label="Section"
-              placeholder="Safety"
+              placeholder="Choose or type a section"
               trailing={<SectionPicker value={field.state.value} onChange={field.handleChange} />}
               {...focusHandlers}
             />

@@ -25,7 +25,7 @@ export default function NoRoleState(): ReactElement {
       title="You have no job role yet"
       hint={
         isAdmin
-          ? 'Create job roles, then give one to each person under Members.'
+          ? 'A job role holds responsibilities, SOPs and skills. Give one to yourself or anyone else under Members.'
           : `Ask ${adminNames || 'an Admin'} to give you one. Your responsibilities, SOPs and skills will show here.`
       }
       action={

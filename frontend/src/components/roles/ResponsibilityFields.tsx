@@ -32,7 +32,7 @@ export default withForm({
                     style={styles.input}
                     trailing={
                       <IconButton
-                        icon="close"
+                        icon="trash-outline"
                         label={`Remove responsibility ${index + 1}`}
                         onPress={() => list.removeValue(index)}
                       />

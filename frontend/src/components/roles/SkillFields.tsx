@@ -36,7 +36,7 @@ export default withForm({
                       placeholder="Manual handling"
                       trailing={
                         <IconButton
-                          icon="close"
+                          icon="trash-outline"
                           label={`Remove skill ${index + 1}`}
                           onPress={() => list.removeValue(index)}
                         />

@@ -19,15 +19,21 @@ import { useProofReport } from '../../hooks/useProof';
 import type { ScreenProps } from '../../navigation/types';
 import { hasErrorCode } from '../../services/ApiError';
 import { getMonthToDate } from '../../utils/dateRanges';
+import { formatCount } from '../../utils/formatters';
 import { countOutcome } from '../../utils/proof/proofOutcomes';
 
+const STAT_OUTCOMES = [
+  { label: 'On time', outcome: 'done' },
+  { label: 'Late', outcome: 'late' },
+  { label: 'Not done', outcome: 'not_done' },
+  { label: 'Missed', outcome: 'missed' },
+] as const;
+
 function createStats(rows: ProofRow[] | undefined): { label: string; value: number | string }[] {
-  return [
-    { label: 'Expected', value: rows?.length ?? '–' },
-    { label: 'On time', value: rows ? countOutcome(rows, 'done') : '–' },
-    { label: 'Late', value: rows ? countOutcome(rows, 'late') : '–' },
-    { label: 'Missed', value: rows ? countOutcome(rows, 'missed') : '–' },
-  ];
+  return STAT_OUTCOMES.map(({ label, outcome }) => ({
+    label,
+    value: rows ? countOutcome(rows, outcome) : '–',
+  }));
 }
 
 export default function ProofExportScreen({ route }: ScreenProps<'ProofExport'>): ReactElement {
@@ -53,7 +59,12 @@ export default function ProofExportScreen({ route }: ScreenProps<'ProofExport'>)
 
   return (
     <Screen>
-      <ScreenHeader title="Proof of checks" subtitle={title}>
+      <ScreenHeader
+        title="Proof of checks"
+        subtitle={
+          report ? `${formatCount(report.rows.length, 'expected check')} · ${title}` : title
+        }
+      >
         <StatStrip stats={createStats(report?.rows)} />
       </ScreenHeader>
       <OfflineBanner />

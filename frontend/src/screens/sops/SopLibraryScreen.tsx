@@ -3,6 +3,7 @@
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 
+import type { SopSummary } from '../../api';
 import EmptyState from '../../components/common/EmptyState';
 import FloatingButton from '../../components/common/FloatingButton';
 import List from '../../components/common/List';
@@ -16,17 +17,20 @@ import { useJobRoles } from '../../hooks/useJobRoles';
 import { useCanEditSops, useSops } from '../../hooks/useSops';
 import type { ScreenProps } from '../../navigation/types';
 import { filterBySearchText } from '../../utils/search';
-import { indexActivityLabels } from '../../utils/sopActivities';
+import { indexSopActivities } from '../../utils/sopActivities';
 
 export default function SopLibraryScreen({ navigation }: ScreenProps<'SopLibrary'>): ReactElement {
   const sopsQuery = useSops();
   const canEdit = useCanEditSops();
   const { data: jobRoles } = useJobRoles();
   const [searchText, setSearchText] = useState('');
-  const activityLabels = useMemo(() => indexActivityLabels(jobRoles ?? []), [jobRoles]);
-  const describeActivities = (sopId: string): string | undefined =>
-    activityLabels.get(sopId)?.join(', ');
+  const activitiesBySopId = useMemo(() => indexSopActivities(jobRoles ?? []), [jobRoles]);
   const openEditor = (): void => navigation.navigate('SopEditor');
+
+  function getSearchableText({ id, title }: SopSummary): string {
+    const { jobRoleNames = [], activityNames = [] } = activitiesBySopId.get(id) ?? {};
+    return [title, ...jobRoleNames, ...activityNames].join(' ');
+  }
 
   const emptyState = searchText ? (
     <EmptyState icon="search-outline" title="No matching SOPs" hint="Try other words." />
@@ -52,14 +56,10 @@ export default function SopLibraryScreen({ navigation }: ScreenProps<'SopLibrary
       <QueryBoundary query={sopsQuery}>
         {(sops) => (
           <List
-            data={filterBySearchText(
-              sops,
-              searchText,
-              (sop) => `${sop.title} ${describeActivities(sop.id) ?? ''}`,
-            )}
+            data={filterBySearchText(sops, searchText, getSearchableText)}
             keyExtractor={(sop) => sop.id}
             renderItem={({ item: sop }) => (
-              <SopCard sop={sop} detail={describeActivities(sop.id)} />
+              <SopCard sop={sop} detail={activitiesBySopId.get(sop.id)?.jobRoleNames.join(', ')} />
             )}
             ListEmptyComponent={emptyState}
             onRefresh={sopsQuery.refetch}

@@ -11,7 +11,7 @@ import { OUTCOME_TONES } from './proofOutcomes';
 
 export const PROOF_CSS = `
   table { table-layout: fixed; font-size: 9pt; }
-  footer { margin-top: 14pt; font-size: 8pt; }
+  footer { margin-top: 14pt; font-size: 8pt; break-inside: avoid; }
   .note { white-space: pre-wrap; }`;
 
 /** Formats the server's `YYYY-MM-DD HH:mm` without passing it through the phone's time zone. */

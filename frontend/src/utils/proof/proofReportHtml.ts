@@ -18,6 +18,10 @@ import { countOutcome } from './proofOutcomes';
 
 const COLUMN_WIDTHS = { Due: 13, Result: 12, Check: 33, Who: 24, Approved: 18 };
 
+const REPORT_CSS = `${PROOF_CSS}
+  .totals { display: flex; flex-wrap: wrap; align-items: center; gap: 6pt; }
+  .flag { margin-top: 4pt; }`;
+
 /** Omits the date when it is the row's own. */
 function formatRowTime(localTime: string, { dueAt }: ProofRow): string {
   return localTime.startsWith(dueAt.slice(0, 10))
@@ -32,6 +36,13 @@ function describePhotos({ photoSources }: ProofRow): string {
       return formatCount(photoCount, source ? `${source} photo` : 'photo');
     })
     .join(', ');
+}
+
+function renderResultCell(row: ProofRow): HtmlFragment {
+  const flagBadge = html`<p class="flag">
+    <span class="badge error">${row.flaggedItemCount} flagged</span>
+  </p>`;
+  return html`${renderOutcome(row)}${row.flaggedItemCount > 0 && flagBadge}`;
 }
 
 function renderCheckCell(row: ProofRow): HtmlFragment {
@@ -76,7 +87,7 @@ export function renderProofReport(report: ProofReport, workspace: Workspace): st
   const tableRows = report.rows.map((row) => [
     html`<b>${formatDate(row.dueAt.slice(0, 10))}</b
       >${renderSecondaryLine(formatRowTime(row.dueAt, row))}`,
-    renderOutcome(row),
+    renderResultCell(row),
     renderCheckCell(row),
     renderActorCell(row),
     renderApprovalCell(row),
@@ -88,8 +99,8 @@ export function renderProofReport(report: ProofReport, workspace: Workspace): st
     workspace,
     title: `Record of checks: ${report.subjectName}`,
     subtitle: [`${formatDate(report.from)} to ${formatDate(report.to)}`, ...assetNames].join(' · '),
-    css: `${PROOF_CSS} .totals { display: flex; flex-wrap: wrap; align-items: center; gap: 6pt; }`,
+    css: REPORT_CSS,
     body: html`${renderTotals(report.rows)} ${renderTable(COLUMN_WIDTHS, tableRows)}
-    ${renderFooter(report, 'Private tasks that they cannot see are not included.')}`,
+    ${renderFooter(report, 'Private tasks hidden from this person are left out.')}`,
   });
 }

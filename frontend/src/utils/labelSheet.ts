@@ -9,10 +9,11 @@ export const MAX_LABEL_COUNT = 600;
 /** Level Q still scans with a quarter of the code scratched or dirty. */
 export const QR_ERROR_CORRECTION_LEVEL = 'Q';
 
+// A row of labels is a line box, so the default `widows` of 2 would move a row off a full page.
 const STYLE_ELEMENT: HtmlFragment = {
   markup: `<style>
     @page { size: A4; margin: 36pt; }
-    body { margin: 0; font: 0/0 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; }
+    body { margin: 0; orphans: 1; widows: 1; font: 0/0 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; }
     .label { display: inline-block; box-sizing: border-box; width: 33.3%; height: 64mm; padding: 2mm 3mm;
       overflow: hidden; border: 0.5pt dashed silver; text-align: center; vertical-align: top; break-inside: avoid; }
     svg { width: 40mm; height: 40mm; }

@@ -100,3 +100,27 @@ it('shares a label sheet that holds only the chosen assets, with their names esc
   expect(html).toContain('Bay &lt;A&gt;');
   expect(html).not.toContain('Van 3');
 });
+
+it('turns the torch of the scanner on', async () => {
+  await signInAs((await createTestWorkspace()).employee);
+  await pressButton('Scan QR code');
+
+  await pressButton('Turn torch on');
+
+  expect(screen.getByTestId('scanner-torch-on')).toBeOnTheScreen();
+});
+
+it('keeps the tasks of an archived asset, and offers no new task for it', async () => {
+  const { admin, employee, van } = await createWorkspaceWithVan();
+  await employee.api.post('/tasks', { title: 'Replace wiper', dueAt: new Date(), assetId: van.id });
+  await signInAs(admin);
+  await openAssets();
+  await pressButton(/Van 3/);
+  await pressButton('Edit asset');
+
+  await pressButton('Archive asset');
+
+  expect(await screen.findByText(/This asset is archived/)).toBeOnTheScreen();
+  expect(screen.getByText('Replace wiper')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'New task for this asset' })).not.toBeOnTheScreen();
+});

@@ -108,6 +108,8 @@ export class Preview {
 
   /** Saves `<name>-dark.png` and `<name>-light.png` once no request is pending. */
   async saveScreenshots(name: string) {
+    // A colour scheme change during a screen's first renders can be missed.
+    await this.waitUntilSettled();
     for (const colorScheme of ['light', 'dark'] as const) {
       await this.page.emulateMedia({ colorScheme });
       await this.waitUntilSettled();

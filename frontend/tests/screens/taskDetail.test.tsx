@@ -4,7 +4,7 @@ import { addDays } from 'date-fns/addDays';
 
 import type { CreateTaskInput } from '../../src/api';
 import * as tickInputModule from '../../src/components/checklistPanel/TickInput';
-import { assignTask, fetchTask } from '../support/assignedTasks';
+import { assignTask, completeTask, fetchTask } from '../support/assignedTasks';
 import { fillField, pressButton, pressControl } from '../support/interactions';
 import { restartApp, setOnline, signInAs, waitUntilOutboxEmpty } from '../support/renderApp';
 import { createTestWorkspace } from '../support/workspace';
@@ -235,6 +235,26 @@ describe('actions', () => {
     setOnline(app, true);
     await waitUntilOutboxEmpty(app);
     expect((await fetchTask(admin, task.id)).assigneeId).toBe(colleague.id);
+  });
+
+  it("shows an asset's open fault on its other task until that task is approved", async () => {
+    const { admin, employee, colleague } = await createTestWorkspace();
+    const { data: asset } = await admin.api.post('/assets', { name: 'Van 3', type: 'vehicle' });
+    const failedTask = await assignTask(admin, colleague, {
+      assetId: asset.id,
+      checklistItems: [{ label: 'Brakes', kind: 'pass_fail' }],
+    });
+    await completeTask(colleague, failedTask, [{ result: 'fail', note: 'Pedal is soft' }]);
+    const task = await assignTask(admin, employee, { title: 'Wash the van', assetId: asset.id });
+    await completeTask(employee, task);
+    await signInAs(employee);
+    await pressButton(/Wash the van/);
+    await screen.findByText('Open fault: Brakes');
+
+    await admin.api.post(`/tasks/${task.id}/approve`, {});
+
+    await screen.findByText('Approved by Ada Admin');
+    expect(screen.queryByText('Open fault: Brakes')).not.toBeOnTheScreen();
   });
 
   it('shows the old and the new value in History', async () => {

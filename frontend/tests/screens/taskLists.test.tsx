@@ -61,6 +61,24 @@ describe('Tasks', () => {
     expect(await screen.findByText('Open the yard')).toBeOnTheScreen();
   });
 
+  test('lists only the tasks of the chosen asset', async () => {
+    const { admin, employee } = await createTestWorkspace();
+    const { data: van } = await admin.api.post('/assets', { name: 'Van 3', type: 'vehicle' });
+    await createTask(employee, 'Open the yard');
+    await employee.api.post('/tasks', {
+      title: 'Replace wiper',
+      dueAt: new Date(),
+      assetId: van.id,
+    });
+    await signInAs(employee);
+
+    await pressButton('Asset: Any asset');
+    await pressControl('radio', /Van 3/);
+
+    expect(await screen.findByText('Replace wiper')).toBeOnTheScreen();
+    expect(screen.queryByText('Open the yard')).not.toBeOnTheScreen();
+  });
+
   test('shows an approved absence as Not done', async () => {
     const { manager, employee } = await createTestWorkspace();
     const task = await createTask(manager, 'Van check', { assigneeId: employee.id });

@@ -38,6 +38,8 @@ export default function DateRangeField({ value, onChange }: DateRangeFieldProps)
           <Column key={end} flex={1}>
             <DateTimeField
               mode="date"
+              // A date with its year fits half of a small screen only without the icon.
+              icon={undefined}
               label={label}
               value={parseISO(value[end])}
               maximumDate={new Date()}

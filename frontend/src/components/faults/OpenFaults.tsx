@@ -19,6 +19,7 @@ interface OpenFaultsProps {
 type FollowUp = NonNullable<Fault['followUp']>;
 
 const MAX_NOTE_LENGTH = 120;
+const NO_BREAK_SPACE = '\u00A0';
 
 function FaultBanner({ followUp }: { followUp: FollowUp }): ReactElement {
   const navigation = useAppNavigation();
@@ -35,7 +36,11 @@ function FaultBanner({ followUp }: { followUp: FollowUp }): ReactElement {
     <Banner
       tone="error"
       icon="warning"
-      title={reading ? `Open fault: ${label}, ${reading}` : `Open fault: ${label}`}
+      title={
+        reading
+          ? `Open fault: ${label}, ${reading.replace(' ', NO_BREAK_SPACE)}`
+          : `Open fault: ${label}`
+      }
       message={[noteText, details.join(' · ')].filter(Boolean).join('\n')}
       action={{
         label: 'View',

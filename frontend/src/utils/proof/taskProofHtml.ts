@@ -24,8 +24,9 @@ const ACTION_COLUMN_WIDTHS = { By: 16, Performed: 18, Received: 18 };
 const TASK_PROOF_CSS = `${PROOF_CSS}
   .fact { display: inline-block; width: 33%; padding: 3pt 6pt 3pt 0; vertical-align: top; }
   .fact .secondary { font-size: 8.5pt; }
+  .photos { orphans: 1; widows: 1; }
   figure { display: inline-block; width: 50%; margin: 0; padding: 0 8pt 10pt 0; vertical-align: top; }
-  figure img { display: block; max-width: 100%; max-height: 72mm; margin-bottom: 3pt; border-radius: 6pt; }`;
+  figure img { display: block; max-width: 100%; max-height: 60mm; margin-bottom: 3pt; border-radius: 6pt; }`;
 
 function renderSummary(row: ProofRow): HtmlFragment {
   const facts = {
@@ -103,7 +104,7 @@ export function renderTaskProof(proof: TaskProof, workspace: Workspace): string 
     renderEvents(events),
     photos.length > 0 &&
       html`<h2>Photos</h2>
-        ${photos.map(renderPhoto)}`,
+        <div class="photos">${photos.map(renderPhoto)}</div>`,
     renderSecondaryLine(
       voiceNoteCount > 0 &&
         `${formatCount(voiceNoteCount, 'voice note')} can be played in the app.`,

@@ -5,6 +5,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { createDriverRole, createTestSop, openSopLibrary } from '../support/content';
 import { SAMPLE_PHOTO } from '../support/device/fakeMedia';
 import { fillField, pressButton, pressControl } from '../support/interactions';
+import { openNotificationsTab } from '../support/notifications';
 import { restartApp, setOnline, signInAs, waitUntilOutboxEmpty } from '../support/renderApp';
 import { createTestWorkspace, type TestMember } from '../support/workspace';
 
@@ -87,7 +88,7 @@ it('shows the manager which of two members acknowledged a changed SOP', async ()
   await screen.findByText('Asked for version 2');
 
   await signInAs(employee);
-  await pressButton(/^Notifications/);
+  await openNotificationsTab();
   await pressButton(/Van inspection/);
   expect(await screen.findByText('1 step changed since version 1')).toBeOnTheScreen();
   expect(screen.getByText('Before: Start the engine')).toBeOnTheScreen();

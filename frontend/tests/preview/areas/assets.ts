@@ -29,7 +29,7 @@ async function assertQrCodesDecode(preview: Preview, asset: Asset) {
 /** With the demo's own assets, enough labels for three pages. */
 async function captureLabelSheet(preview: Preview) {
   const { api } = await preview.server.getSession('admin');
-  const bayNames = Array.from({ length: 18 }, (_name, index) => `Racking bay ${index + 1}`);
+  const bayNames = Array.from({ length: 18 }, (_name, index) => `Warehouse bay ${index + 1}`);
   for (const name of [...bayNames, 'Hydraulic dock leveller with telescopic lip, north wall']) {
     await api.post('/assets', { name, type: 'place', location: 'Main warehouse' });
   }

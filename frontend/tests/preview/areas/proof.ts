@@ -6,8 +6,11 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { format } from 'date-fns/format';
 
 import type { Task } from '../../../src/api';
+import type { ApiSession } from '../../support/server/apiSession';
 import { SAMPLE_PHOTO_PATH, type Preview } from '../Preview';
 
+/** Not the demo's first employee, whose lists the other areas show. */
+const DRIVER_PHONE = '+12025550106';
 const ASSET_NAME = 'Chilled van';
 const DAY_COUNT = 31;
 const DAY_INDEXES = { failed: 0, missed: 1, notDone: 2, late: 3 };
@@ -19,36 +22,35 @@ const CHECKLIST_ITEMS = [
   { label: 'Load area', kind: 'photo' },
 ];
 
-async function uploadPhoto(preview: Preview, source: string): Promise<string> {
-  const { api } = await preview.server.getSession('employee');
+async function uploadPhoto({ api }: ApiSession, source: string): Promise<string> {
   const form = new FormData();
   form.set('source', source);
   form.set('file', await openAsBlob(SAMPLE_PHOTO_PATH));
   return (await api.post('/media', form)).data.mediaKey;
 }
 
-async function createAnswers(preview: Preview, dayIndex: number) {
+async function createAnswers(driver: ApiSession, dayIndex: number) {
   if (dayIndex !== DAY_INDEXES.failed)
     return [{ result: 'pass' }, { numberValue: 2 + (dayIndex % 3) }];
   return [
-    { result: 'fail', note: 'The pedal is soft.', photoKey: await uploadPhoto(preview, 'camera') },
+    { result: 'fail', note: 'The pedal is soft.', photoKey: await uploadPhoto(driver, 'camera') },
     {
       numberValue: 9,
       note: 'Moved the load to Van 2.',
-      photoKey: await uploadPhoto(preview, 'camera'),
+      photoKey: await uploadPhoto(driver, 'camera'),
     },
-    { photoKey: await uploadPhoto(preview, 'library') },
+    { photoKey: await uploadPhoto(driver, 'library') },
   ];
 }
 
-async function submitCheck(preview: Preview, task: Task, dayIndex: number) {
-  const { api } = await preview.server.getSession('employee');
+async function submitCheck(driver: ApiSession, task: Task, dayIndex: number) {
+  const { api } = driver;
   const performedAt = addMinutes(task.dueAt, dayIndex === DAY_INDEXES.late ? 95 : -20);
   if (dayIndex === DAY_INDEXES.notDone) {
     await api.post(`/tasks/${task.id}/not-done`, { reason: 'In the garage', performedAt });
     return;
   }
-  for (const [index, answer] of (await createAnswers(preview, dayIndex)).entries()) {
+  for (const [index, answer] of (await createAnswers(driver, dayIndex)).entries()) {
     const itemId = task.checklistItems[index]!.id;
     await api.patch(`/tasks/${task.id}/checklist-items/${itemId}`, { ...answer, performedAt });
   }
@@ -56,8 +58,8 @@ async function submitCheck(preview: Preview, task: Task, dayIndex: number) {
 }
 
 /** Today's check, the last one, stays open. */
-async function createChecks(preview: Preview) {
-  const { data: me } = await (await preview.server.getSession('employee')).api.get('/me');
+async function createChecks(preview: Preview, driver: ApiSession) {
+  const { data: me } = await driver.api.get('/me');
   const { api } = await preview.server.getSession('admin');
   const { data: asset } = await api.post('/assets', { name: ASSET_NAME, type: 'vehicle' });
   const { data: sops } = await api.get('/sops');
@@ -73,7 +75,7 @@ async function createChecks(preview: Preview) {
       checklistItems: CHECKLIST_ITEMS,
     });
     if (dayIndex === DAY_INDEXES.missed || dayIndex === DAY_COUNT) continue;
-    await submitCheck(preview, task, dayIndex);
+    await submitCheck(driver, task, dayIndex);
     await api.post(`/tasks/${task.id}/approve`, {});
   }
 }
@@ -105,8 +107,8 @@ async function captureExports(preview: Preview) {
   await preview.savePdf('Export proof (PDF)', 'task');
 }
 
-async function captureFailedCheck(preview: Preview) {
-  await preview.openApp('employee');
+async function captureFailedCheck(preview: Preview, driver: ApiSession) {
+  await preview.openApp(driver);
   await preview.pressButton(/Morning van check/);
   await preview.saveScreenshots('fault-warnings');
   await preview.pressControl('radio', 'Fail: Brakes');
@@ -115,7 +117,8 @@ async function captureFailedCheck(preview: Preview) {
 }
 
 export default async function captureProof(preview: Preview) {
-  await createChecks(preview);
+  const driver = await preview.server.createSession(DRIVER_PHONE);
+  await createChecks(preview, driver);
   await captureExports(preview);
-  await captureFailedCheck(preview);
+  await captureFailedCheck(preview, driver);
 }

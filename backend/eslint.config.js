@@ -13,7 +13,7 @@ function forbidImports(files, directories) {
 }
 
 export default defineConfig(
-  { ignores: ['dist', 'src/db/tables.generated.ts'] },
+  { ignores: ['**/dist', 'src/db/tables.generated.ts'] },
   typescriptEslint.configs.strictTypeChecked,
   {
     languageOptions: {

@@ -25,10 +25,14 @@ function quoteDatabaseName(databaseUrl: string): string {
   return pg.escapeIdentifier(getDatabaseName(databaseUrl));
 }
 
-async function executeStatement(connectionString: string, statement: string): Promise<void> {
+export async function executeStatement<Row extends pg.QueryResultRow>(
+  connectionString: string,
+  statement: string,
+): Promise<Row[]> {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  const { rows } = await client.query<Row>(statement).finally(() => client.end());
+  return rows;
 }
 
 async function createFromTemplate(databaseUrl: string, template = 'template1'): Promise<void> {

@@ -10,7 +10,7 @@ import type { TransactionHooks } from '../transaction.js';
 
 export const SESSION_LIFETIME_MS = 90 * millisecondsInDay;
 
-function signSessionId(secret: string, sessionId: string): string {
+export function signSessionId(secret: string, sessionId: string): string {
   return `${sessionId}.${createHmac('sha256', secret).update(sessionId).digest('base64url')}`;
 }
 

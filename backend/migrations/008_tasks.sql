@@ -51,7 +51,8 @@ create table tasks (
   foreign key (workspace_id, asset_id) references assets initially deferred
 ) with (fillfactor = 90);
 
-create index tasks_due_at_index on tasks (workspace_id, due_at, id);
+create unique index tasks_due_at_index on tasks (workspace_id, due_at, id);
+create index tasks_without_kpi_due_at_index on tasks (workspace_id, due_at, id) where kpi_id is null;
 create index tasks_unfinished_status_index on tasks (workspace_id, status, due_at, id)
   where status <> 'approved';
 create index tasks_assignee_id_due_at_index on tasks (workspace_id, assignee_id, due_at, id);

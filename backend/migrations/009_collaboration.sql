@@ -3,13 +3,16 @@
 create table task_followers (
   workspace_id uuid not null,
   task_id uuid not null,
+  -- A copy that the foreign key keeps current, so that one index lists a member's followed tasks.
+  task_due_at timestamptz(3) not null,
   member_id uuid not null,
   primary key (workspace_id, task_id, member_id),
-  foreign key (workspace_id, task_id) references tasks on delete cascade,
+  foreign key (workspace_id, task_due_at, task_id) references tasks (workspace_id, due_at, id)
+    on update cascade on delete cascade,
   foreign key (workspace_id, member_id) references members on delete cascade
 );
 
-create index task_followers_member_id_index on task_followers (member_id);
+create index task_followers_member_id_index on task_followers (member_id, task_due_at, task_id);
 
 create table delegations (
   workspace_id uuid not null,

@@ -1,20 +1,27 @@
 /** Runs several SQL statements in one round trip. */
-import { sql, type OperationNodeSource, type RawBuilder } from 'kysely';
+import { sql, type Expression, type OperationNodeSource, type RawBuilder } from 'kysely';
 
 /** An insert, update or delete: a query builder or a `sql` template. */
 export type Statement = OperationNodeSource;
 
+export type Precondition = Expression<boolean>;
+
 /**
- * Adds `statements` to `query` as common table expressions. All of them read the same snapshot, so
- * none sees the rows that another writes. Foreign keys are checked after the last one.
+ * Combines `statements` and `query` as common table expressions, and returns the rows of `query`.
+ * All of them read the same snapshot, so none sees the rows that another writes. Foreign keys are
+ * checked after the last one. `preconditions` are evaluated first, in order; a false one is an error.
  */
-export function prependStatements<Row>(
+export function combineStatements<Row>(
   statements: Statement[],
   query: RawBuilder<Row>,
+  preconditions: Precondition[] = [],
 ): RawBuilder<Row> {
-  if (statements.length === 0) return query;
+  const assertions = preconditions.map((condition) => sql`assert_precondition(${condition})`);
   const expressions = statements.map(
-    (statement, index) => sql`${sql.raw(`statement_${index}`)} as (${statement})`,
+    (statement, index) => sql`${sql.raw(`statement_${index}`)} as (${statement}),`,
   );
-  return sql`with ${sql.join(expressions)} ${query}`;
+  return sql`
+    with assertions as materialized (select ${sql.join(assertions)}),
+      ${sql.join(expressions, sql` `)} result as (${query})
+    select * from result where exists (select from assertions)`;
 }

@@ -1,26 +1,25 @@
 /** Makes a retried write apply once. */
 import { randomUUID } from 'node:crypto';
 
+import { sql, type RawBuilder } from 'kysely';
 import { v5 as uuidV5 } from 'uuid';
 
 import type { MemberContext } from './context.js';
 
-/**
- * Records the request's Idempotency-Key, and returns false if a committed request has used it.
- * It is the first statement of a transaction, so a concurrent duplicate waits here for the outcome.
- */
-export async function claimIdempotencyKey({
-  db,
-  caller,
-  idempotencyKey,
-}: MemberContext): Promise<boolean> {
-  if (idempotencyKey === undefined) return true;
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto('idempotencyKeys')
-    .values({ workspaceId: caller.workspaceId, memberId: caller.id, key: idempotencyKey })
-    .onConflict((conflict) => conflict.doNothing())
+/** SQL that records the request's Idempotency-Key, and is false if a committed request has used it. */
+export function buildKeyClaim({ caller, idempotencyKey }: MemberContext): RawBuilder<boolean> {
+  return idempotencyKey === undefined
+    ? sql`true`
+    : sql`claim_idempotency_key(${caller.workspaceId}, ${caller.id}, ${idempotencyKey})`;
+}
+
+/** Call first in a transaction, so that a concurrent duplicate waits here for the outcome. */
+export async function claimIdempotencyKey(context: MemberContext): Promise<boolean> {
+  if (context.idempotencyKey === undefined) return true;
+  const { isClaimed } = await context.db
+    .selectNoFrom(buildKeyClaim(context).as('isClaimed'))
     .executeTakeFirstOrThrow();
-  return numInsertedOrUpdatedRows === 1n;
+  return isClaimed;
 }
 
 /** Returns an id for a new record. Every retry with the same Idempotency-Key gets the same id. */

@@ -26,14 +26,14 @@ async function delegateSelectedTasks(
       update tasks set assignee_id = to_id, version = version + 1, updated_at = ${now}
       from selected
       where tasks.workspace_id = selected.workspace_id and tasks.id = selected.task_id
-      returning ${CHANGED_TASK_COLUMNS}, from_id as previous_assignee_id, reason
+      returning ${CHANGED_TASK_COLUMNS}, tasks.due_at, from_id as previous_assignee_id, reason
     ), inserted_delegations as (
       insert into delegations
         (workspace_id, task_id, from_id, to_id, delegated_by, absence_id, reason, created_at)
       select workspace_id, task_id, from_id, to_id, from_id, absence_id, reason, ${now} from selected
     ), inserted_followers as (
-      insert into task_followers (workspace_id, task_id, member_id)
-      select workspace_id, task_id, from_id from selected
+      insert into task_followers (workspace_id, task_id, task_due_at, member_id)
+      select workspace_id, id, due_at, previous_assignee_id from delegated
       on conflict do nothing
     ), inserted_events as (
       insert into task_events

@@ -4,6 +4,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import { millisecondsInDay } from 'date-fns/constants';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 
+import { compileOnce, type Bind } from '../../db/compiledQueries.js';
 import { ApiError } from '../../errors.js';
 import type { AccountContext, Dependencies, MemberContext } from '../context.js';
 import type { TransactionHooks } from '../transaction.js';
@@ -37,13 +38,8 @@ export async function createSession(
 }
 
 /** Reads the session and the active membership in one query, so a removal takes effect at once. */
-export async function authenticateAccount(
-  dependencies: Dependencies,
-  token: string,
-): Promise<AccountContext> {
-  const { db, clock, config } = dependencies;
-  const sessionId = verifyToken(config.SESSION_SECRET, token);
-  const row = await db
+const selectSession = compileOnce((db, bind: Bind<{ sessionId: string }>) =>
+  db
     .selectFrom('sessions')
     .select((eb) => [
       'accountId',
@@ -65,8 +61,16 @@ export async function authenticateAccount(
         .where((member) => member.ref('active'))
         .as('caller'),
     ])
-    .where('id', '=', sessionId)
-    .executeTakeFirst();
+    .where('id', '=', bind(({ sessionId }) => sessionId)),
+);
+
+export async function authenticateAccount(
+  dependencies: Dependencies,
+  token: string,
+): Promise<AccountContext> {
+  const { db, clock, config } = dependencies;
+  const sessionId = verifyToken(config.SESSION_SECRET, token);
+  const [row] = await selectSession(db, { sessionId });
 
   const now = clock.now();
   if (!row || now.getTime() - row.lastUsedAt.getTime() > SESSION_LIFETIME_MS) {

@@ -1,7 +1,7 @@
 /** Reads and writes the rows of a task's checklist. */
 import { randomUUID } from 'node:crypto';
 
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from '../../db/database.js';
 import { toJsonb } from '../../db/expressions.js';
@@ -30,13 +30,8 @@ export function listChecklistItems(db: Database, task: TaskKey): Promise<Checkli
     .execute();
 }
 
-export async function insertChecklistItems(
-  db: Database,
-  task: TaskKey,
-  items: ChecklistItem[],
-): Promise<void> {
-  if (items.length === 0) return;
-  await sql`
+export function buildItemInsert(task: TaskKey, items: ChecklistItem[]): RawBuilder<unknown> {
+  return sql`
     insert into checklist_items (
       workspace_id, task_id, id, "order", label, kind, required, min, max, expected_min,
       expected_max, unit, options, is_kpi_source, checked, number_value, text_value, result, note,
@@ -48,5 +43,5 @@ export async function insertChecklistItems(
       max numeric, "expectedMin" numeric, "expectedMax" numeric, unit text, options text[],
       "isKpiSource" boolean, checked boolean, "numberValue" numeric, "textValue" text,
       result check_result, note text, "photoKey" uuid, "photoSource" photo_source
-    )`.execute(db);
+    )`;
 }

@@ -16,8 +16,8 @@ import {
 } from '../../schemas/checklists.js';
 import type { TaskWrite } from '../tasks/writeTask.js';
 import {
+  buildItemInsert,
   createUnansweredItem,
-  insertChecklistItems,
   listChecklistItems,
 } from './checklistItems.js';
 
@@ -61,7 +61,7 @@ export async function replaceChecklist(
     .where('workspaceId', '=', task.workspaceId)
     .where('taskId', '=', task.id)
     .execute();
-  await insertChecklistItems(db, task, newItems);
+  await buildItemInsert(task, newItems).execute(db);
   return {
     values: countChecklistItems(newItems),
     changes: [{ field: 'checklistItems', oldValue: oldItems, newValue: newItems }],

@@ -13,7 +13,9 @@ import { getTaskAudience } from '../tasks/changedTasks.js';
 import { assertTaskVisible, canSeeTask } from '../tasks/taskAccess.js';
 import {
   applyTaskChange,
+  attemptTaskWrite,
   findRepeatedResult,
+  selectTaskWithoutLock,
   writeTask,
   type TaskWrite,
 } from '../tasks/writeTask.js';
@@ -73,40 +75,47 @@ async function getThreadId({ db, task }: TaskWrite, parentId: string): Promise<s
   return parent.parentId ?? parentId;
 }
 
+async function insertComment(
+  write: TaskWrite,
+  id: string,
+  input: CommentInput,
+): Promise<Comment & TaskVersions> {
+  const { db, caller, task, eventPublisher, performedAt } = write;
+  const { body, mentionIds } = input;
+  const { workspaceId, id: taskId } = task;
+  await assertMentionsAllowed(write, mentionIds);
+  const parentId = input.parentId && (await getThreadId(write, input.parentId));
+
+  const comment = { id, parentId, authorId: caller.id, body, mentionIds, createdAt: performedAt };
+  const versions = await applyTaskChange(
+    write,
+    {},
+    { type: 'commented', subjectId: id, commentBody: body, addresseeIds: mentionIds },
+    [db.insertInto('comments').values({ ...comment, workspaceId, taskId, taskVersion: task.version + 1 })],
+  );
+  write.afterCommit(() => {
+    eventPublisher.publish(getTaskAudience(task), 'comment:created', {
+      taskId,
+      version: versions.version,
+      commentId: id,
+    });
+  });
+  return { ...comment, ...versions };
+}
+
 export async function createComment(
   context: MemberContext,
   taskId: string,
   input: CommentInput,
 ): Promise<(Comment & TaskVersions) | undefined> {
-  const { id = generateResourceId(context), body, mentionIds } = input;
-  const result = await writeTask(context, taskId, input, async (write) => {
-    const { db, caller, task, eventPublisher, performedAt } = write;
-    await assertMentionsAllowed(write, mentionIds);
-    const parentId = input.parentId && (await getThreadId(write, input.parentId));
-
-    const comment = { id, parentId, authorId: caller.id, body, mentionIds, createdAt: performedAt };
-    const insertComment = db
-      .insertInto('comments')
-      .values({ ...comment, workspaceId: task.workspaceId, taskId, taskVersion: task.version + 1 });
-    const versions = await applyTaskChange(
-      write,
-      {},
-      { type: 'commented', subjectId: id, commentBody: body, addresseeIds: mentionIds },
-      [insertComment],
-    );
-    write.afterCommit(() => {
-      eventPublisher.publish(getTaskAudience(task), 'comment:created', {
-        taskId,
-        version: versions.version,
-        commentId: id,
-      });
-    });
-    return { ...comment, ...versions };
-  });
+  const { id = generateResourceId(context) } = input;
+  const apply = (write: TaskWrite): Promise<Comment & TaskVersions> => insertComment(write, id, input);
+  const [task] = await selectTaskWithoutLock(context, { taskId });
   return (
-    result ??
-    findRepeatedResult(context, taskId, (task) =>
-      task.comments.find((comment) => comment.id === id),
+    (task && (await attemptTaskWrite(context, task, input, apply))) ??
+    (await writeTask(context, taskId, input, apply)) ??
+    findRepeatedResult(context, taskId, ({ comments }) =>
+      comments.find((comment) => comment.id === id),
     )
   );
 }

@@ -8,7 +8,7 @@ import type { MemberContext } from '../context.js';
 import { findTask } from '../tasks/getTask.js';
 import { lockAssignee } from '../tasks/taskAccess.js';
 import { applyTaskChange, writeTask, type TaskWrite } from '../tasks/writeTask.js';
-import { insertFollowers } from './followers.js';
+import { buildFollowerInsert } from './followers.js';
 
 function assertExpectedAssignee({ task }: TaskWrite, { expectedAssigneeId }: TakeTaskInput): void {
   if (expectedAssigneeId && expectedAssigneeId !== task.assigneeId) {
@@ -44,7 +44,7 @@ async function applyDelegation(
       createdAt: performedAt,
     })
     .execute();
-  await insertFollowers(db, task, [fromId]);
+  await buildFollowerInsert(task, [fromId]).execute(db);
   const changes = [{ field: 'assigneeId', oldValue: fromId, newValue: toId }];
   await applyTaskChange(write, { assigneeId: toId }, { type: 'delegated', note: reason, changes });
 }

@@ -1,5 +1,6 @@
 /** Adds and removes the followers of a task. */
-import type { Database } from '../../db/database.js';
+import { sql, type RawBuilder } from 'kysely';
+
 import { ApiError } from '../../errors.js';
 import { diffFields } from '../../policies/fieldMerge.js';
 import { assertTaskPermission } from '../../policies/taskPermissions.js';
@@ -10,19 +11,14 @@ import { assertActiveMembers } from '../members/team.js';
 import { findTask } from '../tasks/getTask.js';
 import { applyTaskChange, writeTask, type TaskKey, type TaskWrite } from '../tasks/writeTask.js';
 
-export async function insertFollowers(
-  db: Database,
-  task: TaskKey,
+export function buildFollowerInsert(
+  task: TaskKey & { dueAt: Date },
   memberIds: string[],
-): Promise<void> {
-  if (memberIds.length === 0) return;
-  await db
-    .insertInto('taskFollowers')
-    .values(
-      memberIds.map((memberId) => ({ workspaceId: task.workspaceId, taskId: task.id, memberId })),
-    )
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+): RawBuilder<unknown> {
+  return sql`
+    insert into task_followers (workspace_id, task_id, task_due_at, member_id)
+    select ${task.workspaceId}, ${task.id}, ${task.dueAt}, unnest(${memberIds}::uuid[])
+    on conflict do nothing`;
 }
 
 /** Returns the change to record, or an empty list if `memberIds` are already the followers. */
@@ -44,7 +40,7 @@ export async function replaceFollowers(
     .where('workspaceId', '=', task.workspaceId)
     .where('taskId', '=', task.id)
     .execute();
-  await insertFollowers(db, task, memberIds);
+  await buildFollowerInsert(task, memberIds).execute(db);
   return changes;
 }
 

@@ -5,7 +5,7 @@ import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
 
 import { truncateText } from '../../policies/notificationText.js';
-import { insertFollowers } from '../collaboration/followers.js';
+import { buildFollowerInsert } from '../collaboration/followers.js';
 import {
   CHANGED_TASK_COLUMNS,
   publishTaskUpdate,
@@ -67,7 +67,7 @@ export async function createFollowUp(
   };
   const followerIds = caller.id === assigneeId ? [] : [caller.id];
   await db.insertInto('tasks').values(values).execute();
-  await insertFollowers(db, values, followerIds);
+  await buildFollowerInsert(values, followerIds).execute(db);
   await buildEventInsert(write, values, { type: 'created' }).execute(db);
   return { ...values, followerIds };
 }

@@ -71,7 +71,7 @@ export async function insertGeneratedTasks(
       )
       on conflict do nothing
       returning workspace_id, id, version, title, is_private, creator_id, assignee_id, kpi_id,
-        coalesce(series_id, kpi_id) as group_id
+        due_at, coalesce(series_id, kpi_id) as group_id
     ), new_items as (
       insert into checklist_items (
         workspace_id, task_id, id, "order", label, kind, required, min, max, expected_min,
@@ -81,14 +81,15 @@ export async function insertGeneratedTasks(
         "expectedMin", "expectedMax", unit, options, "isKpiSource"
       from new_tasks join group_items using (group_id)
     ), new_followers as (
-      insert into task_followers (workspace_id, task_id, member_id)
-      select workspace_id, id, unnest(follower_ids)
+      insert into task_followers (workspace_id, task_id, task_due_at, member_id)
+      select workspace_id, id, due_at, unnest(follower_ids)
       from new_tasks join group_followers using (group_id)
     ), new_events as (
       insert into task_events (workspace_id, task_id, version, type, performed_at, received_at)
       select workspace_id, id, version, 'created', ${now}, ${now} from new_tasks
     )
-    select * from new_tasks join group_followers using (group_id)`.execute(context.db);
+    select workspace_id, id, version, title, is_private, creator_id, assignee_id, kpi_id, follower_ids
+    from new_tasks join group_followers using (group_id)`.execute(context.db);
 
   await announceGeneratedTasks(context, tasks);
 }

@@ -1,12 +1,23 @@
 /** Who manages whom, and checks on the members that a request names. */
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 
+import type { Database } from '../../db/database.js';
 import { isAnyOf } from '../../db/expressions.js';
 import { createFieldError } from '../../errors.js';
-import type { Caller } from '../../policies/members.js';
+import type { AppRole } from '../../policies/members.js';
 import type { MemberContext } from '../context.js';
 
-export type Viewer = Pick<Caller, 'id' | 'workspaceId' | 'appRole'>;
+/** The member for whom a query decides visibility. In a compiled query the ids are parameters. */
+export interface Viewer {
+  id: string | Expression<string>;
+  workspaceId: string | Expression<string>;
+  appRole: AppRole;
+}
+
+export interface ViewerContext {
+  db: Database;
+  caller: Viewer;
+}
 
 /** SQL, for a row of `members`: its direct manager, or else the longest-serving Admin. */
 export const DIRECT_MANAGER_OR_ADMIN_ID = sql<string>`coalesce(members.manager_id, (

@@ -2,7 +2,7 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import { toJsonb } from '../../db/expressions.js';
-import { prependStatements, type Statement } from '../../db/statements.js';
+import { combineStatements, type Statement } from '../../db/statements.js';
 import type { NotificationType } from '../../schemas/notifications.js';
 import type { TaskEvent } from '../../schemas/taskEvents.js';
 import type { Dependencies } from '../context.js';
@@ -94,9 +94,9 @@ export async function createNotifications(
   notifications: NewNotification[],
   statements: Statement[] = [],
 ): Promise<void> {
-  const { db, clock } = context;
+  const { db, clock, preconditions } = context;
   if (notifications.length === 0 && statements.length === 0) return;
   const insert = notifications.length > 0 ? buildInsert(notifications, clock.now()) : NO_ROWS;
-  const { rows } = await prependStatements(statements, insert).execute(db);
+  const { rows } = await combineStatements(statements, insert, preconditions).execute(db);
   announceNotifications(context, rows);
 }

@@ -2,18 +2,21 @@
 import { clamp } from 'date-fns/clamp';
 import { subDays } from 'date-fns/subDays';
 
+import type { Statement } from '../../db/statements.js';
 import type { CreateTaskInput, Task } from '../../schemas/tasks.js';
 import { applyAbsences } from '../absences/applyAbsences.js';
-import { createUnansweredItem, insertChecklistItems } from '../checklists/checklistItems.js';
-import { insertFollowers } from '../collaboration/followers.js';
+import { buildItemInsert, createUnansweredItem } from '../checklists/checklistItems.js';
+import { buildFollowerInsert } from '../collaboration/followers.js';
 import type { MemberContext } from '../context.js';
 import { claimIdempotencyKey, generateResourceId } from '../idempotency.js';
 import { assertActiveMembers } from '../members/team.js';
+import { attemptOptimisticWrite } from '../optimisticWrite.js';
 import { startSeries } from '../series/startSeries.js';
 import { runTransaction, type TransactionHooks } from '../transaction.js';
 import { findTask } from './getTask.js';
 import { recordTaskEvent } from './recordTaskEvent.js';
-import { assertCanAssignTo } from './taskAccess.js';
+import { assertCanAssignTo, isAssignableAndPresent } from './taskAccess.js';
+import type { TaskKey } from './writeTask.js';
 
 const MAX_BACKDATED_DAY_COUNT = 90;
 
@@ -21,11 +24,10 @@ async function insertTask(
   context: MemberContext & TransactionHooks,
   id: string,
   input: CreateTaskInput,
-): Promise<void> {
+): Promise<TaskKey> {
   const { db, caller, clock } = context;
   const { assigneeId = caller.id, followerIds = [], recurrence = 'none' } = input;
   const checklistItems = (input.checklistItems ?? []).map(createUnansweredItem);
-  const { hasAbsence } = await assertCanAssignTo(context, assigneeId);
   await assertActiveMembers(context, 'followerIds', followerIds);
 
   // A task created offline keeps the device's time, because later events cannot precede it.
@@ -59,18 +61,40 @@ async function insertTask(
       recurrence,
       recurrenceRule: input.recurrenceRule ?? {},
     }));
-  await db
-    .insertInto('tasks')
-    .values({ ...task, ...seriesColumns })
-    .execute();
-  await insertChecklistItems(db, task, checklistItems);
-  await insertFollowers(db, task, followerIds);
+  const values = { ...task, ...seriesColumns };
+  const inserts: Statement[] = [db.insertInto('tasks').values(values)];
+  if (checklistItems.length > 0) inserts.push(buildItemInsert(task, checklistItems));
+  if (followerIds.length > 0) inserts.push(buildFollowerInsert(values, followerIds));
   await recordTaskEvent(
     { ...context, performedAt: createdAt },
     { ...task, followerIds },
     { type: 'created' },
+    inserts,
   );
-  if (hasAbsence) await applyAbsences(context, [assigneeId]);
+  return task;
+}
+
+/** A series takes further statements, and so does the delegation to an absent assignee's cover. */
+async function attemptInsert(
+  context: MemberContext,
+  id: string,
+  input: CreateTaskInput,
+): Promise<TaskKey | undefined> {
+  const { assigneeId = context.caller.id, recurrence = 'none' } = input;
+  if (recurrence !== 'none') return undefined;
+  return attemptOptimisticWrite(context, isAssignableAndPresent(context, assigneeId), (write) =>
+    insertTask(write, id, input),
+  );
+}
+
+function insertInTransaction(context: MemberContext, id: string, input: CreateTaskInput): Promise<void> {
+  const { assigneeId = context.caller.id } = input;
+  return runTransaction(context, async (transaction) => {
+    if (!(await claimIdempotencyKey(transaction))) return;
+    const { hasAbsence } = await assertCanAssignTo(transaction, assigneeId);
+    await insertTask(transaction, id, input);
+    if (hasAbsence) await applyAbsences(transaction, [assigneeId]);
+  });
 }
 
 export async function createTask(
@@ -78,8 +102,6 @@ export async function createTask(
   input: CreateTaskInput,
 ): Promise<Task | undefined> {
   const taskId = input.id ?? generateResourceId(context);
-  await runTransaction(context, async (transaction) => {
-    if (await claimIdempotencyKey(transaction)) await insertTask(transaction, taskId, input);
-  });
+  if (!(await attemptInsert(context, taskId, input))) await insertInTransaction(context, taskId, input);
   return findTask(context, taskId);
 }

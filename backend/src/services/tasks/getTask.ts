@@ -1,7 +1,7 @@
 /** Reads tasks with their checklist, followers, attachments, queries and comments in one statement. */
 import { sql } from 'kysely';
 
-import { isAnyOf } from '../../db/expressions.js';
+import type { Bind } from '../../db/compiledQueries.js';
 import { createPage } from '../../db/pagination.js';
 import { ApiError } from '../../errors.js';
 import type { TaskAttachment } from '../../schemas/attachments.js';
@@ -11,6 +11,7 @@ import type { TaskQuery } from '../../schemas/taskQueries.js';
 import type { Task } from '../../schemas/tasks.js';
 import type { MemberContext } from '../context.js';
 import { FAULT_REPORTS, parseFaultReport } from '../faults/faultReports.js';
+import { compilePerAppRole } from '../members/viewerQueries.js';
 import { FOLLOWER_IDS, isDelegatedBy } from './taskExpressions.js';
 import { addPermissions, selectTaskSummaries } from './taskSummaries.js';
 
@@ -73,9 +74,8 @@ export function createTaskNotFoundError(taskId: string): ApiError {
   return new ApiError('TASK_NOT_FOUND', `task ${taskId} was not found`);
 }
 
-/** Leaves out the ids that do not exist or that the caller may not see. */
-export async function findTasks(context: MemberContext, taskIds: string[]): Promise<Task[]> {
-  const rows = await selectTaskSummaries(context)
+const selectTasks = compilePerAppRole((context, bind: Bind<{ taskIds: string[] }>) =>
+  selectTaskSummaries(context)
     .select([
       'description',
       'parentTaskId',
@@ -95,9 +95,13 @@ export async function findTasks(context: MemberContext, taskIds: string[]): Prom
       COMMENTS.as('comments'),
       FAULT_REPORTS.as('faultReports'),
     ])
-    .where(isAnyOf('tasks.id', taskIds))
-    .execute();
+    // The subquery hides the id count, with which PostgreSQL would plan each execution anew.
+    .where(sql<boolean>`tasks.id = any((select ${bind(({ taskIds }) => taskIds)}::uuid[])::uuid[])`),
+);
 
+/** Leaves out the ids that do not exist or that the caller may not see. */
+export async function findTasks(context: MemberContext, taskIds: string[]): Promise<Task[]> {
+  const rows = await selectTasks(context, { taskIds });
   return rows.map((row) => {
     const commentPage = createPage(
       row.comments,

@@ -1,4 +1,6 @@
 /** Checks on who may see a task and who may be given one. */
+import { sql, type RawBuilder } from 'kysely';
+
 import type { Database } from '../../db/database.js';
 import { createFieldError } from '../../errors.js';
 import { hasRecentAbsence } from '../absences/absenceExpressions.js';
@@ -24,24 +26,33 @@ export async function assertTaskVisible(
   if (!(await canSeeTask(db, caller, taskId))) throw createTaskNotFoundError(taskId);
 }
 
+interface Assignee {
+  isManaged: boolean;
+  /** A member assigns tasks to themselves, their direct manager or their team. */
+  isAssignable: boolean;
+  hasAbsence: boolean;
+}
+
 /**
- * Checks that the future assignee is active. The row lock makes a concurrent removal, which takes
- * `for update`, either refuse this write or find its task for the handover.
+ * Selects the future assignee if they are active. The row lock makes a concurrent removal, which
+ * takes `for update`, either refuse this write or find its task for the handover.
  */
+function selectAssignee({ caller, clock }: MemberContext, memberId: string): RawBuilder<Assignee> {
+  const isManaged = isManagedBy(caller, 'members.id');
+  return sql`
+    select ${isManaged} as is_managed, ${memberId === caller.managerId} or ${isManaged} as is_assignable,
+      ${hasRecentAbsence(memberId, clock.now())} as has_absence
+    from members
+    where workspace_id = ${caller.workspaceId} and id = ${memberId} and active
+    for key share`;
+}
+
 export async function lockAssignee(
-  { db, caller, clock }: MemberContext,
+  context: MemberContext,
   field: string,
   memberId: string,
-): Promise<{ isManaged: boolean; hasAbsence: boolean }> {
-  const member = await db
-    .selectFrom('members')
-    .select(isManagedBy(caller, 'members.id').as('isManaged'))
-    .select(hasRecentAbsence(memberId, clock.now()).as('hasAbsence'))
-    .where('workspaceId', '=', caller.workspaceId)
-    .where('id', '=', memberId)
-    .where('active', '=', true)
-    .forKeyShare()
-    .executeTakeFirst();
+): Promise<Assignee> {
+  const [member] = (await selectAssignee(context, memberId).execute(context.db)).rows;
   if (!member)
     throw createFieldError(
       'MEMBER_NOT_ACTIVE',
@@ -51,15 +62,19 @@ export async function lockAssignee(
   return member;
 }
 
-/** A member assigns tasks to themselves, their direct manager or their team. */
+/** SQL: `assertCanAssignTo` would pass, and would report no absence. */
+export function isAssignableAndPresent(context: MemberContext, assigneeId: string): RawBuilder<boolean> {
+  if (assigneeId === context.caller.id) return sql`true`;
+  return sql`(select is_assignable and not has_absence from (${selectAssignee(context, assigneeId)}) assignee)`;
+}
+
 export async function assertCanAssignTo(
   context: MemberContext,
   assigneeId: string,
 ): Promise<{ hasAbsence?: boolean }> {
-  const { caller } = context;
-  if (assigneeId === caller.id) return {};
-  const { isManaged, hasAbsence } = await lockAssignee(context, 'assigneeId', assigneeId);
-  if (!isManaged && assigneeId !== caller.managerId) {
+  if (assigneeId === context.caller.id) return {};
+  const { isAssignable, hasAbsence } = await lockAssignee(context, 'assigneeId', assigneeId);
+  if (!isAssignable) {
     throw createFieldError(
       'FORBIDDEN',
       'assigneeId',

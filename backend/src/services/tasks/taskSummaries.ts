@@ -5,15 +5,14 @@ import type { DB } from '../../db/tables.generated.js';
 import type { Caller } from '../../policies/members.js';
 import { getTaskPermissions, type TaskRelations } from '../../policies/taskPermissions.js';
 import type { TaskSummary } from '../../schemas/tasks.js';
-import type { MemberContext } from '../context.js';
-import { isManagedBy } from '../members/team.js';
+import { isManagedBy, type ViewerContext } from '../members/team.js';
 import { isVisibleTo } from './taskExpressions.js';
 
 type TaskSummaryRow = Omit<TaskSummary, 'permissions'> & { isAssigneeManaged: boolean };
 
 export type TaskSummaryQuery = SelectQueryBuilder<DB, 'tasks', TaskSummaryRow>;
 
-export function selectTaskSummaries({ db, caller }: MemberContext): TaskSummaryQuery {
+export function selectTaskSummaries({ db, caller }: ViewerContext): TaskSummaryQuery {
   return db
     .selectFrom('tasks')
     .select([

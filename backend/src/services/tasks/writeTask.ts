@@ -1,15 +1,18 @@
 /** The transaction of a task write: claim the idempotency key, lock the task, apply the change. */
 import { clamp } from 'date-fns/clamp';
-import type { Selectable, Updateable } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
 
+import type { Bind } from '../../db/compiledQueries.js';
 import type { Statement } from '../../db/statements.js';
-import type { Tasks } from '../../db/tables.generated.js';
+import type { DB, Tasks } from '../../db/tables.generated.js';
 import type { Task } from '../../schemas/tasks.js';
 import type { TaskVersions, TaskWriteInput } from '../../schemas/taskWrites.js';
 import type { MemberContext } from '../context.js';
 import { claimIdempotencyKey } from '../idempotency.js';
-import { isManagedBy } from '../members/team.js';
+import { isManagedBy, type ViewerContext } from '../members/team.js';
+import { compilePerAppRole } from '../members/viewerQueries.js';
 import { getDebounceValues } from '../notifications/checklistNotifications.js';
+import { attemptOptimisticWrite } from '../optimisticWrite.js';
 import { runTransaction, type TransactionHooks } from '../transaction.js';
 import { createTaskNotFoundError, findTask } from './getTask.js';
 import { recordTaskEvent, type NewTaskEvent } from './recordTaskEvent.js';
@@ -28,20 +31,37 @@ export interface TaskWrite extends MemberContext, TransactionHooks {
   performedAt: Date;
 }
 
-async function lockTask({ db, caller }: MemberContext, taskId: string): Promise<LockedTask> {
-  const task = await db
+type WritableTaskQuery = SelectQueryBuilder<DB, 'tasks', LockedTask>;
+
+export function selectWritableTask(
+  { db, caller }: ViewerContext,
+  bind: Bind<{ taskId: string }>,
+): WritableTaskQuery {
+  const id = bind(({ taskId }) => taskId);
+  return db
     .selectFrom('tasks')
     .selectAll()
     .select([
       FOLLOWER_IDS.as('followerIds'),
       isManagedBy(caller, 'tasks.assigneeId').as('isAssigneeManaged'),
     ])
-    .where('id', '=', taskId)
-    .where(isVisibleTo(caller))
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (!task) throw createTaskNotFoundError(taskId);
-  return task;
+    .where('id', '=', id)
+    .where(isVisibleTo(caller));
+}
+
+export const selectTaskWithoutLock = compilePerAppRole(selectWritableTask);
+const selectTaskWithLock = compilePerAppRole((context, bind: Bind<{ taskId: string }>) =>
+  selectWritableTask(context, bind).forNoKeyUpdate(),
+);
+
+function createTaskWrite(
+  context: MemberContext & TransactionHooks,
+  task: LockedTask,
+  input: TaskWriteInput,
+): TaskWrite {
+  const now = context.clock.now();
+  const performedAt = clamp(input.performedAt ?? now, { start: task.createdAt, end: now });
+  return { ...context, task, performedAt };
 }
 
 /** Returns undefined, without calling `apply`, if the Idempotency-Key has been used. */
@@ -53,11 +73,27 @@ export function writeTask<Result>(
 ): Promise<Result | undefined> {
   return runTransaction(context, async (transaction) => {
     if (!(await claimIdempotencyKey(transaction))) return undefined;
-    const task = await lockTask(transaction, taskId);
-    const now = context.clock.now();
-    const performedAt = clamp(input.performedAt ?? now, { start: task.createdAt, end: now });
-    return apply({ ...transaction, task, performedAt });
+    const [task] = await selectTaskWithLock(transaction, { taskId });
+    if (!task) throw createTaskNotFoundError(taskId);
+    return apply(createTaskWrite(transaction, task, input));
   });
+}
+
+/** The optimistic form of `writeTask`. Returns undefined if `task` has changed since it was read. */
+export function attemptTaskWrite<Result>(
+  context: MemberContext,
+  task: LockedTask,
+  input: TaskWriteInput,
+  apply: (write: TaskWrite) => Promise<Result>,
+): Promise<Result | undefined> {
+  const isUnchanged = sql<boolean>`exists (
+    select from tasks
+    where workspace_id = ${task.workspaceId} and id = ${task.id} and version = ${task.version}
+    for no key update
+  )`;
+  return attemptOptimisticWrite(context, isUnchanged, (write) =>
+    apply(createTaskWrite(write, task, input)),
+  );
 }
 
 /**

@@ -1,27 +1,32 @@
 /** Runs several SQL statements in one round trip. */
 import { sql, type Expression, type OperationNodeSource, type RawBuilder } from 'kysely';
 
+import type { Database } from './database.js';
+
 /** An insert, update or delete: a query builder or a `sql` template. */
 export type Statement = OperationNodeSource;
 
 export type Precondition = Expression<boolean>;
 
 /**
- * Combines `statements` and `query` as common table expressions, and returns the rows of `query`.
+ * Runs `statements` and `query` as common table expressions, and returns the rows of `query` as JSON.
  * All of them read the same snapshot, so none sees the rows that another writes. Foreign keys are
  * checked after the last one. `preconditions` are evaluated first, in order; a false one is an error.
  */
-export function combineStatements<Row>(
+export async function executeStatements<Row>(
+  db: Database,
   statements: Statement[],
   query: RawBuilder<Row>,
   preconditions: Precondition[] = [],
-): RawBuilder<Row> {
+): Promise<Row[]> {
   const assertions = preconditions.map((condition) => sql`assert_precondition(${condition})`);
-  const expressions = statements.map(
-    (statement, index) => sql`${sql.raw(`statement_${index}`)} as (${statement}),`,
-  );
-  return sql`
-    with assertions as materialized (select ${sql.join(assertions)}),
-      ${sql.join(expressions, sql` `)} result as (${query})
-    select * from result where exists (select from assertions)`;
+  const expressions = [
+    sql`assertions as materialized (select ${sql.join(assertions)})`,
+    ...statements.map((statement, index) => sql`statement_${sql.lit(index)} as (${statement})`),
+    sql`result as (${query})`,
+  ];
+  const { rows } = await sql<{ resultRows: Row[] | null }>`
+    with ${sql.join(expressions)}
+    select (select json_agg(result) from result) as result_rows from assertions`.execute(db);
+  return rows[0]?.resultRows ?? [];
 }

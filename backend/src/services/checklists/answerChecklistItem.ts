@@ -21,6 +21,7 @@ import {
   attemptTaskWrite,
   findRepeatedResult,
   getUnchangedVersions,
+  selectWritableTask,
   writeTask,
   type TaskKey,
   type TaskWrite,

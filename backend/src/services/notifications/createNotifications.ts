@@ -2,7 +2,7 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import { toJsonb } from '../../db/expressions.js';
-import { combineStatements, type Statement } from '../../db/statements.js';
+import { executeStatements, type Statement } from '../../db/statements.js';
 import type { NotificationType } from '../../schemas/notifications.js';
 import type { TaskEvent } from '../../schemas/taskEvents.js';
 import type { Dependencies } from '../context.js';
@@ -67,7 +67,7 @@ function buildInsert(
       push_attempt_count = 0,
       push_due_at = case when ${IS_SAME_CHECKLIST_RUN}
         then notifications.push_due_at else excluded.push_due_at end
-    returning member_id, task_id`;
+    returning member_id as "memberId", task_id as "taskId"`;
 }
 
 /** Emits one event for all rows. Its taskId is null unless they concern the same task. */
@@ -97,6 +97,6 @@ export async function createNotifications(
   const { db, clock, preconditions } = context;
   if (notifications.length === 0 && statements.length === 0) return;
   const insert = notifications.length > 0 ? buildInsert(notifications, clock.now()) : NO_ROWS;
-  const { rows } = await combineStatements(statements, insert, preconditions).execute(db);
+  const rows = await executeStatements(db, statements, insert, preconditions);
   announceNotifications(context, rows);
 }

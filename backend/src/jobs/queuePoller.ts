@@ -10,7 +10,7 @@ import { deliverPushes } from '../services/notifications/deliverPushes.js';
 
 type PolledJob = (dependencies: Dependencies, signal: AbortSignal) => Promise<void>;
 
-const POLLED_JOBS: Record<string, PolledJob> = {
+export const POLLED_JOBS: Record<string, PolledJob> = {
   deliver_pushes: deliverPushes,
   notify_checklist_changes: notifyChecklistChanges,
 };

@@ -61,7 +61,11 @@ const selectSession = compileOnce((db, bind: Bind<{ sessionId: string }>) =>
         .where((member) => member.ref('active'))
         .as('caller'),
     ])
-    .where('id', '=', bind(({ sessionId }) => sessionId)),
+    .where(
+      'id',
+      '=',
+      bind(({ sessionId }) => sessionId),
+    ),
 );
 
 export async function authenticateAccount(

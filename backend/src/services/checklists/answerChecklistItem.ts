@@ -4,7 +4,12 @@ import { sql } from 'kysely';
 import type { Bind } from '../../db/compiledQueries.js';
 import type { Statement } from '../../db/statements.js';
 import { createNotFoundError } from '../../errors.js';
-import { ANSWER_FIELDS, countChecklistItems, findAnswerError, isItemFlagged } from '../../policies/checklist.js';
+import {
+  ANSWER_FIELDS,
+  countChecklistItems,
+  findAnswerError,
+  isItemFlagged,
+} from '../../policies/checklist.js';
 import { diffFields } from '../../policies/fieldMerge.js';
 import { assertTaskPermission } from '../../policies/taskPermissions.js';
 import { assertStatusAllows } from '../../policies/taskStatus.js';

@@ -15,11 +15,7 @@ import {
   type ChecklistItemInput,
 } from '../../schemas/checklists.js';
 import type { TaskWrite } from '../tasks/writeTask.js';
-import {
-  buildItemInsert,
-  createUnansweredItem,
-  listChecklistItems,
-} from './checklistItems.js';
+import { buildItemInsert, createUnansweredItem, listChecklistItems } from './checklistItems.js';
 
 /** An answer that the new definition rejects is cleared. The history keeps it. */
 function mergeItem(

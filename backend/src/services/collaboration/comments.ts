@@ -91,7 +91,11 @@ async function insertComment(
     write,
     {},
     { type: 'commented', subjectId: id, commentBody: body, addresseeIds: mentionIds },
-    [db.insertInto('comments').values({ ...comment, workspaceId, taskId, taskVersion: task.version + 1 })],
+    [
+      db
+        .insertInto('comments')
+        .values({ ...comment, workspaceId, taskId, taskVersion: task.version + 1 }),
+    ],
   );
   write.afterCommit(() => {
     eventPublisher.publish(getTaskAudience(task), 'comment:created', {
@@ -109,7 +113,8 @@ export async function createComment(
   input: CommentInput,
 ): Promise<(Comment & TaskVersions) | undefined> {
   const { id = generateResourceId(context) } = input;
-  const apply = (write: TaskWrite): Promise<Comment & TaskVersions> => insertComment(write, id, input);
+  const apply = (write: TaskWrite): Promise<Comment & TaskVersions> =>
+    insertComment(write, id, input);
   const [task] = await selectTaskWithoutLock(context, { taskId });
   return (
     (task && (await attemptTaskWrite(context, task, input, apply))) ??

@@ -87,7 +87,11 @@ async function attemptInsert(
   );
 }
 
-function insertInTransaction(context: MemberContext, id: string, input: CreateTaskInput): Promise<void> {
+function insertInTransaction(
+  context: MemberContext,
+  id: string,
+  input: CreateTaskInput,
+): Promise<void> {
   const { assigneeId = context.caller.id } = input;
   return runTransaction(context, async (transaction) => {
     if (!(await claimIdempotencyKey(transaction))) return;
@@ -102,6 +106,7 @@ export async function createTask(
   input: CreateTaskInput,
 ): Promise<Task | undefined> {
   const taskId = input.id ?? generateResourceId(context);
-  if (!(await attemptInsert(context, taskId, input))) await insertInTransaction(context, taskId, input);
+  if (!(await attemptInsert(context, taskId, input)))
+    await insertInTransaction(context, taskId, input);
   return findTask(context, taskId);
 }

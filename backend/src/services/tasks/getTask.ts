@@ -96,7 +96,9 @@ const selectTasks = compilePerAppRole((context, bind: Bind<{ taskIds: string[] }
       FAULT_REPORTS.as('faultReports'),
     ])
     // The subquery hides the id count, with which PostgreSQL would plan each execution anew.
-    .where(sql<boolean>`tasks.id = any((select ${bind(({ taskIds }) => taskIds)}::uuid[])::uuid[])`),
+    .where(
+      sql<boolean>`tasks.id = any((select ${bind(({ taskIds }) => taskIds)}::uuid[])::uuid[])`,
+    ),
 );
 
 /** Leaves out the ids that do not exist or that the caller may not see. */

@@ -63,7 +63,10 @@ export async function lockAssignee(
 }
 
 /** SQL: `assertCanAssignTo` would pass, and would report no absence. */
-export function isAssignableAndPresent(context: MemberContext, assigneeId: string): RawBuilder<boolean> {
+export function isAssignableAndPresent(
+  context: MemberContext,
+  assigneeId: string,
+): RawBuilder<boolean> {
   if (assigneeId === context.caller.id) return sql`true`;
   return sql`(select is_assignable and not has_absence from (${selectAssignee(context, assigneeId)}) assignee)`;
 }

@@ -8,13 +8,17 @@ import {
 } from '@tanstack/react-query';
 
 import type { CreateInviteInput, Invite } from '../api';
-import { createInvite, listInvites, revokeInvite } from '../services/inviteService';
+import { useDevice } from '../context/DeviceContext';
+import { getErrorMessage } from '../services/errorMessages';
+import { createInvite, getInvitesCsv, listInvites, revokeInvite } from '../services/inviteService';
 import { CURSOR_PAGINATION, flattenPages } from '../services/pagination';
+import { createCsvFile } from '../utils/exportFiles';
 import { formatInviteCode } from '../utils/invites';
+import { showToast } from '../utils/toast';
 import { useApi } from './useApi';
 import { useConfirmedDelete, type ConfirmedDelete } from './useConfirmedDelete';
 
-const INVITES_KEY = ['invites'] as const;
+export const INVITES_KEY = ['invites'] as const;
 
 /** Newest first. */
 export function useInvites(): UseInfiniteQueryResult<Invite[]> {
@@ -47,5 +51,16 @@ export function useRevokeInvite(): ConfirmedDelete<Invite> {
     }),
     deleteRecord: ({ code }) => revokeInvite(api, code),
     onDeleted: () => void queryClient.invalidateQueries({ queryKey: INVITES_KEY }),
+  });
+}
+
+/** Opens the share sheet with every open invite as CSV. */
+export function useExportInvites(): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  const { sharing } = useDevice();
+  return useMutation({
+    mutationFn: async () =>
+      sharing.shareTextFile(createCsvFile('Invite codes', await getInvitesCsv(api))),
+    onError: (error) => showToast('error', 'The codes were not exported', getErrorMessage(error)),
   });
 }

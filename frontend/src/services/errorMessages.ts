@@ -15,7 +15,6 @@ const ERROR_MESSAGES: Record<string, string> = {
   CODE_EXPIRED: 'This code no longer works. Ask for a new one.',
   CONFIRMATION_REQUIRED: 'That is not the name of this workspace.',
   COVER_AWAY: 'That person is away on some of these dates. Choose someone else to cover.',
-  CSV_HEADER_MISSING: 'The file has no row of column names. Add one, as in the example.',
   CSV_INVALID_ROWS: 'Some rows are no longer valid, so nothing was imported.',
   CSV_NOT_UTF8:
     'This file is not saved as UTF-8. In Excel, choose Save As, then “CSV UTF-8”. In Google Sheets, choose Download, then CSV.',

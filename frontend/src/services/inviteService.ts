@@ -14,3 +14,7 @@ export async function createInvite(api: ApiClient, input: CreateInviteInput): Pr
 export async function revokeInvite(api: ApiClient, code: string): Promise<void> {
   await api.delete(`/invites/${code}`);
 }
+
+export async function getInvitesCsv(api: ApiClient): Promise<string> {
+  return (await api.get<string>('/invites/csv')).data;
+}

@@ -11,8 +11,12 @@ interface MediaUpload extends Partial<Pick<Media, 'mediaKey' | 'source'>> {
   onProgress?: (progress: number) => void;
 }
 
-// A compressed photo takes about two minutes on a 2G connection.
-const UPLOAD_TIMEOUT_MS = 300_000;
+export const UPLOAD_REQUEST_OPTIONS = {
+  // A compressed photo takes about two minutes on a 2G connection.
+  timeout: 300_000,
+  // React Native's networking adds the boundary.
+  headers: { 'Content-Type': 'multipart/form-data' },
+};
 
 export function getMediaUrl(apiUrl: string, mediaKey: string, variant: MediaVariant): string {
   return `${apiUrl}/media/${mediaKey}?variant=${variant}`;
@@ -29,9 +33,7 @@ export async function uploadMedia(
   await files.appendUploadPart(form, 'file', file);
 
   const response = await api.post<Media>('/media', form, {
-    timeout: UPLOAD_TIMEOUT_MS,
-    // React Native's networking adds the boundary.
-    headers: { 'Content-Type': 'multipart/form-data' },
+    ...UPLOAD_REQUEST_OPTIONS,
     onUploadProgress: (event) => onProgress?.(event.progress ?? 0),
   });
   return response.data;

@@ -56,7 +56,7 @@ export function formatShortPeriod(period: PeriodType, periodStart: string): stri
 
 /** "Daily · Target 50 pallets" */
 export function describeKpi(
-  { period, target, unit, direction }: KpiSummary,
+  { period, target, unit, direction }: Pick<KpiSummary, 'period' | 'target' | 'unit' | 'direction'>,
   formatNumber: NumberFormatter,
 ): string {
   const suffix = direction === 'lower' && target > 0 ? ' or less' : '';

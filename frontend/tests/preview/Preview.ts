@@ -1,7 +1,7 @@
 /** Drives the preview for one area: opens the app as a member, presses controls, saves screenshots. */
 import { join } from 'node:path';
 
-import type { Browser, Page, Request, ViewportSize } from 'playwright-core';
+import type { Browser, FileChooser, Page, Request, ViewportSize } from 'playwright-core';
 
 import { API_URL_STORAGE_KEY, PERMISSIONS_DENIED_STORAGE_KEY } from '../../dev/storageKeys';
 import { SESSION_TOKEN_KEY } from '../../src/sync/session/sessionStorage';
@@ -87,13 +87,16 @@ export class Preview {
     await field.blur();
   }
 
-  /** Presses a button that opens the camera or a picker, and answers with the file at `path`. */
-  async pickFile(buttonName: Name, path = SAMPLE_PHOTO_PATH) {
+  /** Presses a button that opens the camera or a picker, and answers with `file`, a path or content. */
+  async pickFile(
+    buttonName: Name,
+    file: Parameters<FileChooser['setFiles']>[0] = SAMPLE_PHOTO_PATH,
+  ) {
     const [chooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),
       this.pressButton(buttonName),
     ]);
-    await chooser.setFiles(path);
+    await chooser.setFiles(file);
   }
 
   /** Scrolls the topmost visible `text` to the top of its list. */

@@ -15,9 +15,16 @@ interface EmptyStateProps {
   title: string;
   hint?: string;
   action?: ButtonAction;
+  secondaryAction?: ButtonAction;
 }
 
-export default function EmptyState({ icon, title, hint, action }: EmptyStateProps): ReactElement {
+export default function EmptyState({
+  icon,
+  title,
+  hint,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
       <Icon name={icon} size={64} tone="neutral" />
@@ -30,6 +37,7 @@ export default function EmptyState({ icon, title, hint, action }: EmptyStateProp
         </AppText>
       ) : null}
       {action && <Button {...action} style={styles.action} />}
+      {secondaryAction && <Button {...secondaryAction} variant="ghost" />}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentMember } from '../../hooks/useSession';
+import { useSetupProgress } from '../../hooks/useSetup';
 import type { TaskTab } from '../../utils/taskLists';
 import EmptyState from '../common/EmptyState';
 
@@ -43,10 +44,21 @@ const EMPTY_STATES: Record<TaskTab | 'all', ComponentProps<typeof EmptyState>> =
 export default function TasksEmptyState({ variant }: TasksEmptyStateProps): ReactElement {
   const navigation = useAppNavigation();
   const { appRole } = useCurrentMember();
+  const { data: progress } = useSetupProgress();
+  const isSettingUp = appRole === 'admin' && progress?.hasApprovedTask === false;
+  const setupAction = {
+    label: 'Set up your workspace',
+    onPress: (): void => navigation.navigate('Admin'),
+  };
   const createAction = {
     label: 'Create task',
     onPress: (): void => navigation.navigate('TaskEditor'),
   };
+  if (isSettingUp) {
+    return (
+      <EmptyState {...EMPTY_STATES[variant]} action={setupAction} secondaryAction={createAction} />
+    );
+  }
   return (
     <EmptyState
       {...EMPTY_STATES[variant]}

@@ -8,6 +8,7 @@ import ScreenHeader from '../../components/common/ScreenHeader';
 import ScrollContent from '../../components/common/ScrollContent';
 import SettingsGroup from '../../components/common/SettingsGroup';
 import SettingsRow from '../../components/common/SettingsRow';
+import GettingStarted from '../../components/setup/GettingStarted';
 import { useCurrentWorkspace } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { ADMIN_MENU } from './adminMenu';
@@ -19,6 +20,7 @@ export default function AdminScreen({ navigation }: ScreenProps<'Admin'>): React
       <ScreenHeader title="Admin area" subtitle={workspace.name} />
       <OfflineBanner message="Changes in the Admin area need a connection." />
       <ScrollContent>
+        <GettingStarted />
         {ADMIN_MENU.map(({ title, tone, rows }) => (
           <SettingsGroup key={title} title={title}>
             {rows.map(({ route, ...row }) => (

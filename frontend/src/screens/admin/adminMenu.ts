@@ -62,6 +62,12 @@ export const ADMIN_MENU: AdminMenuGroup[] = [
         icon: 'book-outline',
         route: 'PlaybookOutline',
       },
+      {
+        title: 'Starter packs',
+        subtitle: 'Ready-made roles, SOPs and checklists',
+        icon: 'albums-outline',
+        route: 'StarterPacks',
+      },
     ],
   },
   {

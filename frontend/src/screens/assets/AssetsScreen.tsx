@@ -47,6 +47,7 @@ export default function AssetsScreen({ navigation }: ScreenProps<'Assets'>): Rea
     [assetsQuery.data, deferredText, filter],
   );
   const hasAssets = Boolean(assetsQuery.data?.length);
+  const openImport = (): void => navigation.navigate('Import', { kind: 'assets' });
   const openEditor = (): void => navigation.navigate('AssetEditor');
 
   const emptyState = hasAssets ? (
@@ -65,6 +66,9 @@ export default function AssetsScreen({ navigation }: ScreenProps<'Assets'>): Rea
           : 'An Admin adds vehicles, machines and places here.'
       }
       action={isAdmin ? { label: 'Add an asset', onPress: openEditor } : undefined}
+      secondaryAction={
+        isAdmin ? { label: 'Import from a CSV file', onPress: openImport } : undefined
+      }
     />
   );
 
@@ -74,6 +78,14 @@ export default function AssetsScreen({ navigation }: ScreenProps<'Assets'>): Rea
         title="Assets"
         actions={
           <>
+            {isAdmin && (
+              <IconButton
+                variant="header"
+                icon="cloud-upload-outline"
+                label="Import assets"
+                onPress={openImport}
+              />
+            )}
             {isAdmin && hasAssets && (
               <IconButton
                 variant="header"

@@ -1,9 +1,9 @@
 /** Fills an empty development database with a demo depot. */
 import type { Dependencies } from '../../src/services/context.js';
+import { addStarterPack } from '../../src/services/starterPacks/addStarterPack.js';
 import { runTransaction } from '../../src/services/transaction.js';
 import { seedAbsences } from './absences.js';
 import { seedAssets } from './assets.js';
-import { seedChecklistTemplates } from './checklistTemplates.js';
 import { seedContent } from './content.js';
 import {
   DEMO_ADMIN,
@@ -29,9 +29,10 @@ export function seedDemoDepot(dependencies: Dependencies): Promise<void> {
 
     const demo = await seedWorkspace(transaction);
     await seedAssets(demo);
-    await seedChecklistTemplates(demo);
     await seedContent(demo);
     await seedKpis(demo);
+    // Adds what the steps above have not seeded with a history: templates and a playbook page.
+    await addStarterPack(demo.getContext('dana'), 'depot');
     await seedSeries(demo);
     await seedTasks(demo);
     await seedAbsences(demo);

@@ -1,6 +1,6 @@
 /** Compares names as people type them. */
 
-/** Equal for names that differ only in letter case, spacing, or the form of an apostrophe or dash. */
+/** Equal for names that differ only in case, spacing, a final period, or the form of ' and -. */
 export function getNameKey(name: string): string {
   return name
     .normalize('NFKC')
@@ -8,7 +8,8 @@ export function getNameKey(name: string): string {
     .replace(/[‘’]/g, "'")
     .replace(/\p{Dash}/gu, '-')
     .replace(/\s+/g, ' ')
-    .trim();
+    .trim()
+    .replace(/\.$/, '');
 }
 
 export function indexByName<Item extends { name: string }>(items: Item[]): Map<string, Item> {

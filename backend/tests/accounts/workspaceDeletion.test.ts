@@ -33,6 +33,7 @@ async function createContent({ admin, manager }: TestWorkspace) {
   for (const [path, input] of Object.entries(inputsByPath)) {
     await admin.api.post(path).send(input).expect(201);
   }
+  await admin.api.post('/starter-packs/shop/add').expect(204);
   const asset = await admin.api.post('/assets').send({ name: 'Van 3', type: 'vehicle' });
   return { sopId: sop.id, assetId: asset.body.id };
 }

@@ -45,6 +45,8 @@ describe('asset import preview', () => {
     ],
     ['empty rows', CLEAN_CSV.replaceAll('\n', '\n\n,,\n')],
     ['a title above the header', `Asset\nFleet, by site; March\n\n${CLEAN_CSV}`],
+    ['a ruled line', `${CLEAN_CSV}-----,-----`],
+    ['a period after a value', CLEAN_CSV.replace('vehicle', 'Vehicle.')],
     ['a repeated header', `${CLEAN_CSV}Name,Type,Location\n`],
     [
       'pasted spacing and decomposed accents',

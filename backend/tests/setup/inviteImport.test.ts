@@ -68,11 +68,14 @@ describe('invite import', () => {
     ]);
   });
 
-  it('does not take the value Employee for a header', async () => {
-    const { admin } = await createDepot();
-    const response = await uploadCsv(admin, 'invites', 'Ann,Employee\nBo,Manager');
-    expect(response.body.error.code).toBe('CSV_HEADER_MISSING');
-  });
+  it.each(['Ann,Employee\nBo,Manager', 'App role\nEmployee\nManager'])(
+    'does not take the value Employee for a header in %j',
+    async (content) => {
+      const { admin } = await createDepot();
+      const response = await uploadCsv(admin, 'invites', content);
+      expect(response.body.error.code).toBe('CSV_HEADER_MISSING');
+    },
+  );
 
   it('reports unknown and ambiguous references', async () => {
     const { admin, workspaceId } = await createDepot();

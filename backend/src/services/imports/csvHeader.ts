@@ -6,7 +6,7 @@ import { createFieldError } from '../../errors.js';
 export interface CsvFormat<Column extends string> {
   /** The accepted headers of each column, in lower case without separators, preferred first. */
   headers: Record<Column, string[]>;
-  /** Headers that are also common values, and so count only in the first column. */
+  /** Headers that are also common values, which count only in the first column of several. */
   firstColumnHeaders: string[];
   /** A header row has at least one column of each group. */
   requiredColumns: Column[][];
@@ -43,7 +43,8 @@ function matchColumns<Column extends string>(
     const header = format.headers[column].find((key) => keys.includes(key));
     if (header) columnIndexes.set(column, keys.indexOf(header));
   }
-  return columnIndexes;
+  const isValueRow = columnIndexes.size === 1 && format.firstColumnHeaders.includes(keys[0] ?? '');
+  return isValueRow ? new Map<Column, number>() : columnIndexes;
 }
 
 /** The header is the first row with the most known columns. Rows above it are a title. */

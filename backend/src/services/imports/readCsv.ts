@@ -47,8 +47,9 @@ export function cleanCell(cell = ''): string {
     .replace(/^'(?=[=+@-])/, ''); // The apostrophe with which an export keeps a formula as text.
 }
 
+/** False for an empty cell, and for a ruled line such as "-----". */
 function hasText(cell: string): boolean {
-  return cell !== '' && cleanCell(cell) !== '';
+  return /[^\s\p{C}`=_*~-]/u.test(cell);
 }
 
 function findDuplicateColumns({

@@ -1,7 +1,7 @@
 /** The KPI report as CSV and as chart data. */
 import { describe, expect, it } from 'vitest';
 
-import { createTestKpi } from '../support/kpis.js';
+import { createTestKpi, runKpiJob } from '../support/kpis.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -54,13 +54,22 @@ describe('GET /kpi-report', () => {
 });
 
 describe('GET /kpi-report/charts', () => {
-  it('has a point for every period of the range', async () => {
+  it("has a point for every period since the member's first task", async () => {
     const { employee, approveValue } = await createTestKpi(server);
+    await runKpiJob(server, '2027-03-02T00:00:00Z');
     await approveValue(40);
-    const { body } = await employee.api.get('/kpi-report/charts?from=2027-02-28').expect(200);
-    expect(body.members).toMatchObject([
-      { id: employee.id, trends: [{ points: [{ result: null }, { result: { value: 40 } }] }] },
-    ]);
+    const { body } = await employee.api.get('/kpi-report/charts?from=2027-02-01').expect(200);
+    const expectedPoints = [
+      { periodStart: '2027-03-01', status: 'no_report', result: null },
+      { periodStart: '2027-03-02', result: { value: 40 } },
+    ];
+    expect(body.members).toMatchObject([{ id: employee.id, trends: [{ points: expectedPoints }] }]);
+  });
+
+  it('is empty for a range that ends before the KPI was created', async () => {
+    const { employee } = await createTestKpi(server);
+    const { body } = await employee.api.get('/kpi-report/charts?to=2027-02-28').expect(200);
+    expect(body.members).toEqual([]);
   });
 
   it.each([

@@ -83,6 +83,21 @@ export function createLinePath({ getX, getY }: ChartGeometry, values: (number | 
     .join('');
 }
 
+/** Returns SVG path data for the area between `createLinePath` and the bottom of the plot. */
+export function createAreaPath(
+  { plot, getX, getY }: ChartGeometry,
+  values: (number | null)[],
+): string {
+  return values
+    .map((value, index) => {
+      if (value === null) return '';
+      const start = typeof values[index - 1] === 'number' ? '' : `M${getX(index)},${plot.bottom}`;
+      const end = typeof values[index + 1] === 'number' ? '' : `V${plot.bottom}Z`;
+      return `${start}L${getX(index)},${getY(value)}${end}`;
+    })
+    .join('');
+}
+
 /** Returns SVG path data that is level across each point's column. */
 export function createStepPath(
   { plot, columnWidth, getY }: ChartGeometry,

@@ -5,6 +5,7 @@ import escapeHtml from 'escape-html';
 import type { KpiTrend } from '../api';
 import type { Theme } from '../styles/theme';
 import {
+  createAreaPath,
   createChartGeometry,
   createLinePath,
   createStepPath,
@@ -22,7 +23,8 @@ interface KpiChartOptions extends ChartSize {
 
 type Attributes = Record<string, string | number>;
 
-const MAX_POINT_RADIUS = 4;
+const AREA_OPACITY = 0.28;
+const MAX_POINT_RADIUS = 4.5;
 const MAX_HIGHLIGHT_WIDTH = 24;
 
 function renderElement(name: string, attributes: Attributes, content = ''): string {
@@ -94,21 +96,37 @@ function renderTargetLine(targets: number[], geometry: ChartGeometry, theme: The
   ];
 }
 
+function listValues({ points }: KpiTrend): (number | null)[] {
+  return points.map(({ result }) => result?.value ?? null);
+}
+
+function renderArea(trend: KpiTrend, geometry: ChartGeometry, { tones }: Theme): string[] {
+  const path = createAreaPath(geometry, listValues(trend));
+  if (!path) return [];
+  const stops = [AREA_OPACITY, 0].map((opacity, offset) =>
+    renderElement('stop', { offset, 'stop-color': tones.accent.text, 'stop-opacity': opacity }),
+  );
+  const gradient = { id: 'area', x1: 0, y1: 0, x2: 0, y2: 1 };
+  return [
+    renderElement('defs', {}, renderElement('linearGradient', gradient, stops.join(''))),
+    renderElement('path', { d: path, fill: 'url(#area)' }),
+  ];
+}
+
 function renderValues(
-  { points }: KpiTrend,
+  trend: KpiTrend,
   geometry: ChartGeometry,
   { colors, tones }: Theme,
 ): string[] {
-  const values = points.map(({ result }) => result?.value ?? null);
   const radius = Math.min(MAX_POINT_RADIUS, 1 + geometry.columnWidth / 4);
   const line = renderElement('path', {
-    d: createLinePath(geometry, values),
+    d: createLinePath(geometry, listValues(trend)),
     fill: 'none',
     stroke: tones.accent.text,
     'stroke-width': radius / 2,
     'stroke-linejoin': 'round',
   });
-  const markers = points.flatMap((point, index) =>
+  const markers = trend.points.flatMap((point, index) =>
     point.result
       ? renderElement('circle', {
           cx: geometry.getX(index),
@@ -157,6 +175,7 @@ export function renderKpiChart(
     renderHighlight(geometry, options),
     ...renderValueAxis(geometry, options),
     ...renderPeriodAxis(trend, geometry, options),
+    ...renderArea(trend, geometry, theme),
     ...renderTargetLine(targets, geometry, theme),
     ...renderValues(trend, geometry, theme),
   ];

@@ -3,9 +3,9 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { KpiBand, KpiPoint, KpiSummary, PeriodType } from '../api';
+import type { KpiBand, KpiPoint, KpiSummary, KpiTrend, PeriodType, TaskSummary } from '../api';
 import type { Tone } from '../styles/theme';
-import { formatDate, formatDay } from './formatters';
+import { formatDate, formatDay, lowerRelativeDay } from './formatters';
 
 export type NumberFormatter = (value: number, unit?: string) => string;
 
@@ -32,6 +32,11 @@ export function getPointTone({ result }: KpiPoint): Tone {
   return result ? KPI_BANDS[result.band].tone : 'neutral';
 }
 
+/** The filled part of a progress bar, from 0 to 1. */
+export function getTargetFraction({ result }: KpiPoint): number {
+  return result?.band === 'green' ? 1 : (result?.percent ?? 0) / 100;
+}
+
 /** "80%", "Target met" for a zero where lower is better, or why the point has no value. */
 export function formatPointOutcome({ result, status }: KpiPoint): string {
   if (!result) return STATUS_LABELS[status];
@@ -49,6 +54,18 @@ export function formatRelativePeriod(period: PeriodType, periodStart: string): s
   return period === 'daily' ? formatDay(periodStart) : formatPeriod(period, periodStart);
 }
 
+/** "for yesterday", "for the week of 4 Jan" or "for January 2027". Null unless `task` reports a KPI. */
+export function describeReportedPeriod({
+  kpiId,
+  recurrence,
+  periodStart,
+}: Pick<TaskSummary, 'kpiId' | 'recurrence' | 'periodStart'>): string | null {
+  if (!kpiId || !periodStart || recurrence === 'none') return null;
+  return recurrence === 'weekly'
+    ? `for the week of ${formatShortPeriod(recurrence, periodStart)}`
+    : `for ${lowerRelativeDay(formatRelativePeriod(recurrence, periodStart))}`;
+}
+
 /** "8 Jan" or "Jan 2027" */
 export function formatShortPeriod(period: PeriodType, periodStart: string): string {
   return format(parseISO(periodStart), period === 'monthly' ? 'MMM yyyy' : 'd MMM');
@@ -61,6 +78,30 @@ export function describeKpi(
 ): string {
   const suffix = direction === 'lower' && target > 0 ? ' or less' : '';
   return `${PERIOD_LABELS[period]} · Target ${formatNumber(target, unit)}${suffix}`;
+}
+
+/** Rounded to the most decimal places among `values`, and at least one. */
+function calculateMean(values: number[]): number {
+  const decimalCount = Math.max(...values.map((value) => `${value}`.split('.')[1]?.length ?? 1));
+  return Number((values.reduce((sum, value) => sum + value) / values.length).toFixed(decimalCount));
+}
+
+/** The text equivalent of a chart. Periods without a value do not count; empty if none has one. */
+export function summarizeTrend(
+  { kpi, points }: KpiTrend,
+  formatNumber: NumberFormatter,
+): { label: string; value: string }[] {
+  const results = points.flatMap(({ result }) => result ?? []);
+  if (results.length === 0) return [];
+
+  const values = results.map(({ value }) => value);
+  const bestValue = kpi.direction === 'higher' ? Math.max(...values) : Math.min(...values);
+  const onTargetCount = results.filter(({ band }) => band === 'green').length;
+  return [
+    { label: 'Average', value: formatNumber(calculateMean(values)) },
+    { label: 'Best', value: formatNumber(bestValue) },
+    { label: 'On target', value: `${onTargetCount} of ${results.length}` },
+  ];
 }
 
 /** The text equivalent of a chart point or a grid cell: "Today: 40 pallets, 80%, Near target". */

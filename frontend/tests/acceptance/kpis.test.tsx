@@ -10,7 +10,7 @@ import { restartApp, signInAs, waitUntilOutboxEmpty } from '../support/renderApp
 it('shows an approved 40 of 50 as 80% on the dashboard and amber in the team grid', async () => {
   const { manager, employee } = await createWorkspaceWithKpi();
   const employeeApp = await signInAs(employee);
-  await pressButton(/Pallets moved/);
+  await pressButton(/^Pallets moved, .*Report for today/);
   await pressButton('Start');
   await fillField(/^Pallets moved/, '40');
   await pressButton('Submit');

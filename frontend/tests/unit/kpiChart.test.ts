@@ -1,8 +1,17 @@
 /** Chart geometry, the words for a KPI result, and the report's HTML. */
 import type { KpiPoint, KpiResult, KpiSummary } from '../../src/api';
 import { DEFAULT_ACCENT_COLOR } from '../../src/styles/palette';
-import { calculateTicks, createChartGeometry, createLinePath } from '../../src/utils/chartGeometry';
-import { formatPointOutcome } from '../../src/utils/kpiDisplay';
+import {
+  calculateTicks,
+  createAreaPath,
+  createChartGeometry,
+  createLinePath,
+} from '../../src/utils/chartGeometry';
+import {
+  describeReportedPeriod,
+  formatPointOutcome,
+  summarizeTrend,
+} from '../../src/utils/kpiDisplay';
 import { renderKpiReport } from '../../src/utils/kpiReportHtml';
 
 const KPI: KpiSummary = {
@@ -60,6 +69,10 @@ describe('chart geometry', () => {
     expect(createLinePath(geometry, [0, 2, null, 4, 5]).replace(/[^ML]/g, '')).toBe('MLML');
   });
 
+  it('leaves the area under a missing value unfilled', () => {
+    expect(createAreaPath(geometry, [0, 2, null, 4, 5]).replace(/[^MZ]/g, '')).toBe('MZMZ');
+  });
+
   it('maps a position to the nearest point, also outside the plot', () => {
     expect([0, geometry.getX(2) + 5, 320].map(geometry.getIndex)).toEqual([0, 2, 4]);
   });
@@ -71,6 +84,45 @@ describe('formatPointOutcome', () => {
     ['red', '0%'],
   ] as const)('shows a %s value of 0 as %s', (band, expectedText) => {
     expect(formatPointOutcome(createPoint({ value: 0, percent: 0, band }))).toBe(expectedText);
+  });
+});
+
+describe('summarizeTrend', () => {
+  const missingPoint = { ...createPoint({ value: 0, percent: 0, band: 'red' }), result: null };
+
+  it('ignores periods without a value, and takes the minimum as best for direction lower', () => {
+    const points = [
+      createPoint({ value: 4, percent: 125, band: 'green' }),
+      missingPoint,
+      createPoint({ value: 7, percent: 71, band: 'amber' }),
+    ];
+    expect(summarizeTrend({ kpi: KPI, points }, String)).toEqual([
+      { label: 'Average', value: '5.5' },
+      { label: 'Best', value: '4' },
+      { label: 'On target', value: '1 of 2' },
+    ]);
+  });
+
+  it('keeps the decimal places of the values in the average', () => {
+    const points = [99.95, 99.97].map((value) => createPoint({ value, percent: 5, band: 'red' }));
+    expect(summarizeTrend({ kpi: KPI, points }, String)[0]?.value).toBe('99.96');
+  });
+
+  it('is empty when no period has a value', () => {
+    expect(summarizeTrend({ kpi: KPI, points: [missingPoint] }, String)).toEqual([]);
+  });
+});
+
+describe('describeReportedPeriod', () => {
+  it.each([
+    ['kpi', 'daily', 'for 1 Mar 2021'],
+    ['kpi', 'weekly', 'for the week of 1 Mar'],
+    ['kpi', 'monthly', 'for March 2021'],
+    [null, 'daily', null],
+  ] as const)('describes kpiId %s with recurrence %s as %s', (kpiId, recurrence, expectedText) => {
+    expect(describeReportedPeriod({ kpiId, recurrence, periodStart: '2021-03-01' })).toBe(
+      expectedText,
+    );
   });
 });
 

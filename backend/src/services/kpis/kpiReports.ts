@@ -5,7 +5,7 @@ import { isAnyOf } from '../../db/expressions.js';
 import { ApiError, createFieldError } from '../../errors.js';
 import { shiftDate } from '../../policies/calendar.js';
 import { isChartedPoint } from '../../policies/kpis.js';
-import type { KpiReport, ReportQuery } from '../../schemas/kpiResults.js';
+import type { KpiPoint, KpiReport, ReportQuery } from '../../schemas/kpiResults.js';
 import type { KpiSummary } from '../../schemas/kpis.js';
 import type { MemberContext } from '../context.js';
 import { getCalendar } from '../generation/workspaceCalendar.js';
@@ -115,6 +115,12 @@ async function listReportedKpis(
   );
 }
 
+/** Drops the periods before the first task and after the last, in which no report was requested. */
+function trimToTaskRange(points: KpiPoint[]): KpiPoint[] {
+  const hasTask = (point: KpiPoint): boolean => point.taskId !== null;
+  return points.slice(points.findIndex(hasTask), points.findLastIndex(hasTask) + 1);
+}
+
 export async function getKpiReport(context: MemberContext, query: ReportQuery): Promise<KpiReport> {
   const selection = await resolveSelection(context, query);
   const { from, to, workingDays } = selection;
@@ -134,10 +140,11 @@ export async function getKpiReport(context: MemberContext, query: ReportQuery): 
       .filter((chart) => chart.memberId === member.id)
       .map(({ kpi, keys }) => ({
         kpi,
-        points: keys
-          .map(getPoint)
-          .filter((point) => isChartedPoint(kpi.period, point, workingDays)),
-      })),
+        points: trimToTaskRange(keys.map(getPoint)).filter((point) =>
+          isChartedPoint(kpi.period, point, workingDays),
+        ),
+      }))
+      .filter((trend) => trend.points.length > 0),
   }));
   return { from, to, members: members.filter((member) => member.trends.length > 0) };
 }

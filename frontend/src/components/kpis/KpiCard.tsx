@@ -10,6 +10,7 @@ import {
   formatPointOutcome,
   formatRelativePeriod,
   getPointTone,
+  getTargetFraction,
 } from '../../utils/kpiDisplay';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
@@ -18,6 +19,7 @@ import ProgressBar from '../common/ProgressBar';
 import Row from '../common/Row';
 import KpiCardActions from './KpiCardActions';
 import KpiChart from './KpiChart';
+import KpiTrendSummary from './KpiTrendSummary';
 
 interface KpiCardProps {
   card: KpiDashboardCard;
@@ -63,7 +65,7 @@ export default function KpiCard({ card, isOwnDashboard }: KpiCardProps): ReactEl
           isLabelHidden
           label={`${kpi.name} against target`}
           valueLabel={outcome}
-          fraction={result?.band === 'green' ? 1 : (result?.percent ?? 0) / 100}
+          fraction={getTargetFraction(point)}
           tone={tone}
         />
       </Column>
@@ -72,6 +74,7 @@ export default function KpiCard({ card, isOwnDashboard }: KpiCardProps): ReactEl
         selectedPeriodStart={point.periodStart}
         onSelect={setSelectedPeriodStart}
       />
+      <KpiTrendSummary trend={card} />
       <KpiCardActions card={card} point={point} isOwnDashboard={isOwnDashboard} />
     </ListCard>
   );

@@ -72,8 +72,8 @@ export default function KpiDashboard({ memberId, initialDate }: KpiDashboardProp
       <OfflineBanner />
       {(!hasNoKpis || date !== undefined) && (
         <PeriodBar date={date} onChange={setDate} today={today} kpis={cards?.map(({ kpi }) => kpi)}>
-          <AppText variant="overline" tone="secondary">
-            {cards && formatCount(cards.length, 'result')}
+          <AppText weight="600" tone="secondary">
+            {cards && formatCount(cards.length, 'KPI')}
           </AppText>
         </PeriodBar>
       )}

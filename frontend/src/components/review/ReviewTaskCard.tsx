@@ -10,6 +10,7 @@ import { useMemberLookup } from '../../hooks/useMembers';
 import { SPACING } from '../../styles/tokens';
 import { formatAnswer } from '../../utils/checklistAnswers';
 import { formatCount } from '../../utils/formatters';
+import { describeReportedPeriod } from '../../utils/kpiDisplay';
 import { canApproveTogether, isSubmittedLate } from '../../utils/submissions';
 import AnswerLine from '../checklistPanel/AnswerLine';
 import AppText from '../common/AppText';
@@ -81,6 +82,7 @@ export default function ReviewTaskCard({
   const navigation = useAppNavigation();
   const { formatDateTime, formatNumber } = useFormatters();
   const assigneeName = useMemberLookup().getMemberName(task.assigneeId);
+  const title = [task.title, describeReportedPeriod(task)].filter(Boolean).join(' ');
   const byline = `${assigneeName} · ${formatDateTime(task.submittedAt ?? task.dueAt)}`;
   const badges = getBadges(task);
   const hiddenValueCount = task.valueCount - task.values.length;
@@ -92,13 +94,13 @@ export default function ReviewTaskCard({
     <Card tone={isSelected ? 'accent' : undefined} style={styles.card}>
       <SelectionControl
         task={task}
-        label={`Select ${task.title}, ${assigneeName}`}
+        label={`Select ${title}, ${assigneeName}`}
         isSelected={isSelected}
         onToggle={onToggle}
       />
       <PressableScale
         accessibilityLabel={[
-          task.title,
+          title,
           byline,
           ...badges.map(({ label }) => label),
           ...spokenValues,
@@ -109,7 +111,7 @@ export default function ReviewTaskCard({
       >
         <Row align="flex-start">
           <Column flex={1} gap="none">
-            <AppText variant="title">{task.title}</AppText>
+            <AppText variant="title">{title}</AppText>
             <AppText variant="bodySmall" tone="secondary">
               {byline}
             </AppText>

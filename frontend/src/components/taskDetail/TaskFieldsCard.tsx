@@ -7,6 +7,7 @@ import type { Task } from '../../api';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMemberLookup } from '../../hooks/useMembers';
 import { lowerRelativeDay } from '../../utils/formatters';
+import { describeReportedPeriod } from '../../utils/kpiDisplay';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
 import Badge from '../common/Badge';
@@ -57,7 +58,9 @@ export default function TaskFieldsCard({ task }: TaskFieldsCardProps): ReactElem
             {assigneeName}
           </AppText>
           <AppText variant="caption" tone="secondary" numberOfLines={1}>
-            {task.kpiId ? 'KPI report' : `Created by ${getMemberName(task.creatorId)}`}
+            {task.kpiId
+              ? `KPI report ${describeReportedPeriod(task) ?? ''}`
+              : `Created by ${getMemberName(task.creatorId)}`}
           </AppText>
         </Column>
         <SyncBadge taskId={task.id} />

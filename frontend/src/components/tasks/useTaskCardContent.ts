@@ -8,6 +8,7 @@ import { useTaskSyncStatus } from '../../hooks/useOutbox';
 import type { SyncStatus } from '../../hooks/useOutbox';
 import { useCurrentMember } from '../../hooks/useSession';
 import type { Tone } from '../../styles/theme';
+import { describeReportedPeriod } from '../../utils/kpiDisplay';
 import { describeRecurrence } from '../../utils/recurrence';
 import { ASSET_TYPES } from '../assets/assetTypes';
 import type { IconName } from '../common/Icon';
@@ -52,12 +53,14 @@ export function useTaskCardContent(task: TaskSummary): TaskCardContent {
 
   const asset = findAsset(task.assetId);
   const defaultIcon = task.kpiId ? 'stats-chart-outline' : 'clipboard-outline';
+  const reportedPeriod = describeReportedPeriod(task);
   const details: (CardLabel | false)[] = [
     {
       icon: 'time-outline',
       label: formatDateTime(task.dueAt),
       tone: task.status === 'overdue' ? 'error' : undefined,
     },
+    reportedPeriod !== null && { icon: 'calendar-outline', label: `Report ${reportedPeriod}` },
     asset !== undefined && { icon: 'cube-outline', label: asset.name },
     !isAssignedToMe && { icon: 'person-outline', label: getMemberName(task.assigneeId) },
     task.recurrence !== 'none' && {

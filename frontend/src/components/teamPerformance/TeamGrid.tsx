@@ -2,9 +2,10 @@
 
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
+import { createStylesHook } from '../../hooks/createStylesHook';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { SPACING } from '../../styles/tokens';
 import Badge from '../common/Badge';
@@ -21,6 +22,7 @@ interface TeamGridProps {
 }
 
 export default function TeamGrid({ rows, onMemberPress, onRefresh }: TeamGridProps): ReactElement {
+  const styles = useStyles();
   const dimensions = useWindowDimensions();
   const bottomInset = useBottomInset();
   const widths = useMemo(() => calculateGridWidths(rows, dimensions), [rows, dimensions]);
@@ -70,8 +72,8 @@ export default function TeamGrid({ rows, onMemberPress, onRefresh }: TeamGridPro
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   grid: { flex: 1 },
   rows: { paddingBottom: SPACING.sm },
-  legend: { padding: SPACING.md },
-});
+  legend: { padding: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
+}));

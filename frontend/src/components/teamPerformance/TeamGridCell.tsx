@@ -1,7 +1,7 @@
 /** One member's result for one KPI, in the colour of its band. */
 
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { KpiPoint, KpiSummary } from '../../api';
 import { useTheme } from '../../context/WorkspaceThemeContext';
@@ -12,6 +12,7 @@ import {
   formatPointOutcome,
   formatShortPeriod,
   getPointTone,
+  getTargetFraction,
 } from '../../utils/kpiDisplay';
 import AppText from '../common/AppText';
 
@@ -59,6 +60,12 @@ export default function TeamGridCell({
       <AppText variant="caption" tone="secondary">
         {formatShortPeriod(kpi.period, point.periodStart)}
       </AppText>
+      <View
+        style={[
+          styles.bar,
+          { width: width * getTargetFraction(point), backgroundColor: tones[tone].solid },
+        ]}
+      />
     </Pressable>
   );
 }
@@ -68,8 +75,10 @@ const styles = StyleSheet.create({
     minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: SPACING.xs,
+    padding: SPACING.xs,
     borderRadius: RADIUS.sm,
+    overflow: 'hidden',
   },
+  bar: { position: 'absolute', bottom: 0, left: 0, height: 3 },
   pressed: { opacity: 0.6 },
 });

@@ -10,7 +10,7 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 import { SPACING } from '../../styles/tokens';
 import { PERIOD_LABELS } from '../../utils/kpiDisplay';
 import AppText from '../common/AppText';
-import { CELL_GAP } from './gridLayout';
+import { calculateSectionCellWidth, CELL_GAP } from './gridLayout';
 import type { GridRow, GridWidths } from './gridLayout';
 import TeamGridCell from './TeamGridCell';
 
@@ -30,6 +30,7 @@ export default function TeamGridRow({
 }: TeamGridRowProps): ReactElement {
   const styles = useStyles();
   const fixedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
+  const cellWidth = calculateSectionCellWidth(widths, kpis.length);
 
   // Index keys let FlashList reuse the cells of a recycled row.
   function renderColumn(kpi: KpiSummary, index: number): ReactElement {
@@ -40,11 +41,11 @@ export default function TeamGridRow({
         memberName={title}
         kpi={kpi}
         point={point}
-        width={widths.cellWidth}
+        width={cellWidth}
         onPress={() => onMemberPress(member.id)}
       />
     ) : (
-      <View key={index} style={[styles.heading, { width: widths.cellWidth }]}>
+      <View key={index} style={[styles.heading, { width: cellWidth }]}>
         <AppText variant="caption" weight="600" align="center" numberOfLines={3}>
           {kpi.name}
         </AppText>

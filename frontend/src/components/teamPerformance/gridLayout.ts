@@ -14,15 +14,18 @@ export interface GridRow {
 
 export interface GridWidths {
   nameWidth: number;
+  /** The width of a cell in the section with the most columns. */
   cellWidth: number;
+  /** The width between the names and the right gutter. */
+  availableWidth: number;
   contentWidth: number;
 }
 
 export const CELL_GAP = SPACING.xs;
 
-const NAME_WIDTH = 108;
+const MIN_NAME_WIDTH = 108;
 const MIN_CELL_WIDTH = 74;
-const MAX_CELL_WIDTH = 160;
+const MAX_CELL_WIDTH = 280;
 
 export function createGridRows({ kpis, members }: TeamPerformance, jobRoles: JobRole[]): GridRow[] {
   const sections = [...new Set(kpis.map((kpi) => kpi.jobRoleId))]
@@ -44,7 +47,7 @@ export function calculateGridWidths(
   { width, fontScale }: { width: number; fontScale: number },
 ): GridWidths {
   const columnCount = rows.reduce((maxCount, row) => Math.max(maxCount, row.kpis.length), 1);
-  const nameWidth = Math.min(NAME_WIDTH * fontScale, width / 2.5);
+  const nameWidth = Math.min(Math.max(MIN_NAME_WIDTH * fontScale, width * 0.3), width * 0.4);
   const availableWidth = width - nameWidth - SPACING.lg;
   const minColumnWidth = MIN_CELL_WIDTH * fontScale + CELL_GAP;
   const fittingCount = availableWidth / minColumnWidth;
@@ -52,5 +55,13 @@ export function calculateGridWidths(
     columnCount <= fittingCount ? columnCount : Math.max(Math.round(fittingCount) - 0.5, 1);
   const cellWidth = Math.min(availableWidth / visibleCount - CELL_GAP, MAX_CELL_WIDTH * fontScale);
   const contentWidth = nameWidth + columnCount * (cellWidth + CELL_GAP) + SPACING.lg;
-  return { nameWidth, cellWidth, contentWidth: Math.max(contentWidth, width) };
+  return { nameWidth, cellWidth, availableWidth, contentWidth: Math.max(contentWidth, width) };
+}
+
+/** A section with few columns widens its cells to reach the right gutter. */
+export function calculateSectionCellWidth(
+  { cellWidth, availableWidth }: GridWidths,
+  columnCount: number,
+): number {
+  return Math.max(cellWidth, Math.min(availableWidth / columnCount - CELL_GAP, MAX_CELL_WIDTH));
 }

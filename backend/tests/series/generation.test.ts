@@ -2,6 +2,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createTestAsset } from '../support/assets.js';
+import { createTestSop } from '../support/content.js';
 import { createTestSeries, runSeriesJob } from '../support/series.js';
 import { answerTestItem, submitTestTask } from '../support/tasks.js';
 import { startTestServer } from '../support/testServer.js';
@@ -23,12 +24,16 @@ describe('the next task of a series', () => {
     expect(await listDueDates()).toEqual(['03-01', '03-02']);
   });
 
-  it('keeps the asset, followers and checklist, without answers', async () => {
+  it('keeps the SOP, asset, followers and checklist, without answers', async () => {
     const series = await createTestSeries(server, {
       checklistItems: [{ label: 'Pressure', kind: 'number', max: 9 }],
     });
     const { task, admin, manager, employee, colleague } = series;
-    const fields = { assetId: (await createTestAsset(admin)).id, followerIds: [colleague.id] };
+    const fields = {
+      sopId: (await createTestSop(admin)).id,
+      assetId: (await createTestAsset(admin)).id,
+      followerIds: [colleague.id],
+    };
     await manager.api
       .patch(`/tasks/${task.id}`)
       .send({ ...fields, scope: 'future' })
@@ -43,6 +48,13 @@ describe('the next task of a series', () => {
       checklistItemCount: 1,
       checklistItems: [{ label: 'Pressure', max: 9, numberValue: null }],
     });
+  });
+
+  it('uses a new time zone, which leaves the existing task unchanged', async () => {
+    const { admin, listDueTimes } = await createTestSeries(server);
+    await admin.api.patch('/workspace').send({ timeZone: 'Asia/Kolkata' }).expect(200);
+    await runSeriesJob(server, '2027-03-01T18:30:00Z');
+    expect(await listDueTimes()).toEqual(['2027-03-01T17:00', '2027-03-02T11:30']);
   });
 
   it('has a created event and notifies its assignee', async () => {

@@ -68,7 +68,9 @@ describe('a recurring task', () => {
 
     await pressButton('Resume now');
     await screen.findByText('Resumed');
-    await waitFor(() => expect(screen.queryByRole('button', { name: /Paused/ })).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: /Paused/ })).not.toBeOnTheScreen(),
+    );
     expect((await fetchSeries()).pause).toBeNull();
   });
 
@@ -81,7 +83,7 @@ describe('a recurring task', () => {
     await pressButton('Back');
 
     await waitFor(() =>
-      expect(screen.queryByRole('button', { name: /^Forklift check/ })).toBeNull(),
+      expect(screen.queryByRole('button', { name: /^Forklift check/ })).not.toBeOnTheScreen(),
     );
     await pressControl('tab', 'Today');
     await screen.findByRole('button', { name: /^Forklift check/ });

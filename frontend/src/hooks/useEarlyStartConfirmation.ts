@@ -6,8 +6,10 @@ import type { Task } from '../api';
 import { useDevice } from '../context/DeviceContext';
 import { formatDay, formatIsoDate, lowerRelativeDay } from '../utils/formatters';
 
-function isEarlyStart({ startedAt, periodStart }: Task): boolean {
-  return startedAt === null && periodStart !== null && periodStart > formatIsoDate(new Date());
+/** A KPI task exists only once its period has begun, whatever the date in the phone's time zone. */
+function isEarlyStart({ kpiId, startedAt, periodStart }: Task): boolean {
+  if (kpiId !== null || startedAt !== null) return false;
+  return periodStart !== null && periodStart > formatIsoDate(new Date());
 }
 
 /** The returned function keeps its identity, and resolves to whether the task may start. */

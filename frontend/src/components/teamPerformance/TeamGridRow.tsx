@@ -29,8 +29,15 @@ export default function TeamGridRow({
   onMemberPress,
 }: TeamGridRowProps): ReactElement {
   const styles = useStyles();
-  const fixedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
   const cellWidth = calculateSectionCellWidth(widths, kpis.length);
+  // A row stops at its own last column while a wider section scrolls further.
+  const maxOffset = Math.max(kpis.length * (cellWidth + CELL_GAP) - widths.availableWidth, 0);
+  const rowStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: Math.max(scrollX.get() - maxOffset, 0) }],
+  }));
+  const fixedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: Math.min(scrollX.get(), maxOffset) }],
+  }));
 
   // Index keys let FlashList reuse the cells of a recycled row.
   function renderColumn(kpi: KpiSummary, index: number): ReactElement {
@@ -57,7 +64,7 @@ export default function TeamGridRow({
   }
 
   return (
-    <View style={[styles.row, !member && styles.headerRow]}>
+    <Animated.View style={[styles.row, !member && styles.headerRow, rowStyle]}>
       <Animated.View
         style={[styles.name, !member && styles.heading, { width: widths.nameWidth }, fixedStyle]}
       >
@@ -78,7 +85,7 @@ export default function TeamGridRow({
         )}
       </Animated.View>
       {kpis.map(renderColumn)}
-    </View>
+    </Animated.View>
   );
 }
 

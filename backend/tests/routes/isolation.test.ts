@@ -4,8 +4,8 @@ import { describe, expect, it } from 'vitest';
 
 import { getValidValue, VALUES_FILE } from '../support/routes/buildRequest.js';
 import { createDatabaseSnapshot } from '../support/routes/databaseSnapshot.js';
-import { createFixture } from '../support/routes/fixture.js';
-import { isIdField, operations } from '../support/routes/operations.js';
+import { COMMON_TEXT, createFixture } from '../support/routes/fixture.js';
+import { getOperation, isIdField, operations, type Operation } from '../support/routes/operations.js';
 import {
   createRouteClient,
   startRouteServer,
@@ -35,6 +35,16 @@ const idCases = operations.flatMap((operation) =>
   })),
 );
 
+/** Returns the minimal request, one for each option of a list's filters, and a text search. */
+function listQueryVariants({ fields }: Operation) {
+  const variants = fields
+    .filter(({ path }) => path.startsWith('query.'))
+    .flatMap(({ path, schema }) =>
+      (path === 'query.text' ? [COMMON_TEXT] : (schema.enum ?? [])).map((value) => ({ [path]: value })),
+    );
+  return [{}, ...variants];
+}
+
 /** An answer may repeat an id that its request contained. */
 function listLeaks({ request, headers, text }: CallResult, secrets: string[]) {
   const requestText = JSON.stringify(request);
@@ -53,9 +63,19 @@ describe('another workspace', () => {
   const secrets = ['Rival', invite.code, asset.qrCode, ...foreignIds];
 
   it.each(operations)('is neither read nor changed by $id', async (operation) => {
-    const result = await callOperation(operation);
-    expect(listLeaks(result, secrets)).toEqual([]);
-    expect(listRowsContaining(result, [workspaceId])).toEqual([]);
+    for (const values of listQueryVariants(operation)) {
+      const result = await callOperation(operation, values);
+      expect(listLeaks(result, secrets)).toEqual([]);
+      expect(listRowsContaining(result, [workspaceId])).toEqual([]);
+    }
+  });
+
+  it('is read and changed by its own Admin', async () => {
+    const { token } = foreignFixture.admin;
+    const search = await callOperation(getOperation('searchWorkspace'), { token });
+    const update = await callOperation(getOperation('updateMe'), { token });
+    expect(listLeaks(search, secrets)).toEqual(expect.arrayContaining(['Rival', asset.id]));
+    expect(listRowsContaining(update, [workspaceId])).not.toEqual([]);
   });
 
   it.each(idCases)(
@@ -108,7 +128,7 @@ describe.each([
         .filter(({ field }) => !field.path.startsWith('params.'))
         .map(({ field }) => ({ [field.path]: getValidValue(operation, field, privateFixture) }));
       const assigneeFilters = { 'query.memberId': admin.id, 'query.assigneeId': admin.id };
-      for (const values of [{}, assigneeFilters, ...references]) {
+      for (const values of [...listQueryVariants(operation), assigneeFilters, ...references]) {
         const result = await callOperation(operation, { ...values, token });
         expect(listLeaks(result, secrets)).toEqual([]);
         expect(listRowsContaining(result, taskIds)).toEqual([]);

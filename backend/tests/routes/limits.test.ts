@@ -173,3 +173,25 @@ describe('media', () => {
     }
   });
 });
+
+describe('CSV import', () => {
+  const previewCsv = (text: string) => sendValue('previewImport', 'body.file', new Blob([text]));
+
+  function createCsv(rowCount: number) {
+    const rows = Array.from({ length: rowCount }, (_, index) => `Van ${index},vehicle,`);
+    return ['Name,Type,Remarks', ...rows].join('\n');
+  }
+
+  it('limits a file to 5 MB', async () => {
+    const limit = 5 * MEGABYTE;
+    const { text } = await previewCsv(createCsv(1).padEnd(limit, 'a'));
+    expect(JSON.parse(text)).toMatchObject({ newRowCount: 1, errorCount: 0 });
+    expectRefused(await previewCsv(createCsv(1).padEnd(limit + 1, 'a')), 413, limit);
+  });
+
+  it('limits a file to 10,000 rows', async () => {
+    const { text } = await previewCsv(createCsv(10_000));
+    expect(JSON.parse(text)).toMatchObject({ newRowCount: 10_000, errorCount: 0 });
+    expectRefused(await previewCsv(createCsv(10_001)), 422, 10_000);
+  });
+});

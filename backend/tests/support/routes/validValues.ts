@@ -10,6 +10,7 @@ export interface RequestValues {
 }
 
 const photo = new Blob([new Uint8Array(await createTestImage().jpeg().toBuffer())]);
+const assetCsv = new Blob(['Name,Type\nVan 9,vehicle']);
 
 /** Keyed by field name. A field named `id` takes the name of its array or of the route's resource. */
 export function getValuesByName(fixture: Fixture): Record<string, unknown> {
@@ -80,6 +81,7 @@ export function getValuesByOperation(fixture: Fixture): Record<string, RequestVa
     'answerChecklistItem body.numberValue': { 'params.itemId': numberItem.id },
     'answerChecklistItem body.textValue': { 'params.itemId': textItem.id },
     approveTask: { 'params.id': fixture.submittedTask.id },
+    commitImport: { 'body.file': assetCsv },
     correctKpiValue: { 'params.id': fixture.kpiTaskId },
     createWorkspace: { token: emailAccountToken },
     getKpiValue: { 'params.id': fixture.kpiTaskId },
@@ -88,6 +90,7 @@ export function getValuesByOperation(fixture: Fixture): Record<string, RequestVa
     getProofReportCsv: { 'query.assetId': fixture.asset.id },
     'getProofReportCsv query.seriesId': { 'query.assetId': undefined },
     joinWorkspace: { token: emailAccountToken },
+    previewImport: { 'body.file': assetCsv },
     returnTask: { 'params.id': fixture.submittedTask.id },
     setPassword: { token: emailAccountToken },
     signInWithPhoneCode: { 'body.code': code },

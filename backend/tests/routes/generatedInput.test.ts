@@ -44,7 +44,9 @@ function listBoundedFields({ fields }: Operation) {
 
 /** Returns one input per field, each with a random subset of the fields at a boundary value. */
 function generateBoundaryInputs(operation: Operation) {
-  const arbitraries = listBoundedFields(operation).map((field) => [field.path, fc.constantFrom(...listBoundaryValues(field))] as const);
+  const arbitraries = listBoundedFields(operation).map(
+    (field) => [field.path, fc.constantFrom(...listBoundaryValues(field))] as const,
+  );
   const arbitrary = fc.record(Object.fromEntries(arbitraries), { requiredKeys: [] });
   return fc.sample(arbitrary, { seed: SEED, numRuns: arbitraries.length });
 }
@@ -54,18 +56,24 @@ function listArrayIdFields({ fields }: Operation) {
 }
 
 describe('no server error', () => {
-  it.each(operations.filter(({ fields }) => fields.length > 0))('from $id for one invalid or boundary value', async (operation) => {
-    const inputs = operation.fields.flatMap((field) =>
-      [...listInvalidValues(field), ...listBoundaryValues(field)].map((value) => ({
-        [field.path]: value,
-      })),
-    );
-    expect(await listServerErrors(operation, inputs)).toEqual([]);
-  });
+  it.each(operations.filter(({ fields }) => fields.length > 0))(
+    'from $id for one invalid or boundary value',
+    async (operation) => {
+      const inputs = operation.fields.flatMap((field) =>
+        [...listInvalidValues(field), ...listBoundaryValues(field)].map((value) => ({
+          [field.path]: value,
+        })),
+      );
+      expect(await listServerErrors(operation, inputs)).toEqual([]);
+    },
+  );
 
-  it.each(operations.filter((operation) => listBoundedFields(operation).length > 1))('from $id for combined boundary values', async (operation) => {
-    expect(await listServerErrors(operation, generateBoundaryInputs(operation))).toEqual([]);
-  });
+  it.each(operations.filter((operation) => listBoundedFields(operation).length > 1))(
+    'from $id for combined boundary values',
+    async (operation) => {
+      expect(await listServerErrors(operation, generateBoundaryInputs(operation))).toEqual([]);
+    },
+  );
 
   it.each(operations.filter((operation) => listArrayIdFields(operation).length > 0))(
     'from $id for duplicate ids',

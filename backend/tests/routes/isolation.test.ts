@@ -5,7 +5,12 @@ import { describe, expect, it } from 'vitest';
 import { getValidValue, VALUES_FILE } from '../support/routes/buildRequest.js';
 import { createDatabaseSnapshot } from '../support/routes/databaseSnapshot.js';
 import { COMMON_TEXT, createFixture } from '../support/routes/fixture.js';
-import { getOperation, isIdField, operations, type Operation } from '../support/routes/operations.js';
+import {
+  getOperation,
+  isIdField,
+  operations,
+  type Operation,
+} from '../support/routes/operations.js';
 import {
   createRouteClient,
   startRouteServer,
@@ -40,7 +45,9 @@ function listQueryVariants({ fields }: Operation) {
   const variants = fields
     .filter(({ path }) => path.startsWith('query.'))
     .flatMap(({ path, schema }) =>
-      (path === 'query.text' ? [COMMON_TEXT] : (schema.enum ?? [])).map((value) => ({ [path]: value })),
+      (path === 'query.text' ? [COMMON_TEXT] : (schema.enum ?? [])).map((value) => ({
+        [path]: value,
+      })),
     );
   return [{}, ...variants];
 }

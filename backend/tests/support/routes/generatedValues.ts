@@ -11,7 +11,12 @@ const INVALID_TEXTS = ['nul\0character', 'lone\ud800surrogate', ' '];
 const INVALID_NUMBERS = [-1, 0.5, 2 ** 31, 1e308, createRawValue('1e999')];
 const INVALID_DATES = ['0000-01-01', '9999-12-31', '99999-01-01', '2027-02-30'];
 const INVALID_URL_VALUES = [createRawValue('%E0%A4%A'), ['repeated', 'parameter']];
-const INVALID_FILES = ['', 'Name,Type\nnul\0,vehicle', 'Name,Type\n"truncated', Uint8Array.of(0xff, 0xd8, 0xff)].map((content) => new Blob([content]));
+const INVALID_FILES = [
+  '',
+  'Name,Type\nnul\0,vehicle',
+  'Name,Type\n"truncated',
+  Uint8Array.of(0xff, 0xd8, 0xff),
+].map((content) => new Blob([content]));
 const CURSOR_KEYS = [
   2 ** 53 - 1,
   'nul\0',

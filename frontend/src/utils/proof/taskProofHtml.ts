@@ -26,7 +26,7 @@ const TASK_PROOF_CSS = `${PROOF_CSS}
   .fact .secondary { font-size: 8.5pt; }
   .photos { orphans: 1; widows: 1; }
   figure { display: inline-block; width: 50%; margin: 0; padding: 0 8pt 10pt 0; vertical-align: top; }
-  figure img { display: block; max-width: 100%; max-height: 60mm; margin-bottom: 3pt; border-radius: 6pt; }`;
+  figure img { display: block; max-width: 100%; max-height: 72mm; margin-bottom: 3pt; border-radius: 6pt; }`;
 
 function renderSummary(row: ProofRow): HtmlFragment {
   const facts = {

@@ -2,7 +2,7 @@
 
 import type { ReactElement } from 'react';
 
-import { useIsOnline } from '../../hooks/useConnection';
+import { useHasNetwork } from '../../hooks/useConnection';
 import Banner from '../common/Banner';
 import ErrorBanner from '../common/ErrorBanner';
 import SubmitButton from './SubmitButton';
@@ -13,10 +13,10 @@ interface SaveFooterProps {
 }
 
 export default function SaveFooter({ label = 'Save', mutation }: SaveFooterProps): ReactElement {
-  const isOnline = useIsOnline();
+  const hasNetwork = useHasNetwork();
   return (
     <>
-      {isOnline ? (
+      {hasNetwork ? (
         <ErrorBanner error={mutation.error} />
       ) : (
         <Banner
@@ -25,7 +25,7 @@ export default function SaveFooter({ label = 'Save', mutation }: SaveFooterProps
           message="Saving needs a connection. What you entered stays here."
         />
       )}
-      <SubmitButton label={label} isBusy={mutation.isPending} isDisabled={!isOnline} />
+      <SubmitButton label={label} isBusy={mutation.isPending} isDisabled={!hasNetwork} />
     </>
   );
 }

@@ -19,6 +19,11 @@ function getSyncStatus(operations: readonly OutboxOperation[]): SyncStatus {
   return operations.some((operation) => operation.failure) ? 'failed' : 'pending';
 }
 
+function getMessageId({ change }: OutboxOperation): string | null {
+  if (change.type === 'comment') return change.comment.id;
+  return 'queryId' in change ? change.queryId : null;
+}
+
 export function useOutboxOperations(): OperationsByTaskId {
   const { outbox } = useMemberRuntime();
   return useSyncExternalStore(outbox.subscribe, outbox.getSnapshot);
@@ -35,6 +40,16 @@ export function useTaskSyncStatus(taskId: string): SyncStatus {
   return useSyncExternalStore(outbox.subscribe, () =>
     getSyncStatus(outbox.getTaskOperations(taskId)),
   );
+}
+
+/** `messageId` is the id of a comment or a query. One that a failed operation holds is `failed`. */
+export function useMessageSyncStatus(taskId: string, messageId: string): SyncStatus {
+  const { outbox } = useMemberRuntime();
+  return useSyncExternalStore(outbox.subscribe, () => {
+    const operations = outbox.getTaskOperations(taskId);
+    const index = operations.findLastIndex((operation) => getMessageId(operation) === messageId);
+    return getSyncStatus(operations.slice(0, index + 1));
+  });
 }
 
 /** The number of tasks that have `status`, among all tasks or only `taskId`. */

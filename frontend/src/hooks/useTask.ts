@@ -21,7 +21,6 @@ import { useCurrentMember } from './useSession';
 interface TaskComments {
   /** Oldest first. */
   comments: Comment[];
-  pendingCommentIds: ReadonlySet<string>;
   hasMore: boolean;
   isLoadingMore: boolean;
   loadError: Error | null;
@@ -73,19 +72,13 @@ export function useTaskComments(task: Task): TaskComments {
     enabled: task.commentsNextCursor !== null,
   });
 
-  const overlay = useMemo(() => {
+  const comments = useMemo(() => {
     const stored = [...task.comments, ...(laterPages.data ?? []), ...(sentComments ?? [])];
-    const pendingIds = operations.flatMap(({ change }) =>
-      change.type === 'comment' ? change.comment.id : [],
-    );
-    return {
-      comments: overlayComments(stored, operations, member),
-      pendingCommentIds: new Set(pendingIds),
-    };
+    return overlayComments(stored, operations, member);
   }, [laterPages.data, member, operations, sentComments, task.comments]);
 
   return {
-    ...overlay,
+    comments,
     hasMore: laterPages.data ? laterPages.hasNextPage : task.commentsNextCursor !== null,
     isLoadingMore: laterPages.isFetchingNextPage,
     loadError: laterPages.error,

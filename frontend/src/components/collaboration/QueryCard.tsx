@@ -11,6 +11,7 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import Sheet from '../common/Sheet';
 import PhotoGallery from '../photos/PhotoGallery';
+import MessageSyncLabel from '../sync/MessageSyncLabel';
 import NoteForm from '../taskDetail/NoteForm';
 import Byline from './Byline';
 import ReplyIndent from './ReplyIndent';
@@ -52,6 +53,7 @@ export default function QueryCard({ task, query }: QueryCardProps): ReactElement
           <AppText selectable>{query.answer}</AppText>
         </ReplyIndent>
       )}
+      <MessageSyncLabel taskId={task.id} messageId={query.id} />
       {query.status === 'open' && task.permissions.canEdit && (
         <Button
           variant="secondary"

@@ -9,15 +9,15 @@ import Byline from '../collaboration/Byline';
 import AppText from '../common/AppText';
 import Column from '../common/Column';
 import IconButton from '../common/IconButton';
-import IconLabel from '../common/IconLabel';
+import MessageSyncLabel from '../sync/MessageSyncLabel';
 
 interface CommentRowProps {
+  taskId: string;
   comment: Comment;
-  isPending: boolean;
   onReply: () => void;
 }
 
-export default function CommentRow({ comment, isPending, onReply }: CommentRowProps): ReactElement {
+export default function CommentRow({ taskId, comment, onReply }: CommentRowProps): ReactElement {
   const { getMemberName } = useMemberLookup();
   const segments = splitByMentions(comment.body, comment.mentionIds.map(getMemberName));
   return (
@@ -44,7 +44,7 @@ export default function CommentRow({ comment, isPending, onReply }: CommentRowPr
           ),
         )}
       </AppText>
-      {isPending && <IconLabel icon="cloud-upload-outline" label="Waiting to send" />}
+      <MessageSyncLabel taskId={taskId} messageId={comment.id} />
     </Column>
   );
 }

@@ -8,6 +8,7 @@ import { useCommentDraft } from '../../hooks/useCommentDraft';
 import { useMemberLookup } from '../../hooks/useMembers';
 import { useTaskComments } from '../../hooks/useTask';
 import ReplyIndent from '../collaboration/ReplyIndent';
+import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import ErrorBanner from '../common/ErrorBanner';
@@ -37,7 +38,7 @@ function groupThreads(comments: Comment[]): Thread[] {
 }
 
 export default function CommentsSection({ task }: CommentsSectionProps): ReactElement {
-  const { comments, pendingCommentIds, hasMore, isLoadingMore, loadError, loadMore } =
+  const { comments, hasMore, isLoadingMore, loadError, loadMore } =
     useTaskComments(task);
   const { getMemberName } = useMemberLookup();
   const [draft] = useCommentDraft(task.id, null);
@@ -49,8 +50,8 @@ export default function CommentsSection({ task }: CommentsSectionProps): ReactEl
     return (
       <CommentRow
         key={comment.id}
+        taskId={task.id}
         comment={comment}
-        isPending={pendingCommentIds.has(comment.id)}
         onReply={() => setForm({ repliedComment: comment })}
       />
     );
@@ -86,6 +87,11 @@ export default function CommentsSection({ task }: CommentsSectionProps): ReactEl
           repliedComment ? `Reply to ${getMemberName(repliedComment.authorId)}` : 'New comment'
         }
       >
+        {repliedComment && (
+          <AppText tone="secondary" numberOfLines={1}>
+            {repliedComment.body}
+          </AppText>
+        )}
         <CommentForm
           task={task}
           parentId={repliedComment ? getThreadId(repliedComment) : null}

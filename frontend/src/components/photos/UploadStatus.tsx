@@ -13,11 +13,22 @@ interface UploadStatusProps {
   label: string;
 }
 
+function describeUploadProgress(progress: number): string {
+  return progress === 0 ? 'Waiting to send' : `Sending ${Math.round(progress * 100)}%`;
+}
+
 export default function UploadStatus({ mediaKey, label }: UploadStatusProps): ReactElement | null {
   const upload = useUploadState(mediaKey);
   if (upload.status === 'synced') return null;
   if (upload.status === 'pending') {
-    return <ProgressBar isLabelHidden label={`Upload of ${label}`} fraction={upload.progress} />;
+    return (
+      <>
+        <ProgressBar isLabelHidden label={`Upload of ${label}`} fraction={upload.progress} />
+        <AppText variant="caption" tone="secondary">
+          {describeUploadProgress(upload.progress)}
+        </AppText>
+      </>
+    );
   }
   return (
     <>

@@ -1,6 +1,7 @@
 /** A task's unsent changes. If one was refused: the reason, and what the member can do about it. */
 import { useState, type ReactElement } from 'react';
 
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getMessageForCode } from '../../services/errorMessages';
 import type { OutboxOperation } from '../../sync/outbox/operation';
 import AppText from '../common/AppText';
@@ -8,6 +9,7 @@ import Banner from '../common/Banner';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Column from '../common/Column';
+import IconButton from '../common/IconButton';
 import Row from '../common/Row';
 import OperationRow from './OperationRow';
 import RecoveryActions from './RecoveryActions';
@@ -24,19 +26,30 @@ export default function UnsyncedTaskCard({
   taskId,
   operations,
 }: UnsyncedTaskCardProps): ReactElement {
+  const navigation = useAppNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const failure = operations.find((operation) => operation.failure)?.failure;
-  const visibleOperations = isExpanded ? operations : operations.slice(0, COLLAPSED_ROW_COUNT);
+  const visibleOperations = operations.filter(
+    (operation, index) => isExpanded || index < COLLAPSED_ROW_COUNT || operation.failure,
+  );
+  const title = operations.at(-1)?.taskTitle ?? '';
 
   return (
     <Card>
       <Row gap="md">
-        <Column flex={1}>
+        <Column flex={1} gap="xs">
           <AppText variant="title" accessibilityRole="header">
-            {operations.at(-1)?.taskTitle}
+            {title}
           </AppText>
+          <Row>
+            <SyncBadge taskId={taskId} />
+          </Row>
         </Column>
-        <SyncBadge taskId={taskId} />
+        <IconButton
+          icon="chevron-forward"
+          label={`Open task: ${title}`}
+          onPress={() => navigation.navigate('TaskDetail', { taskId })}
+        />
       </Row>
       {failure && <Banner tone="error" message={getMessageForCode(failure.code)} />}
       {visibleOperations.map((operation) => (

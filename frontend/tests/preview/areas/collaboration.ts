@@ -21,6 +21,15 @@ async function captureDiscussion(preview: Preview) {
   await preview.saveScreenshots('queries');
   await preview.pressButton('Delegate');
   await preview.saveScreenshots('delegate-sheet');
+  await preview.pressButton('Delegate to');
+  await preview.saveScreenshots('delegate-members');
+}
+
+async function captureAllTasks(preview: Preview) {
+  await preview.openApp('manager');
+  await preview.pressButton('Open menu');
+  await preview.pressButton('All tasks');
+  await preview.saveScreenshots('all-tasks');
 }
 
 async function captureFaults(preview: Preview) {
@@ -44,6 +53,7 @@ async function captureAbsences(preview: Preview) {
 
 export default async function captureCollaboration(preview: Preview) {
   await captureDiscussion(preview);
+  await captureAllTasks(preview);
   await captureFaults(preview);
   await captureAbsences(preview);
 }

@@ -2,18 +2,25 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { fetchTask } from '../support/assignedTasks';
-import { startHeadlessApp, waitUntil } from '../support/HeadlessApp';
+import { startHeadlessApp, waitUntil, type HeadlessApp } from '../support/HeadlessApp';
+import { fetchNotifications } from '../support/notifications';
 import { assignChecklistTask, CHECKLIST_ITEMS, enterNumber, fetchEvents, listFailureCodes, setUpAssignedTask, submitWithNumber, waitUntilSent } from '../support/syncScenario';
 import { createTestWorkspace } from '../support/workspace';
 
-test('applies a create, comment, photo and submit once each when their replies are lost', async () => {
-  const { app, employee, manager } = await setUpAssignedTask();
+/** Drops the first reply to each write. Returns the set to which their paths are added. */
+function dropFirstReplies(app: HeadlessApp) {
   const droppedPaths = new Set<string>();
   app.proxy.injectFaults(({ method, path }) => {
     if (method === 'GET' || droppedPaths.has(path)) return undefined;
     droppedPaths.add(path);
     return 'dropReply';
   });
+  return droppedPaths;
+}
+
+test('applies a create, comment, photo and submit once each when their replies are lost', async () => {
+  const { app, employee, manager } = await setUpAssignedTask();
+  const droppedPaths = dropFirstReplies(app);
 
   const input = { title: 'Spill in bay 2', dueAt: '2100-01-01T00:00:00Z' };
   const task = await app.readTask((await app.actions.createTask(input))!);
@@ -32,8 +39,19 @@ test('applies a create, comment, photo and submit once each when their replies a
     'attachment_added',
     'submitted',
   ]);
-  const { data } = await manager.api.get<{ items: { type: string }[] }>('/notifications');
-  expect(data.items.filter(({ type }) => type === 'mention')).toHaveLength(1);
+  expect(await fetchNotifications(manager, 'mention')).toHaveLength(1);
+});
+
+test('sends one notification for an assignment and for a submission whose replies are lost', async () => {
+  const { app, manager, task } = await setUpAssignedTask();
+  dropFirstReplies(app);
+
+  await app.actions.createTask({ title: 'Order oil', dueAt: task.dueAt, assigneeId: manager.id });
+  await submitWithNumber(app, task, 42);
+  while (app.listOperations().length > 0) await app.runtime.synchronize();
+
+  expect(await fetchNotifications(manager, 'new_task')).toHaveLength(1);
+  expect(await fetchNotifications(manager, 'approval')).toHaveLength(1);
 });
 
 test('submits once with its number after the server hangs and the app is killed', async () => {

@@ -100,7 +100,8 @@ async function runSteps(steps: Step[]) {
           .flatMap(({ note, changes }) => [note, ...changes.map(({ newValue }) => newValue)]),
       ];
       const appliedCount = storedValues.filter((value) => value === marker).length;
-      expect({ marker, appliedCount }).toEqual({
+      expect({ writeName, marker, appliedCount }).toEqual({
+        writeName,
         marker,
         appliedCount: failedText.includes(marker) ? 0 : 1,
       });

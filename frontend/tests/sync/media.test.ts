@@ -49,6 +49,7 @@ test('delivers exactly 10 photos when the connection drops after the fourth', as
   const partialTask = await fetchTask(manager, task.id);
   expect(partialTask.attachments).toHaveLength(4);
   expect(partialTask.status).toBe('open');
+  expect(listFailureCodes(app)).toEqual(Array(8).fill(null));
 
   await app.reconnect();
 

@@ -1,8 +1,5 @@
 /** Opens and connects everything that belongs to one signed-in member on this phone. */
-import type { Query } from '@tanstack/react-query';
-
 import type { ApiClient } from '../services/apiClient';
-import { MAX_PAGE_SIZE } from '../services/pagination';
 import { RealtimeClient } from '../services/RealtimeClient';
 import type { AppDependencies } from './appDependencies';
 import { createFileStorage, type FileStorage } from './cache/fileStorage';
@@ -10,7 +7,8 @@ import { MediaCache } from './cache/MediaCache';
 import { prefetchTasks } from './cache/prefetchTasks';
 import { TASK_DERIVED_KEY, WORKING_SET_KEY } from './cache/queryKeys';
 import { QueryPersistence } from './cache/QueryPersistence';
-import { PREFETCH_INTERVAL_MS, ReferencePrefetcher } from './cache/ReferencePrefetcher';
+import { ReferencePrefetcher } from './cache/ReferencePrefetcher';
+import { isRefetchDue, isRefetchDueAtStartup } from './cache/refetchRules';
 import { TaskCache } from './cache/TaskCache';
 import { getMemberDirectories, type MemberDirectories } from './directories';
 import { DraftStore } from './DraftStore';
@@ -82,21 +80,16 @@ async function openStores(context: SessionContext): Promise<MemberStores> {
   };
 }
 
-/** The working set has its own request. A list that takes many requests is refetched less often. */
-function isRefetchDue({ queryKey, state }: Query): boolean {
-  if (queryKey[0] === WORKING_SET_KEY[0]) return false;
-  const isMultiPageList = Array.isArray(state.data) && state.data.length > MAX_PAGE_SIZE;
-  return !isMultiPageList || Date.now() - state.dataUpdatedAt >= PREFETCH_INTERVAL_MS;
-}
-
 async function refetchAll(
   context: SessionContext & MemberStores,
   prefetcher: ReferencePrefetcher,
+  isStartup: boolean,
 ): Promise<void> {
   const { queryClient, refreshSession, taskCache } = context;
-  void queryClient.invalidateQueries({ predicate: isRefetchDue });
-  const [workingSet] = await Promise.all([taskCache.refreshWorkingSet(), refreshSession()]);
+  void queryClient.invalidateQueries({ predicate: isStartup ? isRefetchDueAtStartup : isRefetchDue });
+  // Started now, so that a prefetcher shares the request of a query that is being refetched.
   prefetcher.startPrefetchers();
+  const [workingSet] = await Promise.all([taskCache.refreshWorkingSet(), refreshSession()]);
   await prefetchTasks(context, workingSet.items);
   await context.persistence.deleteExpiredQueries();
 }
@@ -125,12 +118,13 @@ function startBackgroundSync(context: SessionContext & MemberStores): Background
   handleRealtimeEvents({ ...context, realtime, sender, refetchDerivedQueries });
 
   const prefetcher = new ReferencePrefetcher(prefetchers, context, reportError);
+  let refetchCount = 0;
   const synchronizer = new Synchronizer({
     ...context,
     appState: device.appState,
     realtime,
     sender,
-    refetchAll: () => refetchAll(context, prefetcher),
+    refetchAll: () => refetchAll(context, prefetcher, refetchCount++ === 0),
   });
   const stopSynchronizer = synchronizer.start();
 

@@ -1,0 +1,27 @@
+/** Decides which queries a synchronization refetches. */
+import type { Query } from '@tanstack/react-query';
+
+import { MAX_PAGE_SIZE } from '../../services/pagination';
+import { NOTIFICATIONS_KEY, TASK_COMMENTS_KEY, TASK_DERIVED_KEY, TASK_DETAIL_KEY, WORKING_SET_KEY } from './queryKeys';
+import { PREFETCH_INTERVAL_MS } from './ReferencePrefetcher';
+
+const SOCKET_UPDATED_KEYS = [TASK_DETAIL_KEY, TASK_COMMENTS_KEY, TASK_DERIVED_KEY, NOTIFICATIONS_KEY];
+const STARTUP_MAX_AGE_MS = 10_000;
+
+/** The working set has its own request. A list that takes many requests is refetched less often. */
+export function isRefetchDue({ queryKey, state }: Query): boolean {
+  if (queryKey[0] === WORKING_SET_KEY[0]) return false;
+  const isMultiPageList = Array.isArray(state.data) && state.data.length > MAX_PAGE_SIZE;
+  return !isMultiPageList || Date.now() - state.dataUpdatedAt >= PREFETCH_INTERVAL_MS;
+}
+
+/**
+ * At startup the screens have just requested their data. Only a query that can have missed a socket
+ * event before the socket connected is requested again.
+ */
+export function isRefetchDueAtStartup(query: Query): boolean {
+  const { fetchStatus, dataUpdatedAt } = query.state;
+  const isRecent = fetchStatus === 'fetching' || Date.now() - dataUpdatedAt < STARTUP_MAX_AGE_MS;
+  const isSocketUpdated = SOCKET_UPDATED_KEYS.some(([prefix]) => prefix === query.queryKey[0]);
+  return isRefetchDue(query) && (isSocketUpdated || !isRecent);
+}

@@ -5,7 +5,7 @@ import type { AppDependencies } from './appDependencies';
 import { createFileStorage, type FileStorage } from './cache/fileStorage';
 import { MediaCache } from './cache/MediaCache';
 import { prefetchTasks } from './cache/prefetchTasks';
-import { TASK_DERIVED_KEY, WORKING_SET_KEY } from './cache/queryKeys';
+import { TASK_DERIVED_KEY } from './cache/queryKeys';
 import { QueryPersistence } from './cache/QueryPersistence';
 import { ReferencePrefetcher } from './cache/ReferencePrefetcher';
 import { isRefetchDue, isRefetchDueAtStartup } from './cache/refetchRules';
@@ -86,7 +86,9 @@ async function refetchAll(
   isStartup: boolean,
 ): Promise<void> {
   const { queryClient, refreshSession, taskCache } = context;
-  void queryClient.invalidateQueries({ predicate: isStartup ? isRefetchDueAtStartup : isRefetchDue });
+  void queryClient.invalidateQueries({
+    predicate: isStartup ? isRefetchDueAtStartup : isRefetchDue,
+  });
   // Started now, so that a prefetcher shares the request of a query that is being refetched.
   prefetcher.startPrefetchers();
   const [workingSet] = await Promise.all([taskCache.refreshWorkingSet(), refreshSession()]);

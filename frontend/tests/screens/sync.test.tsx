@@ -135,7 +135,10 @@ it('reads numbers as they are typed on a German phone', async () => {
 
   const filledState = { storedValue: 12.5, filledItemCount: 1 };
   expect(await enterText('12,5')).toEqual(filledState);
-  expect(await enterText('100,5')).toEqual({ ...filledState, error: 'Enter a number from 0 to 100.' });
+  expect(await enterText('100,5')).toEqual({
+    ...filledState,
+    error: 'Enter a number from 0 to 100.',
+  });
   expect(await enterText('12abc')).toEqual({ ...filledState, error: 'Enter a number.' });
   expect(await enterText('0')).toEqual({ storedValue: 0, filledItemCount: 1 });
   expect(await enterText('')).toEqual({ storedValue: null, filledItemCount: 0 });

@@ -4,7 +4,16 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { fetchTask } from '../support/assignedTasks';
 import { startHeadlessApp, waitUntil, type HeadlessApp } from '../support/HeadlessApp';
 import { fetchNotifications } from '../support/notifications';
-import { assignChecklistTask, CHECKLIST_ITEMS, enterNumber, fetchEvents, listFailureCodes, setUpAssignedTask, submitWithNumber, waitUntilSent } from '../support/syncScenario';
+import {
+  assignChecklistTask,
+  CHECKLIST_ITEMS,
+  enterNumber,
+  fetchEvents,
+  listFailureCodes,
+  setUpAssignedTask,
+  submitWithNumber,
+  waitUntilSent,
+} from '../support/syncScenario';
 import { createTestWorkspace } from '../support/workspace';
 
 /** Drops the first reply to each write. Returns the set to which their paths are added. */

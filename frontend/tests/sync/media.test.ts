@@ -1,7 +1,13 @@
 /** Photos in the outbox, against the real server. */
 import { getMessageForCode } from '../../src/services/errorMessages';
 import { fetchTask } from '../support/assignedTasks';
-import { listFailureCodes, setUpAssignedTask, submitWithNumber, takeItemPhoto, waitUntilSent } from '../support/syncScenario';
+import {
+  listFailureCodes,
+  setUpAssignedTask,
+  submitWithNumber,
+  takeItemPhoto,
+  waitUntilSent,
+} from '../support/syncScenario';
 
 const TOO_LARGE_RESPONSE = { status: 413, html: '<h1>Request Entity Too Large</h1>' };
 

@@ -58,7 +58,13 @@ test('delivers the stored operations, and keeps the one that was refused', async
   const { data: asset } = await admin.api.post('/assets', { name: 'Forklift 1', type: 'vehicle' });
   const sop = await createTestSop(admin);
   const taskId = randomUUID();
-  await writeStoredOutbox(app, { 'member-1': admin.id, 'member-2': employee.id, 'asset-1': asset.id, 'sop-1': sop.id, 'task-1': taskId });
+  await writeStoredOutbox(app, {
+    'member-1': admin.id,
+    'member-2': employee.id,
+    'asset-1': asset.id,
+    'sop-1': sop.id,
+    'task-1': taskId,
+  });
 
   await app.restart();
   await app.runtime.synchronize();

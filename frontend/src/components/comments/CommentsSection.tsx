@@ -38,8 +38,7 @@ function groupThreads(comments: Comment[]): Thread[] {
 }
 
 export default function CommentsSection({ task }: CommentsSectionProps): ReactElement {
-  const { comments, hasMore, isLoadingMore, loadError, loadMore } =
-    useTaskComments(task);
+  const { comments, hasMore, isLoadingMore, loadError, loadMore } = useTaskComments(task);
   const { getMemberName } = useMemberLookup();
   const [draft] = useCommentDraft(task.id, null);
   const [form, setForm] = useState<{ repliedComment?: Comment } | null>(null);

@@ -2,10 +2,21 @@
 import type { Query } from '@tanstack/react-query';
 
 import { MAX_PAGE_SIZE } from '../../services/pagination';
-import { NOTIFICATIONS_KEY, TASK_COMMENTS_KEY, TASK_DERIVED_KEY, TASK_DETAIL_KEY, WORKING_SET_KEY } from './queryKeys';
+import {
+  NOTIFICATIONS_KEY,
+  TASK_COMMENTS_KEY,
+  TASK_DERIVED_KEY,
+  TASK_DETAIL_KEY,
+  WORKING_SET_KEY,
+} from './queryKeys';
 import { PREFETCH_INTERVAL_MS } from './ReferencePrefetcher';
 
-const SOCKET_UPDATED_KEYS = [TASK_DETAIL_KEY, TASK_COMMENTS_KEY, TASK_DERIVED_KEY, NOTIFICATIONS_KEY];
+const SOCKET_UPDATED_KEYS = [
+  TASK_DETAIL_KEY,
+  TASK_COMMENTS_KEY,
+  TASK_DERIVED_KEY,
+  NOTIFICATIONS_KEY,
+];
 const STARTUP_MAX_AGE_MS = 10_000;
 
 /** The working set has its own request. A list that takes many requests is refetched less often. */

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
 import { RECENT_ROW_COUNT } from '../../src/services/search/matchingRows.js';
-import { MAX_FILTER_ID_COUNT } from '../../src/services/search/searchTasks.js';
+import { MAX_SORTED_TASK_COUNT } from '../../src/services/search/searchTasks.js';
 import { createTestAsset } from '../support/assets.js';
 import { createTestSop, saveTestSop } from '../support/content.js';
 import { createTestKpi, listKpiTasks, runKpiJob } from '../support/kpis.js';
@@ -132,7 +132,7 @@ describe('tasks and comments', () => {
       with new_tasks as (
         insert into tasks (workspace_id, title, creator_id, assignee_id, due_at, created_at, updated_at)
         select ${workspaceId}, 'Sweep', ${employee.id}, ${employee.id}, day, day, day
-        from generate_series(0, ${Math.max(RECENT_ROW_COUNT, MAX_FILTER_ID_COUNT)}),
+        from generate_series(0, ${Math.max(RECENT_ROW_COUNT, MAX_SORTED_TASK_COUNT)}),
           cast('2028-01-01' as timestamptz) as day
         returning *
       )
@@ -144,6 +144,7 @@ describe('tasks and comments', () => {
       tasks: { items: [{ id: task.id }] },
       comments: { items: [{ id: comment.id }] },
     });
+    expect(await findTaskIds(employee, 'sweep gasket')).toEqual([]);
     expect((await searchAs(employee, 'sweep')).tasks.hasMore).toBe(true);
     const listedIds = await listTaskIds(employee, 'sweep');
     expect(listedIds).toHaveLength(50);

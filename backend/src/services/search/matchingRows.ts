@@ -4,10 +4,12 @@ import { sql, type RawBuilder } from 'kysely';
 import type { SearchQuery } from '../../schemas/search.js';
 import type { MemberContext } from '../context.js';
 
+type SearchText = string | RawBuilder<unknown>;
+
 export const RECENT_ROW_COUNT = 1000;
 
 /** The subquery is evaluated once, and hides the words from the planner, so every text gets one plan. */
-export function matchesText({ caller }: MemberContext, text: string): RawBuilder<boolean> {
+export function matchesText({ caller }: MemberContext, text: SearchText): RawBuilder<boolean> {
   return sql`search_vector @@ (select to_search_query(${caller.workspaceId}, ${text}))`;
 }
 
@@ -18,7 +20,7 @@ export function matchesText({ caller }: MemberContext, text: string): RawBuilder
 export function selectMatchingRows(
   context: MemberContext,
   source: RawBuilder<unknown>,
-  text: string,
+  text: SearchText,
 ): RawBuilder<unknown> {
   return sql`(select * from ${source} as source where ${matchesText(context, text)} offset 0)`;
 }
@@ -33,14 +35,23 @@ export async function listNewestMatches<Row>(
   { text, limit }: SearchQuery,
   buildQuery: (matchingRows: RawBuilder<unknown>) => RawBuilder<Row>,
 ): Promise<Row[]> {
-  const recentMatches = sql`(
-    select * from (
-      select * from ${source} as source where workspace_id = ${context.caller.workspaceId}
-      order by created_at desc limit ${sql.lit(RECENT_ROW_COUNT)}
-    ) as recent
-    where ${matchesText(context, text)}
+  const { db, caller } = context;
+  const listMatches = async (candidates: RawBuilder<unknown>): Promise<Row[]> => {
+    const matches = sql`(select * from ${candidates} as candidates where ${matchesText(context, text)})`;
+    return (await buildQuery(matches).execute(db)).rows;
+  };
+
+  const recentRows = sql`(
+    select * from ${source} as source where workspace_id = ${caller.workspaceId}
+    order by created_at desc limit ${sql.lit(RECENT_ROW_COUNT)}
   )`;
-  const { rows } = await buildQuery(recentMatches).execute(context.db);
-  if (rows.length === limit) return rows;
-  return (await buildQuery(selectMatchingRows(context, source, text)).execute(context.db)).rows;
+  const recentMatches = await listMatches(recentRows);
+  if (recentMatches.length === limit) return recentMatches;
+
+  // A prefix scan reads every index entry of its word, so common words are left to the outer filter.
+  const rareWords = sql`coalesce((
+    select string_agg(word, ' ') from split_search_words(${text}) as word
+    where not exists (select from ${recentRows} as recent where ${matchesText(context, sql`word`)} offset 0)
+  ), ${text})`;
+  return listMatches(selectMatchingRows(context, source, rareWords));
 }

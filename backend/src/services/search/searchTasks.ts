@@ -2,6 +2,7 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import { isAnyOf } from '../../db/expressions.js';
+import type { Caller } from '../../policies/members.js';
 import type { Matches, SearchQuery } from '../../schemas/search.js';
 import type { MemberContext } from '../context.js';
 import { isVisibleTo } from '../tasks/taskExpressions.js';
@@ -10,12 +11,19 @@ import { listNewestMatches, matchesText, selectMatchingRows } from './matchingRo
 const RECURRING_GROUPS = sql`(select * from task_search_groups where is_recurring)`;
 const ONE_OFF_GROUPS = sql`(select * from task_search_groups where not is_recurring)`;
 
-export const MAX_FILTER_ID_COUNT = 1000;
+export const MAX_SORTED_TASK_COUNT = 2000;
 
 /**
- * Selects the latest visible task of each group. A group has the visibility columns of its tasks, so
- * under the alias `tasks` a hidden group is skipped without reading them.
+ * Drops the groups without a visible task, without reading their tasks. A group has the visibility
+ * columns of its tasks, so `isVisibleTo` applies under the alias `tasks`.
  */
+function selectVisibleGroups(caller: Caller, groups: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`(
+    select * from ${groups} as tasks where ${isVisibleTo(caller)} or ${caller.id} = any(follower_ids)
+  )`;
+}
+
+/** Selects the latest visible task of each group. */
 function selectLatestTasks(
   { caller }: MemberContext,
   { text, limit }: SearchQuery,
@@ -25,17 +33,14 @@ function selectLatestTasks(
   return sql`
     select task.*
     from (
-      select id, ${groupOrder} as sort_key from ${groups} as tasks
-      where ${isVisibleTo(caller)} or ${caller.id} = any(follower_ids)
+      select id, ${groupOrder} as sort_key from ${selectVisibleGroups(caller, groups)} as visible
       order by sort_key desc
     ) as search_group, lateral (
       select id, title, status, assignee_id, asset_id, due_at, recurrence,
         not_done_reason is not null as is_not_done,
         get_search_excerpt(description, ${text}) as excerpt
-      from (
-        select * from tasks where search_group_id = search_group.id order by due_at desc offset 0
-      ) as tasks
-      where ${isVisibleTo(caller)}
+      from tasks
+      where search_group_id = search_group.id and ${isVisibleTo(caller)}
       order by due_at desc limit 1
     ) as task
     order by sort_key desc limit ${sql.lit(limit)}`;
@@ -61,25 +66,26 @@ export async function searchTasks(
 }
 
 /**
- * Returns a predicate on `tasks`. Few matches are fetched by id. Many matches are tested row by row,
- * so that a list can follow its own index and stop at its limit.
+ * Returns a predicate on `tasks`. Few matches are fetched and sorted. Many matches are tested row by
+ * row, so that a list can follow its own index and stop at its limit.
  */
 export async function buildTaskTextFilter(
   context: MemberContext,
   text: string,
 ): Promise<RawBuilder<boolean>> {
-  const { rows } = await sql<{ id: string }>`
+  const groups = sql`(
+    ${selectMatchingRows(context, RECURRING_GROUPS, text)}
+    union all ${selectMatchingRows(context, ONE_OFF_GROUPS, text)}
+  )`;
+  const { rows: tasks } = await sql<{ id: string }>`
     select task.id
-    from (
-      select id from ${selectMatchingRows(context, RECURRING_GROUPS, text)} as recurring
-      union all
-      select id from ${selectMatchingRows(context, ONE_OFF_GROUPS, text)} as one_off
-    ) as search_group, lateral (
+    from ${selectVisibleGroups(context.caller, groups)} as search_group, lateral (
       select id from tasks where search_group_id = search_group.id offset 0
     ) as task
-    limit ${sql.lit(MAX_FILTER_ID_COUNT + 1)}`.execute(context.db);
-  const taskIds = rows.map(({ id }) => id);
-  if (taskIds.length <= MAX_FILTER_ID_COUNT) return isAnyOf('tasks.id', taskIds);
+    limit ${sql.lit(MAX_SORTED_TASK_COUNT + 1)}`.execute(context.db);
+  if (tasks.length <= MAX_SORTED_TASK_COUNT) {
+    return isAnyOf('tasks.id', tasks.map((task) => task.id));
+  }
   return sql`(
     select ${matchesText(context, text)} from task_search_groups where id = tasks.search_group_id
   )`;

@@ -15,6 +15,7 @@ const DRAWER_SECTIONS: DrawerSection[] = [
     title: 'Work',
     appRoles: ['employee', 'manager', 'admin'],
     items: [
+      { label: 'Search', icon: 'search-outline', route: 'Search' },
       { label: 'All tasks', icon: 'albums-outline', route: 'AllTasks' },
       { label: 'SOPs', icon: 'footsteps-outline', route: 'SopLibrary' },
       { label: 'Assets', icon: 'cube-outline', route: 'Assets' },

@@ -84,7 +84,10 @@ export async function buildTaskTextFilter(
     ) as task
     limit ${sql.lit(MAX_SORTED_TASK_COUNT + 1)}`.execute(context.db);
   if (tasks.length <= MAX_SORTED_TASK_COUNT) {
-    return isAnyOf('tasks.id', tasks.map((task) => task.id));
+    return isAnyOf(
+      'tasks.id',
+      tasks.map((task) => task.id),
+    );
   }
   return sql`(
     select ${matchesText(context, text)} from task_search_groups where id = tasks.search_group_id

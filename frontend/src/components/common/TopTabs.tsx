@@ -25,6 +25,7 @@ export default function TopTabs<Value extends string | number>({
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.tabs}
       >
         {tabs.map((tab) => {
@@ -58,6 +59,7 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
   tab: {
     flexGrow: 1,
     minHeight: MIN_TARGET_SIZE,
+    minWidth: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,

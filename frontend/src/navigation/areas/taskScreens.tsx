@@ -1,12 +1,14 @@
-/** Routes of the task lists, the task editor and checklist templates. */
+/** Routes of search, the task lists, the task editor and checklist templates. */
 
 import ChecklistTemplateEditorScreen from '../../screens/checklists/ChecklistTemplateEditorScreen';
 import ChecklistTemplatesScreen from '../../screens/checklists/ChecklistTemplatesScreen';
+import SearchScreen from '../../screens/search/SearchScreen';
 import AllTasksScreen from '../../screens/tasks/AllTasksScreen';
 import TaskEditorScreen from '../../screens/tasks/TaskEditorScreen';
 import { RootStack } from '../RootStack';
 
 export type TaskParamList = {
+  Search: undefined;
   AllTasks: undefined;
   TaskEditor: { taskId?: string; assetId?: string } | undefined;
   ChecklistTemplates: undefined;
@@ -15,6 +17,7 @@ export type TaskParamList = {
 
 export const TASK_SCREENS = (
   <>
+    <RootStack.Screen name="Search" component={SearchScreen} />
     <RootStack.Screen name="AllTasks" component={AllTasksScreen} />
     <RootStack.Screen name="TaskEditor" component={TaskEditorScreen} />
     <RootStack.Screen name="ChecklistTemplates" component={ChecklistTemplatesScreen} />

@@ -62,12 +62,20 @@ export default function TasksScreen(): ReactElement {
         title="Tasks"
         subtitle={format(now, 'EEEE d MMMM')}
         actions={
-          <IconButton
-            variant="header"
-            icon="qr-code-outline"
-            label="Scan QR code"
-            onPress={() => navigation.navigate('Scanner')}
-          />
+          <>
+            <IconButton
+              variant="header"
+              icon="search"
+              label="Search"
+              onPress={() => navigation.navigate('Search')}
+            />
+            <IconButton
+              variant="header"
+              icon="qr-code-outline"
+              label="Scan QR code"
+              onPress={() => navigation.navigate('Scanner')}
+            />
+          </>
         }
       >
         <StatStrip

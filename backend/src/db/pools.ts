@@ -20,6 +20,8 @@ export function createPools(
     createPool(
       {
         connectionString: config.DATABASE_URL,
+        // JIT compilation takes longer than any of the statements that would trigger it.
+        options: '-c jit=off',
         keepAlive: true,
         keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
         ...options,

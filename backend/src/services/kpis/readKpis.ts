@@ -12,9 +12,10 @@ import type { MemberContext } from '../context.js';
 
 const CURSOR_SCHEMA = z.tuple([nameSchema, idSchema]);
 
-const HAS_TASKS = sql<boolean>`exists (
-  select from tasks where workspace_id = kpis.workspace_id and kpi_id = kpis.id
-)`;
+// `max` reads one index entry. For `exists`, the planner expects an early match and scans the table.
+const HAS_TASKS = sql<boolean>`(
+  select max(period_start) from tasks where workspace_id = kpis.workspace_id and kpi_id = kpis.id
+) is not null`;
 
 /** SQL: the start of the period of `kpis.period` that contains `date`. */
 export function selectKpiPeriodStart(date: string): RawBuilder<string> {

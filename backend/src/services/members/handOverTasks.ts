@@ -16,27 +16,23 @@ function lockMemberTasks(
   member: Caller,
   { isKpiTask }: { isKpiTask: boolean },
 ): Promise<LockedTask[]> {
+  const isMemberTask = sql<boolean>`workspace_id = ${member.workspaceId}
+    and ${member.id} in (assignee_id, creator_id) and (kpi_id is not null) = ${isKpiTask}`;
   return db
     .selectFrom('tasks')
     .selectAll()
     .select([FOLLOWER_IDS.as('followerIds'), sql.lit(false).as('isAssigneeManaged')])
     .where('workspaceId', '=', member.workspaceId)
-    .where('id', 'in', (eb) =>
-      eb
-        .selectFrom('tasks')
-        .select('id')
-        .where('workspaceId', '=', member.workspaceId)
-        .where(IS_UNFINISHED)
-        .union(
-          eb
-            .selectFrom('taskQueries')
-            .select('taskId as id')
-            .where('workspaceId', '=', member.workspaceId)
-            .where('status', '=', sql.lit('open')),
-        ),
+    .where(
+      sql<boolean>`id = any(array(
+        select id from tasks where ${isMemberTask} and ${IS_UNFINISHED}
+        union
+        select task_id from task_queries
+        where workspace_id = ${member.workspaceId} and status = 'open'
+          and (select true from tasks where ${isMemberTask} and id = task_id)
+      ))`,
     )
-    .where((eb) => eb.or({ assigneeId: member.id, creatorId: member.id }))
-    .where('kpiId', isKpiTask ? 'is not' : 'is', null)
+    .where(isMemberTask)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();

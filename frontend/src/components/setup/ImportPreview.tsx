@@ -21,6 +21,15 @@ interface ImportPreviewProps {
 
 type PreviewRow = ImportReport['errors'][number] | (ImportRow & { isDuplicate?: true });
 
+function listPreviewRows(report: ImportReport): PreviewRow[] {
+  if (report.errorCount > 0) return report.errors;
+  const duplicateRows = report.duplicateRows.map((row) => ({ ...row, isDuplicate: true as const }));
+  // The smaller group holds the exceptions, which are the rows worth checking.
+  return report.duplicateRowCount < report.newRowCount
+    ? [...duplicateRows, ...report.newRows]
+    : [...report.newRows, ...duplicateRows];
+}
+
 function renderRow({ item }: { item: PreviewRow }): ReactElement {
   if ('code' in item) {
     return (
@@ -86,13 +95,7 @@ export default function ImportPreview({ report }: ImportPreviewProps): ReactElem
     );
   }
 
-  const rows: PreviewRow[] =
-    report.errorCount > 0
-      ? report.errors
-      : [
-          ...report.newRows,
-          ...report.duplicateRows.map((row) => ({ ...row, isDuplicate: true as const })),
-        ];
+  const rows = listPreviewRows(report);
   return (
     <List
       data={rows}

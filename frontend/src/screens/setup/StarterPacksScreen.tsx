@@ -52,8 +52,7 @@ export default function StarterPacksScreen({
                 key={pack.id}
                 {...PACK_ICONS[pack.id]}
                 title={pack.name}
-                accessibilityLabel={`${pack.name}, ${pack.isAdded ? 'added' : pack.summary}`}
-                subtitle={pack.summary}
+                subtitle={pack.isAdded ? 'In your workspace' : pack.summary}
                 trailing={pack.isAdded ? <Badge label="Added" tone="success" /> : undefined}
                 onPress={() => navigation.navigate('StarterPack', { packId: pack.id })}
               >

@@ -12,7 +12,7 @@ import type { PrefetchContext } from '../sync/cache/ReferencePrefetcher';
 import { indexById } from '../utils/indexById';
 import { useApi } from './useApi';
 
-const ASSETS_KEY = ['assets'] as const;
+export const ASSETS_KEY = ['assets'] as const;
 
 function mergeAssets(cachedAssets: Asset[], changedAssets: Asset[]): Asset[] {
   if (changedAssets.length === 0) return cachedAssets;

@@ -1,4 +1,4 @@
--- Uploaded photos and voice notes. Rows are insert-only; the files are in the media store.
+-- Uploaded photos and voice notes. Their content never changes; the files are in the media store.
 
 create type media_type as enum ('image', 'audio');
 create type photo_source as enum ('camera', 'library');
@@ -13,6 +13,8 @@ create table media (
   source photo_source,
   created_by uuid not null,
   created_at timestamptz not null,
+  -- A repeated upload restarts the time for which unreferenced media is kept.
+  reuploaded_at timestamptz,
   primary key (workspace_id, key),
   foreign key (workspace_id, created_by) references members on delete cascade
 );

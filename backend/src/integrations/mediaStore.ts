@@ -1,6 +1,7 @@
 /** Media files on a volume that all server processes share, in one directory per workspace. */
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { ApiError } from '../errors.js';
@@ -11,11 +12,34 @@ export interface MediaFileId {
   variant: 'original' | 'thumbnail';
 }
 
+/** A variant of the media `key`, or a temporary file that a crash left. */
+export interface StoredFile {
+  key: string;
+  path: string;
+}
+
 export interface MediaStore {
   getPath(file: MediaFileId): string;
   /** Resolves once the whole file is on disk. A failure leaves no partial file. */
   writeFile(file: MediaFileId, content: Buffer): Promise<void>;
+  /** Yields one batch per subdirectory, and omits files that this store did not name. */
+  listFiles(workspaceId: string): AsyncIterable<StoredFile[]>;
+  deleteFileOlderThan(file: StoredFile, cutoffTime: Date): Promise<void>;
   deleteWorkspaceFiles(workspaceId: string): Promise<void>;
+}
+
+const FILE_NAME_PATTERN = /^([0-9a-f-]{36})\.(original|thumbnail)/;
+
+async function* listStoredFiles(workspaceDirectory: string): AsyncIterable<StoredFile[]> {
+  if (!existsSync(workspaceDirectory)) return;
+  for (const entry of await readdir(workspaceDirectory, { withFileTypes: true })) {
+    if (!entry.isDirectory()) continue;
+    const directory = path.join(workspaceDirectory, entry.name);
+    yield (await readdir(directory)).flatMap((fileName) => {
+      const key = FILE_NAME_PATTERN.exec(fileName)?.[1];
+      return key ? { key, path: path.join(directory, fileName) } : [];
+    });
+  }
 }
 
 async function syncDirectory(directory: string): Promise<void> {
@@ -32,6 +56,10 @@ export function createMediaStore(rootDirectory: string): MediaStore {
 
   return {
     getPath,
+    listFiles: (workspaceId) => listStoredFiles(path.resolve(rootDirectory, workspaceId)),
+    async deleteFileOlderThan(file, cutoffTime) {
+      if ((await stat(file.path)).mtime < cutoffTime) await rm(file.path);
+    },
     deleteWorkspaceFiles: (workspaceId) =>
       rm(path.resolve(rootDirectory, workspaceId), { recursive: true, force: true }),
     async writeFile(file, content) {

@@ -4,6 +4,7 @@ import { io } from 'socket.io-client';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { setConnectionsAllowed, terminateConnections } from '../../dev/databases.js';
+import { waitForBlockedStatement } from '../support/locks.js';
 import { connectTestSocket } from '../support/sockets.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace } from '../support/workspaces.js';
@@ -42,11 +43,7 @@ it('runs jobs again after an outage that interrupted one', async () => {
   });
   await lockHolder.query('begin; lock table phone_codes');
   await enqueueJob();
-  const waitingLocks = sql`
-    select from pg_stat_activity where datname = current_database() and wait_event = 'relation'`;
-  await expect
-    .poll(async () => (await waitingLocks.execute(server.db)).rows, POLL_OPTIONS)
-    .toHaveLength(1);
+  await waitForBlockedStatement(server.db);
 
   await runDuringOutage(() => waitForJobOutcome('failure'));
 

@@ -3,8 +3,9 @@ import type { Media, MediaUpload } from '../../schemas/media.js';
 import type { MemberContext } from '../context.js';
 import { generateResourceId } from '../idempotency.js';
 import { runTransaction } from '../transaction.js';
+import { lockMediaKey } from './lockMediaKey.js';
 import { processMedia } from './processMedia.js';
-import { findMedia, getReferencedMedia } from './readMedia.js';
+import { getReferencedMedia } from './readMedia.js';
 
 export async function uploadMedia(
   context: MemberContext,
@@ -13,13 +14,18 @@ export async function uploadMedia(
 ): Promise<Media> {
   const { caller, clock, mediaStore } = context;
   const { mediaKey: key = generateResourceId(context), source = null } = input;
-  const existingMedia = await findMedia(context, key);
-  if (existingMedia) return existingMedia;
+  const id = { workspaceId: caller.workspaceId, key };
+  const { numUpdatedRows } = await context.db
+    .updateTable('media')
+    .set({ reuploadedAt: clock.now() })
+    .where((eb) => eb.and(id))
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0n) return getReferencedMedia(context, key);
 
   const { original, thumbnail, ...properties } = await processMedia(content);
-  const id = { workspaceId: caller.workspaceId, key };
   await runTransaction(context, async ({ db }) => {
-    // The uncommitted row blocks a concurrent upload of the same key until the files are on disk.
+    // The lock also blocks a concurrent upload of the same key until the files are on disk.
+    await lockMediaKey(db, key);
     const insertedRow = await db
       .insertInto('media')
       .values({

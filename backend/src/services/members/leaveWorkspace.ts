@@ -38,6 +38,7 @@ async function deleteWorkspace(
     );
   }
   await db.deleteFrom('workspaces').where('id', '=', workspace.id).execute();
+  await db.insertInto('deletedWorkspaces').values({ id: workspace.id }).execute();
   disconnectAfterCommit(
     transaction,
     await db

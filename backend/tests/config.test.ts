@@ -1,6 +1,8 @@
+import { readFile } from 'node:fs/promises';
+
 import { describe, expect, it } from 'vitest';
 
-import { parseConfig } from '../src/config.js';
+import { environmentSchema, parseConfig } from '../src/config.js';
 
 describe('parseConfig', () => {
   it.each(['DATABASE_URL', 'SESSION_SECRET', 'MEDIA_DIRECTORY'])(
@@ -30,4 +32,9 @@ describe('parseConfig', () => {
       }),
     ).toThrow('SESSION_SECRET');
   });
+});
+
+it.each(['../.env.example', '../../docs/DEPLOYMENT.md'])('lists every setting in %s', async (path) => {
+  const words = (await readFile(new URL(path, import.meta.url), 'utf8')).split(/\W+/);
+  expect(Object.keys(environmentSchema.shape).filter((name) => !words.includes(name))).toEqual([]);
 });

@@ -29,7 +29,6 @@ export async function createDeployment() {
   setMaxListeners(0, teardownController.signal);
   afterAll(async () => {
     teardownController.abort();
-    webhooks.stop();
     await db.destroy();
     await dropDatabase(databaseUrl);
     await rm(directory, { recursive: true, force: true });

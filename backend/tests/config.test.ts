@@ -34,7 +34,12 @@ describe('parseConfig', () => {
   });
 });
 
-it.each(['../.env.example', '../../docs/DEPLOYMENT.md'])('lists every setting in %s', async (path) => {
-  const words = (await readFile(new URL(path, import.meta.url), 'utf8')).split(/\W+/);
-  expect(Object.keys(environmentSchema.shape).filter((name) => !words.includes(name))).toEqual([]);
-});
+it.each(['../.env.example', '../../docs/DEPLOYMENT.md'])(
+  'lists every setting in %s',
+  async (path) => {
+    const words = (await readFile(new URL(path, import.meta.url), 'utf8')).split(/\W+/);
+    expect(Object.keys(environmentSchema.shape).filter((name) => !words.includes(name))).toEqual(
+      [],
+    );
+  },
+);

@@ -127,7 +127,9 @@ describe('keeps', () => {
     await lockMediaKey(upload, key);
     await sql`
       insert into media (workspace_id, key, type, content_type, byte_count, created_by, created_at)
-      values (${admin.workspaceId}, ${key}, 'audio', 'audio/mp4', 7, ${admin.id}, now())`.execute(upload);
+      values (${admin.workspaceId}, ${key}, 'audio', 'audio/mp4', 7, ${admin.id}, now())`.execute(
+      upload,
+    );
 
     const cleanup = runCleanupAfterDays(31);
     await waitForBlockedStatement(server.db);

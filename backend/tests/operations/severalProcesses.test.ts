@@ -27,7 +27,11 @@ const [first, second] = await Promise.all([
   deployment.startProcess(ENVIRONMENT),
 ]);
 const { admin, employee } = await deployment.createWorkspace(first);
-const taskInput = { title: 'Forklift check', assigneeId: employee.id, dueAt: addDays(new Date(), 1) };
+const taskInput = {
+  title: 'Forklift check',
+  assigneeId: employee.id,
+  dueAt: addDays(new Date(), 1),
+};
 
 async function createTask(fields: object = {}) {
   const request = createClient(first, admin).post('/tasks');
@@ -48,7 +52,9 @@ it('applies each migration once when both start on an empty database', async () 
 });
 
 it('serves metrics on METRICS_PORT only', async () => {
-  await supertest(first.metricsUrl).get('/metrics').expect(200, /process_cpu_seconds_total/);
+  await supertest(first.metricsUrl)
+    .get('/metrics')
+    .expect(200, /process_cpu_seconds_total/);
   await supertest(first.url).get('/metrics').expect(404);
 });
 
@@ -92,7 +98,10 @@ it('runs each queued job once', async () => {
     const scheduledRuns = await sql`
       select from graphile_worker._private_known_crontabs
       where identifier = ${name} and last_execution is not null`.execute(db);
-    return { runCount: runCount - scheduledRuns.rows.length, pendingCount: pendingJobs.rows.length };
+    return {
+      runCount: runCount - scheduledRuns.rows.length,
+      pendingCount: pendingJobs.rows.length,
+    };
   }
   await expect
     .poll(countRunsAndPendingJobs, POLL_OPTIONS)
@@ -104,7 +113,10 @@ it('sends each push once', async () => {
   await createClient(second, employee).put('/me/push-token').send(pushToken).expect(204);
   const tasks = await Promise.all(Array.from({ length: 20 }, () => createTask()));
 
-  const pendingPushes = db.selectFrom('notifications').select('id').where('pushDueAt', 'is not', null);
+  const pendingPushes = db
+    .selectFrom('notifications')
+    .select('id')
+    .where('pushDueAt', 'is not', null);
   await expect.poll(() => pendingPushes.execute(), POLL_OPTIONS).toEqual([]);
 
   for (const { id } of tasks) {
@@ -128,7 +140,9 @@ it('ends the requests and the socket of a member whom the other process removed'
   const workspace = await deployment.createWorkspace(second);
   const { socket } = await connectTestSocket(second.url, workspace.employee.token);
 
-  await createClient(first, workspace.admin).delete(`/members/${workspace.employee.id}`).expect(204);
+  await createClient(first, workspace.admin)
+    .delete(`/members/${workspace.employee.id}`)
+    .expect(204);
 
   const response = await createClient(second, workspace.employee).get('/tasks').expect(403);
   expect(response.body.error.code).toBe('MEMBER_REMOVED');
@@ -137,14 +151,15 @@ it('ends the requests and the socket of a member whom the other process removed'
 
 it('on SIGTERM fails readiness, finishes a write in flight, relays it and exits with 0', async () => {
   const { events } = await connectTestSocket(second.url, employee.token);
-  const write = await startPartialPost(`${first.url}/tasks`, admin.token, JSON.stringify(taskInput));
+  const write = await startPartialPost(
+    `${first.url}/tasks`,
+    admin.token,
+    JSON.stringify(taskInput),
+  );
   const getReadinessErrorCode = () =>
     supertest(first.url)
       .get('/ready')
-      .then(
-        (response) => response.body.error?.code,
-        String,
-      );
+      .then((response) => response.body.error?.code, String);
 
   const exitCode = first.stop('SIGTERM');
   await expect.poll(getReadinessErrorCode, POLL_OPTIONS).toBe('SHUTTING_DOWN');

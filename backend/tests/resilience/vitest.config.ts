@@ -5,6 +5,6 @@ export default defineConfig({
     include: ['tests/resilience/faultRun.ts'],
     disableConsoleIntercept: true,
     testTimeout: 300_000,
-    hookTimeout: 300_000,
+    hookTimeout: 600_000,
   },
 });

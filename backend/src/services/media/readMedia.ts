@@ -4,7 +4,7 @@ import type { MediaFileId } from '../../integrations/mediaStore.js';
 import type { Media } from '../../schemas/media.js';
 import type { MemberContext } from '../context.js';
 
-export function findMedia(
+function findMedia(
   { db, caller }: MemberContext,
   key: string,
 ): Promise<(Media & { contentType: string }) | undefined> {

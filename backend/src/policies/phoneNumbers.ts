@@ -1,4 +1,4 @@
-/** Converts every spelling of a phone number to one E.164 string. */
+/** Converts every spelling of a phone number to one E.164 string, and formats it for display. */
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 
 import { createFieldError } from '../errors.js';
@@ -17,4 +17,9 @@ export function normalizePhone(field: string, text: string, region?: string): st
     );
   }
   return phoneNumber.number;
+}
+
+/** Groups the digits of an E.164 number, as in +1 202 555 0101. */
+export function formatPhone(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 }

@@ -1,7 +1,7 @@
 /** Schemas of the signed-in account. */
 import { z } from 'zod';
 
-import { passwordSchema } from './auth.js';
+import { formattedPhoneSchema, passwordSchema } from './auth.js';
 import { nameSchema } from './common.js';
 import { memberSchema } from './members.js';
 import { workspaceSchema } from './workspaces.js';
@@ -12,6 +12,7 @@ const accountSchema = z
   .object({
     id: z.string(),
     phone: z.string().nullable(),
+    formattedPhone: formattedPhoneSchema.nullable(),
     email: z.string().nullable(),
     hasPassword: z.boolean(),
   })

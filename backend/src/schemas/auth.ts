@@ -8,6 +8,10 @@ export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.emai
 /** As typed. `normalizePhone` converts it to E.164. */
 export const phoneSchema = createTextSchema(1, 40);
 
+export const formattedPhoneSchema = z
+  .string()
+  .meta({ description: '`phone` with its digits grouped, for display.' });
+
 export const regionSchema = z
   .string()
   .length(2)
@@ -26,7 +30,10 @@ export const phoneInputSchema = z
   .meta({ id: 'PhoneInput' });
 
 export const sentCodeSchema = z
-  .object({ phone: z.string().meta({ description: 'The recipient, in E.164 format.' }) })
+  .object({
+    phone: z.string().meta({ description: 'The recipient, in E.164 format.' }),
+    formattedPhone: formattedPhoneSchema,
+  })
   .meta({ id: 'SentCode' });
 
 export const phoneCodeInputSchema = phoneInputSchema
@@ -75,5 +82,6 @@ export type EmailLinkQuery = z.output<typeof emailLinkQuerySchema>;
 export type PasswordSignInInput = z.output<typeof passwordSignInSchema>;
 export type AuthMethods = z.output<typeof authMethodsSchema>;
 export type SessionToken = z.output<typeof sessionTokenSchema>;
+export type SentCode = z.output<typeof sentCodeSchema>;
 export type PhoneInput = z.output<typeof phoneInputSchema>;
 export type PhoneCodeInput = z.output<typeof phoneCodeInputSchema>;

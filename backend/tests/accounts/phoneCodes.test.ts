@@ -43,6 +43,13 @@ describe('phone numbers', () => {
     expect((await signInByPhone(server, phone, region)).account).toEqual(account);
   });
 
+  it('returns the recipient in E.164 and display format', async () => {
+    expect((await sendCode('202-555-0142', 'US')).body).toEqual({
+      phone: '+12025550142',
+      formattedPhone: '+1 202 555 0142',
+    });
+  });
+
   it.each(['12', '07700 900999', '+44 7700 900999 ext 2', '+1 800 FLOWERS'])(
     'returns INVALID_PHONE for %j without a region',
     async (phone) => {

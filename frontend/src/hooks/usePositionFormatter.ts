@@ -15,6 +15,6 @@ export function usePositionFormatter(): (position: Position) => string {
       ? jobRoles && indexById(jobRoles).get(jobRoleId)?.name
       : 'No job role';
     const managerText = managerId && `Reports to ${getMemberName(managerId)}`;
-    return [jobRoleText, managerText].filter(Boolean).join(' · ');
+    return [jobRoleText, managerText].filter(Boolean).join('\n');
   };
 }

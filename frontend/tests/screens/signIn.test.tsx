@@ -1,10 +1,15 @@
 /** The sign-in methods and their failures, against the real server. */
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { Linking } from 'react-native';
 
 import * as authService from '../../src/services/authService';
-import { generateEmail, requestPhoneCode } from '../support/accountFlows';
+import {
+  generateEmail,
+  openProfile,
+  requestPhoneCode,
+  verifyNewPhone,
+} from '../support/accountFlows';
 import { fillField, pressButton, pressControl } from '../support/interactions';
 import { renderApp, restartApp, signInAs } from '../support/renderApp';
 import { getApiUrl, readEmailLink } from '../support/server/testServer';
@@ -27,6 +32,10 @@ async function readDeepLink(email: string) {
   return /stepwell:[^"]+/.exec(page)![0];
 }
 
+function formatUsPhone(phone: string) {
+  return phone.replace(/(\d{3})(\d{3})(\d{4})$/, ' $1 $2 $3');
+}
+
 function openDeepLink(url: string) {
   const [, handleUrl] = jest.mocked(Linking).addEventListener.mock.lastCall!;
   act(() => {
@@ -44,7 +53,7 @@ describe('phone', () => {
     await fillField('Phone number', phone.slice(2));
     await pressButton('Send code');
 
-    expect(await screen.findByText(phone)).toBeOnTheScreen();
+    expect(await screen.findByText(formatUsPhone(phone))).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Send a new code in \d+ s$/ })).toBeDisabled();
   });
 
@@ -154,6 +163,42 @@ describe('email', () => {
     await pressButton('Sign in');
 
     expect(await screen.findByText(`Signed in with ${email}`)).toBeOnTheScreen();
+  });
+});
+
+describe('a member who joined with an email address', () => {
+  async function joinByEmail() {
+    const email = generateEmail();
+    const { admin } = await createTestWorkspace();
+    await renderApp();
+    await requestSignInLink(email);
+    openDeepLink(await readDeepLink(email));
+    await fillField('Invite code', (await admin.api.post('/invites', {})).data.code);
+    await pressButton('Join');
+    await screen.findByText('No tasks yet');
+    return { admin, email };
+  }
+
+  it('adds a phone number in Profile', async () => {
+    const phone = generatePhone();
+    await joinByEmail();
+    await openProfile();
+    await pressButton('Add phone number');
+    await verifyNewPhone(phone);
+
+    await screen.findByRole('button', { name: 'Leave workspace' });
+    expect(screen.getByText(formatUsPhone(phone))).toBeOnTheScreen();
+  });
+
+  it('opens the password form from a reset link on a cold start', async () => {
+    const { admin, email } = await joinByEmail();
+    await admin.api.post('/auth/email/start', { email, action: 'reset-password' });
+    await waitFor(async () => expect(await readEmailLink(email)).toContain('reset-password'));
+
+    jest.mocked(Linking).getInitialURL.mockResolvedValueOnce(await readDeepLink(email));
+    await renderApp();
+
+    expect(await screen.findByLabelText('New password')).toBeOnTheScreen();
   });
 });
 

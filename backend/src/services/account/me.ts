@@ -1,4 +1,5 @@
 /** Reads the signed-in account with its member and workspace, and renames the member. */
+import { formatPhone } from '../../policies/phoneNumbers.js';
 import type { Me } from '../../schemas/account.js';
 import type { AccountContext, MemberContext } from '../context.js';
 import { getMember } from '../members/directory.js';
@@ -8,8 +9,9 @@ import { getAccount } from './accounts.js';
 export async function getMe(context: AccountContext): Promise<Me> {
   const { db, caller } = context;
   const { id, phone, email, passwordHash } = await getAccount(context);
+  const formattedPhone = phone && formatPhone(phone);
   return {
-    account: { id, phone, email, hasPassword: passwordHash !== null },
+    account: { id, phone, formattedPhone, email, hasPassword: passwordHash !== null },
     member: caller && (await getMember({ ...context, caller }, caller.id)),
     workspace: caller && (await getWorkspace(db, caller.workspaceId)),
   };

@@ -4,8 +4,8 @@ import { randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { ApiError } from '../../errors.js';
-import { normalizePhone } from '../../policies/phoneNumbers.js';
-import type { PhoneCodeInput, PhoneInput, SessionToken } from '../../schemas/auth.js';
+import { formatPhone, normalizePhone } from '../../policies/phoneNumbers.js';
+import type { PhoneCodeInput, PhoneInput, SentCode, SessionToken } from '../../schemas/auth.js';
 import { upsertAccount } from '../account/accounts.js';
 import type { Dependencies } from '../context.js';
 import { hashSecret } from './hashSecret.js';
@@ -20,7 +20,7 @@ const MAX_ATTEMPTS_PER_CODE = 6;
 export async function sendPhoneCode(
   dependencies: Dependencies,
   input: PhoneInput,
-): Promise<{ phone: string }> {
+): Promise<SentCode> {
   const { db, clock, config, integrations } = dependencies;
   const { smsSender } = integrations;
   if (!smsSender) throw createMethodDisabledError('phone');
@@ -42,7 +42,7 @@ export async function sendPhoneCode(
     .values({ phone, ...values })
     .onConflict((conflict) => conflict.column('phone').doUpdateSet(values))
     .execute();
-  return { phone };
+  return { phone, formattedPhone: formatPhone(phone) };
 }
 
 /** Returns the verified number in E.164 format. Call it outside a transaction: failures must commit. */

@@ -2,7 +2,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { PhoneCodeInput } from '../../api';
+import type { PhoneCodeInput, SentCode } from '../../api';
 import { useCountdown } from '../../hooks/useCountdown';
 import type { Mutation } from '../../hooks/useSessionMutation';
 import { useSendPhoneCode } from '../../hooks/useSignIn';
@@ -10,12 +10,13 @@ import { getErrorMessage } from '../../services/errorMessages';
 import { SPACING, TYPOGRAPHY } from '../../styles/tokens';
 import { normalizeDigits } from '../../utils/decimal';
 import AppText from '../common/AppText';
+import Column from '../common/Column';
 import TextField from '../common/TextField';
 import CountdownButton from './CountdownButton';
 import ResendButton from './ResendButton';
 
 interface PhoneCodeFormProps {
-  phone: string;
+  sentCode: SentCode;
   verifyMutation: Mutation<PhoneCodeInput>;
   onVerified?: () => void;
 }
@@ -23,7 +24,7 @@ interface PhoneCodeFormProps {
 const CODE_LENGTH = 6;
 
 export default function PhoneCodeForm({
-  phone,
+  sentCode: { phone, formattedPhone },
   verifyMutation,
   onVerified,
 }: PhoneCodeFormProps): ReactElement {
@@ -48,15 +49,13 @@ export default function PhoneCodeForm({
 
   return (
     <>
-      <AppText variant="bodyLarge" tone="secondary">
-        We sent a text message to{' '}
-        <AppText variant="bodyLarge" weight="600">
-          {phone}
-        </AppText>
-        . The code works for 10 minutes.
-      </AppText>
+      <Column gap="xs">
+        <AppText tone="secondary">We sent a text message to</AppText>
+        <AppText variant="heading">{formattedPhone}</AppText>
+      </Column>
       <TextField
         label="6-digit code"
+        hint="The code works for 10 minutes."
         value={code}
         onChangeText={handleChangeText}
         error={verifyMutation.error ? getErrorMessage(verifyMutation.error) : undefined}

@@ -1,31 +1,32 @@
 /** Asks for a country and phone number, and sends a code to it. */
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import * as v from 'valibot';
 
+import type { SentCode } from '../../api';
 import { useDevice } from '../../context/DeviceContext';
 import { useSendPhoneCode } from '../../hooks/useSignIn';
 import { getFieldErrorMessage } from '../../services/errorMessages';
 import { PHONE_SCHEMA } from '../../utils/accountValidation';
 import ErrorBanner from '../common/ErrorBanner';
 import { createValidationOptions, useAppForm } from '../forms/useAppForm';
-import { COUNTRY_OPTIONS, DEFAULT_REGION } from './countryOptions';
+import { DEFAULT_REGION, listCountryOptions } from './countryOptions';
 import { PHONE_INPUT_PROPS } from './inputProps';
 
 interface PhoneNumberFormProps {
-  /** `phone` is in E.164 format. */
-  onCodeSent: (phone: string) => void;
+  onCodeSent: (sentCode: SentCode) => void;
 }
 
 const SCHEMA = v.object({ region: v.string(), phone: PHONE_SCHEMA });
 
 export default function PhoneNumberForm({ onCodeSent }: PhoneNumberFormProps): ReactElement {
-  const { getLocale } = useDevice();
+  const deviceRegion = useDevice().getLocale().regionCode ?? DEFAULT_REGION;
+  const countryOptions = useMemo(() => listCountryOptions(deviceRegion), [deviceRegion]);
   const sendMutation = useSendPhoneCode();
   const form = useAppForm({
-    defaultValues: { region: getLocale().regionCode ?? DEFAULT_REGION, phone: '' },
+    defaultValues: { region: deviceRegion, phone: '' },
     ...createValidationOptions(SCHEMA),
     onSubmit: ({ value }) =>
-      sendMutation.mutate(value, { onSuccess: ({ phone }) => onCodeSent(phone) }),
+      sendMutation.mutate(value, { onSuccess: (sentCode) => onCodeSent(sentCode) }),
   });
   const phoneError = getFieldErrorMessage(sendMutation.error, 'phone');
 
@@ -33,7 +34,7 @@ export default function PhoneNumberForm({ onCodeSent }: PhoneNumberFormProps): R
     <>
       <form.AppField name="region">
         {(field) => (
-          <field.SelectField label="Country" icon="globe-outline" options={COUNTRY_OPTIONS} />
+          <field.SelectField label="Country" icon="globe-outline" options={countryOptions} />
         )}
       </form.AppField>
       <form.AppField name="phone">

@@ -15,7 +15,7 @@ export default function SignInHeader(): ReactElement {
         Stepwell
       </AppText>
       <AppText tone="secondary" align="center">
-        Your tasks, checklists and results, with or without signal.
+        Your tasks, checklists and results,{'\n'}with or without signal.
       </AppText>
     </Column>
   );

@@ -32,7 +32,7 @@ export default function SignInMethods({ methods }: SignInMethodsProps): ReactEle
   return (
     <>
       {methods.phone && (
-        <PhoneNumberForm onCodeSent={(phone) => navigation.navigate('PhoneCode', { phone })} />
+        <PhoneNumberForm onCodeSent={(sentCode) => navigation.navigate('PhoneCode', sentCode)} />
       )}
       {methods.phone && hasOtherMethods && (
         <AppText tone="secondary" align="center">

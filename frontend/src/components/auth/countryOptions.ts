@@ -10,6 +10,14 @@ function formatCallingCode(prefixes: number[]): string {
   return `+${String(prefixes.at(-1)).replace(/^(1|47|599)\d+$/, '$1')}`;
 }
 
-export const COUNTRY_OPTIONS: SelectOption[] = getCountryDataList()
-  .map(({ iso2, name, phone }) => ({ value: iso2, label: `${name} (${formatCallingCode(phone)})` }))
-  .sort((a, b) => (a.label < b.label ? -1 : 1));
+/** `firstRegion`, then the other countries by name. */
+export function listCountryOptions(firstRegion: string): SelectOption[] {
+  const getSortKey = ({ value, label }: SelectOption): string =>
+    value === firstRegion ? '' : label;
+  return getCountryDataList()
+    .map(({ iso2, name, phone }) => ({
+      value: iso2,
+      label: `${name} (${formatCallingCode(phone)})`,
+    }))
+    .sort((a, b) => (getSortKey(a) < getSortKey(b) ? -1 : 1));
+}

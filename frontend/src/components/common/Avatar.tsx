@@ -19,6 +19,7 @@ const TEXT_VARIANTS = { small: 'caption', medium: 'title', large: 'display' } as
 function getInitials(name: string): string {
   const words = name.trim().split(/\s+/).slice(0, 2);
   return words
+    .filter((word, index) => index === 0 || !/^\d/.test(word))
     .map(([firstCharacter]) => firstCharacter)
     .join('')
     .toUpperCase();

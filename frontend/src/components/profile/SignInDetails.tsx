@@ -9,7 +9,7 @@ import SettingsRow from '../common/SettingsRow';
 
 export default function SignInDetails(): ReactElement {
   const navigation = useAppNavigation();
-  const { phone, email, hasPassword } = useCurrentAccount();
+  const { formattedPhone: phone, email, hasPassword } = useCurrentAccount();
   const { data: methods } = useAuthMethods();
 
   return (

@@ -2,6 +2,7 @@
 
 import type { ReactElement } from 'react';
 
+import type { SentCode } from '../../api';
 import CreateWorkspaceScreen from '../../screens/auth/CreateWorkspaceScreen';
 import EmailLinkScreen from '../../screens/auth/EmailLinkScreen';
 import EmailSentScreen from '../../screens/auth/EmailSentScreen';
@@ -16,7 +17,7 @@ import { RootStack } from '../RootStack';
 
 export type AuthParamList = {
   SignIn: undefined;
-  PhoneCode: { phone: string };
+  PhoneCode: SentCode;
   PasswordSignIn: { email: string };
   JoinWorkspace: undefined;
   CreateWorkspace: undefined;

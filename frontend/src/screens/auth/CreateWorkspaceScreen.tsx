@@ -22,11 +22,11 @@ const SCHEMA = v.object({
 
 export default function CreateWorkspaceScreen(): ReactElement {
   const { regionCode, timeZone } = useDevice().getLocale();
-  const { phone, email } = useCurrentAccount();
+  const { formattedPhone, email } = useCurrentAccount();
   const createMutation = useCreateWorkspace();
   const form = useAppForm({
     defaultValues: {
-      contact: { name: '', contactEmail: email ?? '', contactPhone: phone ?? '' },
+      contact: { name: '', contactEmail: email ?? '', contactPhone: formattedPhone ?? '' },
       displayName: '',
     },
     ...createValidationOptions(SCHEMA),

@@ -30,7 +30,7 @@ const SCHEMA = v.object({
 export default function JoinWorkspaceScreen({
   navigation,
 }: ScreenProps<'JoinWorkspace'>): ReactElement {
-  const { phone, email } = useCurrentAccount();
+  const { formattedPhone, email } = useCurrentAccount();
   const joinMutation = useJoinWorkspace();
   const form = useAppForm({
     defaultValues: { code: '', displayName: '' },
@@ -43,7 +43,7 @@ export default function JoinWorkspaceScreen({
     <Screen>
       <ScreenHeader
         title="Join workspace"
-        subtitle={`Signed in with ${phone ?? email ?? 'Google'}`}
+        subtitle={`Signed in with ${formattedPhone ?? email ?? 'Google'}`}
       />
       <FormContent>
         <form.AppField name="code">
@@ -68,7 +68,7 @@ export default function JoinWorkspaceScreen({
         <SettingsGroup title="No invite?">
           <SettingsRow
             title="Create workspace"
-            subtitle="Set up Stepwell for your company, as its Admin"
+            subtitle="Set up Stepwell for your company"
             icon="business-outline"
             onPress={() => navigation.navigate('CreateWorkspace')}
           />

@@ -14,7 +14,7 @@ export default function PhoneCodeScreen({ route }: ScreenProps<'PhoneCode'>): Re
     <Screen>
       <ScreenHeader title="Enter your code" />
       <FormContent>
-        <PhoneCodeForm phone={route.params.phone} verifyMutation={signInMutation} />
+        <PhoneCodeForm sentCode={route.params} verifyMutation={signInMutation} />
       </FormContent>
     </Screen>
   );

@@ -1,6 +1,7 @@
 /** Verifies a phone number and adds it to the account. */
 import { useState, type ReactElement } from 'react';
 
+import type { SentCode } from '../../api';
 import PhoneCodeForm from '../../components/auth/PhoneCodeForm';
 import PhoneNumberForm from '../../components/auth/PhoneNumberForm';
 import FormContent from '../../components/common/FormContent';
@@ -11,7 +12,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { showToast } from '../../utils/toast';
 
 export default function AddPhoneScreen({ navigation }: ScreenProps<'AddPhone'>): ReactElement {
-  const [phone, setPhone] = useState<string | null>(null);
+  const [sentCode, setSentCode] = useState<SentCode | null>(null);
   const addMutation = useAddPhone();
 
   function handleVerified(): void {
@@ -23,10 +24,14 @@ export default function AddPhoneScreen({ navigation }: ScreenProps<'AddPhone'>):
     <Screen>
       <ScreenHeader title="Add phone number" />
       <FormContent>
-        {phone === null ? (
-          <PhoneNumberForm onCodeSent={setPhone} />
+        {sentCode === null ? (
+          <PhoneNumberForm onCodeSent={setSentCode} />
         ) : (
-          <PhoneCodeForm phone={phone} verifyMutation={addMutation} onVerified={handleVerified} />
+          <PhoneCodeForm
+            sentCode={sentCode}
+            verifyMutation={addMutation}
+            onVerified={handleVerified}
+          />
         )}
       </FormContent>
     </Screen>

@@ -24,7 +24,7 @@ const SCHEMA = v.object({
 export default function SetPasswordScreen({
   navigation,
 }: ScreenProps<'SetPassword'>): ReactElement {
-  const { email } = useCurrentAccount();
+  const { email, hasPassword } = useCurrentAccount();
   const saveMutation = useSetPassword();
   const form = useAppForm({
     defaultValues: { password: '' },
@@ -39,7 +39,10 @@ export default function SetPasswordScreen({
 
   return (
     <Screen>
-      <ScreenHeader title="Set password" subtitle={email ?? undefined} />
+      <ScreenHeader
+        title={hasPassword ? 'Change password' : 'Set password'}
+        subtitle={email ?? undefined}
+      />
       <FormContent>
         <form.AppField name="password">
           {() => (

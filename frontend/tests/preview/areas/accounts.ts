@@ -72,6 +72,9 @@ export default async function captureAccounts(preview: Preview) {
   await preview.pressButton('Open menu');
   await preview.pressButton(/^Profile,/);
   await preview.saveScreenshots('profile');
+  await preview.pressButton(/^Change name,/);
+  await preview.saveScreenshots('name');
+  await preview.pressButton('Close');
   await preview.pressButton('Change password');
   await preview.saveScreenshots('set-password');
 }

@@ -62,6 +62,18 @@ describe('Profile', () => {
 });
 
 describe('Admin area', () => {
+  it('leads to job roles, KPIs, templates, assets and the playbook', async () => {
+    await signInAs((await createTestWorkspace()).admin);
+    await pressButton('Open menu');
+    await pressButton('Admin area');
+
+    for (const title of ['Job roles', 'KPIs', 'Checklist templates', 'Assets', 'Playbook']) {
+      await pressButton(new RegExp(`^${title}`));
+      expect(await screen.findByRole('header', { name: title })).toBeOnTheScreen();
+      await pressButton('Back');
+    }
+  });
+
   it("changes a searched member's app role", async () => {
     const { admin, employee } = await createTestWorkspace();
     await signInAs(admin);

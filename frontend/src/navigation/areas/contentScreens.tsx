@@ -3,6 +3,7 @@
 import PlaybookEditorScreen from '../../screens/playbook/PlaybookEditorScreen';
 import PlaybookOutlineScreen from '../../screens/playbook/PlaybookOutlineScreen';
 import PlaybookPageScreen from '../../screens/playbook/PlaybookPageScreen';
+import PlaybookScreen from '../../screens/playbook/PlaybookScreen';
 import JobRoleEditorScreen from '../../screens/roles/JobRoleEditorScreen';
 import JobRolesScreen from '../../screens/roles/JobRolesScreen';
 import SopAcknowledgementsScreen from '../../screens/sops/SopAcknowledgementsScreen';
@@ -23,6 +24,7 @@ export type ContentParamList = {
   SopRun: { sopId: string; taskId?: string };
   SopVersions: { sopId: string };
   SopAcknowledgements: { sopId: string };
+  PlaybookPages: undefined;
   PlaybookPage: { pageId: string };
   PlaybookEditor: { pageId?: string } | undefined;
   PlaybookOutline: undefined;
@@ -38,6 +40,7 @@ export const CONTENT_SCREENS = (
     <RootStack.Screen name="SopRun" component={SopRunScreen} />
     <RootStack.Screen name="SopVersions" component={SopVersionsScreen} />
     <RootStack.Screen name="SopAcknowledgements" component={SopAcknowledgementsScreen} />
+    <RootStack.Screen name="PlaybookPages" component={PlaybookScreen} />
     <RootStack.Screen name="PlaybookPage" component={PlaybookPageScreen} />
     <RootStack.Screen name="PlaybookEditor" component={PlaybookEditorScreen} />
     <RootStack.Screen name="PlaybookOutline" component={PlaybookOutlineScreen} />

@@ -60,7 +60,7 @@ export const ADMIN_MENU: AdminMenuGroup[] = [
         title: 'Playbook pages',
         subtitle: 'Write and order the company playbook',
         icon: 'book-outline',
-        route: 'PlaybookOutline',
+        route: 'PlaybookPages',
       },
       {
         title: 'Starter packs',

@@ -1,5 +1,6 @@
-/** The Playbook tab: every page under its section. */
+/** Every playbook page under its section. It is a tab, and also opens from the Admin area. */
 
+import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
@@ -36,6 +37,7 @@ function listRows(pages: PlaybookPageSummary[], searchText: string): PlaybookRow
 
 export default function PlaybookScreen(): ReactElement {
   const navigation = useAppNavigation();
+  const isTab = useRoute().name !== 'PlaybookPages';
   const pagesQuery = usePlaybookPages();
   const canEdit = useCurrentMember().appRole === 'admin';
   const [searchText, setSearchText] = useState('');
@@ -72,7 +74,7 @@ export default function PlaybookScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader
-        variant="tab"
+        variant={isTab ? 'tab' : 'stack'}
         title="Playbook"
         actions={
           canEdit &&

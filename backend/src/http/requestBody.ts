@@ -22,6 +22,11 @@ export async function readJsonBody(request: Request, response: Response): Promis
     }
     throw new ApiError('MALFORMED_REQUEST', 'request body is not a valid JSON object');
   }
+  // The parser skips a request whose connection has closed. Handled as an empty body, that request
+  // would claim its Idempotency-Key, and the retry would be ignored. `is` is null without a body.
+  if (request.body === undefined && request.is('*/*') !== null) {
+    throw new ApiError('MALFORMED_REQUEST', 'connection closed before the request body was read');
+  }
 }
 
 /** Returns the part named `file`, and leaves the text fields in `request.body`. */

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import type { SetupProgress } from '../../api';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetupProgress } from '../../hooks/useSetup';
-import type { MenuRouteName } from '../../navigation/types';
+import type { MenuRouteName, RootStackParamList } from '../../navigation/types';
 import { isConnectionError } from '../../services/ApiError';
 import ErrorBanner from '../common/ErrorBanner';
 import type { IconName } from '../common/Icon';
@@ -20,6 +20,7 @@ interface SetupStep {
   hint: string;
   icon: IconName;
   route: MenuRouteName;
+  params?: RootStackParamList['TaskEditor'];
 }
 
 const SETUP_STEPS: SetupStep[] = [
@@ -50,6 +51,7 @@ const SETUP_STEPS: SetupStep[] = [
     hint: 'Create a task that repeats',
     icon: 'repeat',
     route: 'TaskEditor',
+    params: { recurrence: 'daily' },
   },
   {
     field: 'hasApprovedTask',
@@ -82,7 +84,7 @@ export default function GettingStarted(): ReactElement | null {
         fraction={doneCount / SETUP_STEPS.length}
       />
       <SettingsGroup>
-        {SETUP_STEPS.map(({ field, title, hint, icon, route }) => (
+        {SETUP_STEPS.map(({ field, title, hint, icon, route, params }) => (
           <SettingsRow
             key={field}
             title={title}
@@ -94,7 +96,7 @@ export default function GettingStarted(): ReactElement | null {
                   accessibilityLabel: `${title}, done`,
                 }
               : { icon, subtitle: hint })}
-            onPress={() => navigation.dispatch(CommonActions.navigate(route))}
+            onPress={() => navigation.dispatch(CommonActions.navigate(route, params))}
           />
         ))}
       </SettingsGroup>

@@ -33,16 +33,24 @@ interface TaskFormProps {
   task?: Task;
   /** The asset that a new task starts with. */
   assetId?: string;
+  /** The recurrence that a new task starts with. */
+  recurrence?: Task['recurrence'];
 }
 
-export default function TaskForm({ task: latestTask, assetId }: TaskFormProps): ReactElement {
+export default function TaskForm({
+  task: latestTask,
+  assetId,
+  recurrence = 'none',
+}: TaskFormProps): ReactElement {
   const navigation = useAppNavigation();
   const member = useCurrentMember();
   const { saveNewTasks, saveEditedTask } = useSaveTask();
   // Changes and `baseVersion` are relative to the task as the member saw it, not to live updates.
   const [task] = useState(latestTask);
   const [defaultValues] = useState(() =>
-    task ? createEditedTaskValues(task) : createNewTaskValues(member.id, assetId, new Date()),
+    task
+      ? createEditedTaskValues(task)
+      : { ...createNewTaskValues(member.id, assetId, new Date()), recurrence },
   );
 
   const form = useAppForm({

@@ -10,7 +10,7 @@ import { RootStack } from '../RootStack';
 export type TaskParamList = {
   Search: undefined;
   AllTasks: undefined;
-  TaskEditor: { taskId?: string; assetId?: string } | undefined;
+  TaskEditor: { taskId?: string; assetId?: string; recurrence?: 'daily' } | undefined;
   ChecklistTemplates: undefined;
   ChecklistTemplateEditor: { templateId?: string } | undefined;
 };

@@ -22,11 +22,15 @@ function ExistingTaskForm({ taskId }: { taskId: string }): ReactElement {
 }
 
 export default function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>): ReactElement {
-  const { taskId, assetId } = route.params ?? {};
+  const { taskId, assetId, recurrence } = route.params ?? {};
   return (
     <Screen>
       <ScreenHeader title={taskId ? 'Edit task' : 'New task'} />
-      {taskId ? <ExistingTaskForm taskId={taskId} /> : <TaskForm assetId={assetId} />}
+      {taskId ? (
+        <ExistingTaskForm taskId={taskId} />
+      ) : (
+        <TaskForm assetId={assetId} recurrence={recurrence} />
+      )}
     </Screen>
   );
 }

@@ -57,7 +57,7 @@ export async function startServer(
   const dependencies = { ...baseDependencies, eventPublisher: realtime.eventPublisher };
 
   const httpServer = createHttpServer(dependencies, createApp(dependencies));
-  realtime.attach(httpServer);
+  await realtime.attach(httpServer);
   await once(httpServer.listen(config.PORT), 'listening');
   const metricsServer =
     config.METRICS_PORT === undefined

@@ -10,6 +10,8 @@ import { createPool } from '../db/database.js';
 import type { SocketCommand, SocketServer } from './socketTypes.js';
 
 export interface ProcessRelay {
+  /** Until it resolves, commands are missed, and closing the adapter leaks its connection. */
+  listening: Promise<void>;
   send(command: SocketCommand): void;
   /** Call after the Socket.IO server has closed. Sends the remaining commands first. */
   stop(): Promise<void>;
@@ -33,17 +35,16 @@ function createAdapterPool(connectionString: string, onError: (error: Error) => 
   return pool;
 }
 
-/**
- * Commands sent while the listener was disconnected are lost. A client whose transport closes
- * reconnects, is authenticated again and refetches.
- */
-function closeTransportsOnListenerReconnect(io: SocketServer, pool: pg.Pool): void {
+/** Calls `onListening` after the adapter's first LISTEN, and after each reconnection. */
+function observeListener(pool: pg.Pool, onListening: (isReconnection: boolean) => void): void {
   let hasListened = false;
   pool.on('connect', (client: EventEmitter) =>
     client.on('newListener', (eventName) => {
       if (eventName !== 'notification') return;
-      if (hasListened) for (const socket of io.sockets.sockets.values()) socket.conn.close();
-      hasListened = true;
+      client.once('drain', () => {
+        onListening(hasListened);
+        hasListened = true;
+      });
     }),
   );
 }
@@ -57,7 +58,14 @@ export function startProcessRelay(
     logger.warn(`Socket.IO adapter failed: ${error.message}`);
   };
   const pool = createAdapterPool(databaseUrl, errorHandler);
-  closeTransportsOnListenerReconnect(io, pool);
+  const listening = new Promise<void>((resolve) => {
+    observeListener(pool, (isReconnection) => {
+      resolve();
+      // Commands sent while the listener was disconnected are lost. A client whose transport
+      // closes reconnects, is authenticated again and refetches.
+      if (isReconnection) for (const socket of io.sockets.sockets.values()) socket.conn.close();
+    });
+  });
   io.adapter(createAdapter(pool, { payloadThreshold: MAX_NOTIFY_PAYLOAD_BYTES, errorHandler }));
 
   const queuedCommands: SocketCommand[] = [];
@@ -74,6 +82,7 @@ export function startProcessRelay(
   }
 
   return {
+    listening,
     send(command) {
       queuedCommands.push(command);
       if (!isSending) void sendQueuedCommands();

@@ -13,7 +13,7 @@ import type { SocketCommand, SocketServer } from './socketTypes.js';
 
 export interface RealtimeServer {
   eventPublisher: EventPublisher;
-  attach(httpServer: HttpServer): void;
+  attach(httpServer: HttpServer): Promise<void>;
   /** Also closes the attached HTTP server, and waits for its requests in flight. */
   stop(): Promise<void>;
 }
@@ -56,7 +56,10 @@ export function createRealtimeServer(
 
   return {
     eventPublisher,
-    attach: (httpServer) => io.attach(httpServer),
+    async attach(httpServer) {
+      await relay.listening;
+      io.attach(httpServer);
+    },
     async stop() {
       await io.close();
       await relay.stop();

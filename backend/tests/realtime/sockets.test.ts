@@ -137,3 +137,9 @@ it('relays again after the listening connections are dropped', async () => {
     .poll(createTaskAndCountEvents, { interval: 250, timeout: 10_000 })
     .toBeGreaterThan(0);
 });
+
+it('stops an instance immediately after its start', async () => {
+  const instance = await startServer(server.dependencies.config, {}, server.clock);
+
+  await expect(instance.stop()).resolves.toBeUndefined();
+});

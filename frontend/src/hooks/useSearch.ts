@@ -15,7 +15,8 @@ import { useSops } from './useSops';
 import { useWorkingSet } from './useTaskLists';
 
 interface SearchState {
-  data: SearchResults | undefined;
+  /** While a new text loads, this holds the previous text with its results. */
+  data: { text: string; results: SearchResults } | undefined;
   error: unknown;
   refetch: () => Promise<unknown>;
 }
@@ -32,7 +33,7 @@ export function useSearch(text: string, kind: SearchKind | undefined): SearchSta
 
   const { data, error, refetch } = useQuery({
     queryKey: [...TASK_DERIVED_KEY, 'search', { text, limit }, kind],
-    queryFn: () => searchWorkspace(api, { text, kind, limit }),
+    queryFn: async () => ({ text, results: await searchWorkspace(api, { text, kind, limit }) }),
     // Regaining focus refetches, so that the results reflect an edit of the opened record.
     enabled: text !== '' && isOnline && isScreenFocused,
     placeholderData: (previousData, previousQuery) =>
@@ -50,5 +51,5 @@ export function useSearch(text: string, kind: SearchKind | undefined): SearchSta
     [isOnline, tasks, sops, playbookPages, assets, text, limit],
   );
 
-  return { data: cachedResults ?? data, error, refetch };
+  return { data: cachedResults ? { text, results: cachedResults } : data, error, refetch };
 }

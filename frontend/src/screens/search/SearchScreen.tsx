@@ -48,11 +48,11 @@ export default function SearchScreen(): ReactElement {
           />
         ) : (
           <QueryBoundary query={searchQuery}>
-            {(results) => (
+            {({ text, results }) => (
               <SearchResultList
-                key={`${selectedKind}:${searchText}`}
+                key={`${selectedKind}:${text}`}
                 results={results}
-                searchText={searchText}
+                searchText={text}
                 selectedKind={selectedKind}
                 onSelectKind={setTab}
               />

@@ -91,8 +91,14 @@ create table task_search_groups (
 );
 
 -- Every search reads a GIN index's whole pending list, so the lists have the minimum size of 64 kB.
-create index task_search_groups_recurring_index on task_search_groups using gin (search_vector)
-  with (gin_pending_list_limit = 64) where is_recurring;
+create index task_search_groups_series_index on task_search_groups using gin (search_vector)
+  with (gin_pending_list_limit = 64) where is_recurring and kpi_id is null;
+create index task_search_groups_kpi_index on task_search_groups using gin (search_vector)
+  with (gin_pending_list_limit = 64) where kpi_id is not null;
+create index task_search_groups_kpi_assignee_id_index on task_search_groups (assignee_id)
+  where kpi_id is not null;
+create index task_search_groups_kpi_follower_ids_index on task_search_groups using gin (follower_ids)
+  with (gin_pending_list_limit = 64) where kpi_id is not null;
 create index task_search_groups_one_off_index on task_search_groups using gin (search_vector)
   with (gin_pending_list_limit = 64) where not is_recurring;
 create index task_search_groups_created_at_index

@@ -25,6 +25,40 @@ export function selectMatchingRows(
   return sql`(select * from ${source} as source where ${matchesText(context, text)} offset 0)`;
 }
 
+function filterRows(
+  context: MemberContext,
+  rows: RawBuilder<unknown>,
+  text: string,
+): RawBuilder<unknown> {
+  return sql`(select * from ${rows} as candidates where ${matchesText(context, text)})`;
+}
+
+function selectRecentRows(
+  { caller }: MemberContext,
+  source: RawBuilder<unknown>,
+): RawBuilder<unknown> {
+  return sql`(
+    select * from ${source} as source where workspace_id = ${caller.workspaceId}
+    order by created_at desc limit ${sql.lit(RECENT_ROW_COUNT)}
+  )`;
+}
+
+/** A prefix scan reads every entry of its word, so words of recent rows are not looked up in the index. */
+export function selectByRareWords(
+  context: MemberContext,
+  source: RawBuilder<unknown>,
+  text: string,
+): RawBuilder<unknown> {
+  const rareWords = sql`coalesce((
+    select string_agg(word, ' ') from split_search_words(${text}) as word
+    where not exists (
+      select from ${selectRecentRows(context, source)} as recent
+      where ${matchesText(context, sql`word`)} offset 0
+    )
+  ), ${text})`;
+  return filterRows(context, selectMatchingRows(context, source, rareWords), text);
+}
+
 /**
  * Runs `buildQuery` on the matches in `source`, newest first. A GIN index cannot stop at a limit, so
  * it is read only if the newest rows yield too few results, which implies that the words are rare.
@@ -35,23 +69,8 @@ export async function listNewestMatches<Row>(
   { text, limit }: SearchQuery,
   buildQuery: (matchingRows: RawBuilder<unknown>) => RawBuilder<Row>,
 ): Promise<Row[]> {
-  const { db, caller } = context;
-  const listMatches = async (candidates: RawBuilder<unknown>): Promise<Row[]> => {
-    const matches = sql`(select * from ${candidates} as candidates where ${matchesText(context, text)})`;
-    return (await buildQuery(matches).execute(db)).rows;
-  };
-
-  const recentRows = sql`(
-    select * from ${source} as source where workspace_id = ${caller.workspaceId}
-    order by created_at desc limit ${sql.lit(RECENT_ROW_COUNT)}
-  )`;
-  const recentMatches = await listMatches(recentRows);
-  if (recentMatches.length === limit) return recentMatches;
-
-  // A prefix scan reads every index entry of its word, so common words are left to the outer filter.
-  const rareWords = sql`coalesce((
-    select string_agg(word, ' ') from split_search_words(${text}) as word
-    where not exists (select from ${recentRows} as recent where ${matchesText(context, sql`word`)} offset 0)
-  ), ${text})`;
-  return listMatches(selectMatchingRows(context, source, rareWords));
+  const recentMatches = filterRows(context, selectRecentRows(context, source), text);
+  const { rows } = await buildQuery(recentMatches).execute(context.db);
+  if (rows.length === limit) return rows;
+  return (await buildQuery(selectByRareWords(context, source, text)).execute(context.db)).rows;
 }

@@ -5,10 +5,17 @@ import { isAnyOf } from '../../db/expressions.js';
 import type { Caller } from '../../policies/members.js';
 import type { Matches, SearchQuery } from '../../schemas/search.js';
 import type { MemberContext } from '../context.js';
+import { isManagedBy } from '../members/team.js';
 import { isVisibleTo } from '../tasks/taskExpressions.js';
-import { listNewestMatches, matchesText, selectMatchingRows } from './matchingRows.js';
+import {
+  listNewestMatches,
+  matchesText,
+  selectByRareWords,
+  selectMatchingRows,
+} from './matchingRows.js';
 
-const RECURRING_GROUPS = sql`(select * from task_search_groups where is_recurring)`;
+const SERIES_GROUPS = sql`(select * from task_search_groups where is_recurring and kpi_id is null)`;
+const KPI_GROUPS = sql`(select * from task_search_groups where kpi_id is not null)`;
 const ONE_OFF_GROUPS = sql`(select * from task_search_groups where not is_recurring)`;
 
 export const MAX_SORTED_TASK_COUNT = 2000;
@@ -20,6 +27,42 @@ export const MAX_SORTED_TASK_COUNT = 2000;
 function selectVisibleGroups(caller: Caller, groups: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`(
     select * from ${groups} as tasks where ${isVisibleTo(caller)} or ${caller.id} = any(follower_ids)
+  )`;
+}
+
+/**
+ * A KPI has a group per member, so only the caller's own and followed groups are read, and at most
+ * `teamGroupLimit` non-empty groups of managed members.
+ */
+function selectRecurringGroups(
+  context: MemberContext,
+  text: string,
+  teamGroupLimit: number,
+): RawBuilder<unknown> {
+  const { caller } = context;
+  const selectKpiGroups = (condition: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
+    select * from (select * from ${KPI_GROUPS} as kpi_group where ${condition} offset 0) as kpi_group
+    where ${matchesText(context, text)}
+  )`;
+  const teamGroups =
+    caller.appRole === 'admin'
+      ? selectMatchingRows(context, KPI_GROUPS, text)
+      : sql`(
+          select team_group.*
+          from members, lateral ${selectKpiGroups(sql`assignee_id = members.id`)} as team_group
+          where members.workspace_id = ${caller.workspaceId} and ${isManagedBy(caller, 'members.id')}
+        )`;
+  const isOwn = sql`assignee_id = ${caller.id}`;
+  const isFollowed = sql`follower_ids @> array[${caller.id}::uuid]`;
+  return sql`(
+    ${selectMatchingRows(context, SERIES_GROUPS, text)}
+    union all ${selectKpiGroups(sql`${isOwn} or ${isFollowed}`)}
+    union all (
+      select * from ${teamGroups} as team_group
+      where workspace_id = ${caller.workspaceId} and not (${isOwn} or ${isFollowed})
+        and exists (select from tasks where search_group_id = team_group.id offset 0)
+      limit ${sql.lit(teamGroupLimit)}
+    )
   )`;
 }
 
@@ -57,7 +100,7 @@ export async function searchTasks(
   const { rows: recurringTasks } = await selectLatestTasks(
     context,
     query,
-    selectMatchingRows(context, RECURRING_GROUPS, query.text),
+    selectRecurringGroups(context, query.text, query.limit),
     sql`(assignee_id = ${context.caller.id}, created_at)`,
   ).execute(context.db);
   return [...oneOffTasks, ...recurringTasks].sort(
@@ -72,10 +115,10 @@ export async function searchTasks(
 export async function buildTaskTextFilter(
   context: MemberContext,
   text: string,
-): Promise<RawBuilder<boolean>> {
+): Promise<{ condition: RawBuilder<boolean>; isIdList: boolean }> {
   const groups = sql`(
-    ${selectMatchingRows(context, RECURRING_GROUPS, text)}
-    union all ${selectMatchingRows(context, ONE_OFF_GROUPS, text)}
+    ${selectRecurringGroups(context, text, MAX_SORTED_TASK_COUNT + 1)}
+    union all ${selectByRareWords(context, ONE_OFF_GROUPS, text)}
   )`;
   const { rows: tasks } = await sql<{ id: string }>`
     select task.id
@@ -83,13 +126,10 @@ export async function buildTaskTextFilter(
       select id from tasks where search_group_id = search_group.id offset 0
     ) as task
     limit ${sql.lit(MAX_SORTED_TASK_COUNT + 1)}`.execute(context.db);
-  if (tasks.length <= MAX_SORTED_TASK_COUNT) {
-    return isAnyOf(
-      'tasks.id',
-      tasks.map((task) => task.id),
-    );
-  }
-  return sql`(
+  const taskIds = tasks.map((task) => task.id);
+  const isIdList = taskIds.length <= MAX_SORTED_TASK_COUNT;
+  const isGroupMatch = sql<boolean>`(
     select ${matchesText(context, text)} from task_search_groups where id = tasks.search_group_id
   )`;
+  return { condition: isIdList ? isAnyOf('tasks.id', taskIds) : isGroupMatch, isIdList };
 }

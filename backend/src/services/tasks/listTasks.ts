@@ -14,17 +14,18 @@ import { addPermissions, selectTaskSummaries } from './taskSummaries.js';
 
 const cursorSchema = z.tuple([timestampInputSchema, idSchema]);
 
-async function buildFilter(
+function buildFilter(
   context: MemberContext,
   query: TaskListQuery,
-): Promise<RawBuilder<boolean>> {
-  const { status, assigneeId, assetId, text, dueFrom, dueBefore, cursor, order } = query;
+  textCondition: RawBuilder<boolean> | undefined,
+): RawBuilder<boolean> {
+  const { status, assigneeId, assetId, dueFrom, dueBefore, cursor, order } = query;
   const conditions = [sql`tasks.workspace_id = ${context.caller.workspaceId}`];
   if (status === 'unfinished') conditions.push(IS_UNFINISHED);
   else if (status) conditions.push(sql`status = ${sql.lit(status)}`);
   if (assigneeId) conditions.push(sql`assignee_id = ${assigneeId}`);
   if (assetId) conditions.push(sql`asset_id = ${assetId}`);
-  if (text) conditions.push(await buildTaskTextFilter(context, text));
+  if (textCondition) conditions.push(textCondition);
   if (dueFrom) conditions.push(sql`due_at >= ${dueFrom}`);
   if (dueBefore) conditions.push(sql`due_at < ${dueBefore}`);
   if (cursor) {
@@ -38,10 +39,12 @@ export async function listTasks(
   context: MemberContext,
   query: TaskListQuery,
 ): Promise<Page<TaskSummary>> {
-  const { order, limit } = query;
-  const filter = await buildFilter(context, query);
+  const { scope, text, order, limit } = query;
+  const textFilter = text ? await buildTaskTextFilter(context, text) : undefined;
+  const filter = buildFilter(context, query, textFilter?.condition);
+  const isKeyLookup = scope === 'everyone' && textFilter?.isIdList;
   const rows = await selectTaskSummaries(context)
-    .where(buildScopeFilter(context.caller, query, filter))
+    .where(isKeyLookup ? filter : buildScopeFilter(context.caller, query, filter))
     .orderBy('dueAt', order)
     .orderBy('id', order)
     .limit(limit + 1)

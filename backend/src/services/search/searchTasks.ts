@@ -115,13 +115,17 @@ export async function searchTasks(
 export async function buildTaskTextFilter(
   context: MemberContext,
   text: string,
-): Promise<{ condition: RawBuilder<boolean>; isIdList: boolean }> {
+): Promise<{ condition: RawBuilder<boolean>; isIdList: boolean; isKpiOnly: boolean }> {
+  const oneOffGroups = selectByRareWords(context, ONE_OFF_GROUPS, text);
   const groups = sql`(
     ${selectRecurringGroups(context, text, MAX_SORTED_TASK_COUNT + 1)}
-    union all ${selectByRareWords(context, ONE_OFF_GROUPS, text)}
+    union all ${oneOffGroups}
   )`;
-  const { rows: tasks } = await sql<{ id: string }>`
-    select task.id
+  const nonKpiGroups = sql`(
+    ${selectMatchingRows(context, SERIES_GROUPS, text)} union all ${oneOffGroups}
+  )`;
+  const { rows: tasks } = await sql<{ id: string; isKpiOnly: boolean }>`
+    select task.id, not exists ${selectVisibleGroups(context.caller, nonKpiGroups)} as is_kpi_only
     from ${selectVisibleGroups(context.caller, groups)} as search_group, lateral (
       select id from tasks where search_group_id = search_group.id offset 0
     ) as task
@@ -131,5 +135,9 @@ export async function buildTaskTextFilter(
   const isGroupMatch = sql<boolean>`(
     select ${matchesText(context, text)} from task_search_groups where id = tasks.search_group_id
   )`;
-  return { condition: isIdList ? isAnyOf('tasks.id', taskIds) : isGroupMatch, isIdList };
+  return {
+    condition: isIdList ? isAnyOf('tasks.id', taskIds) : isGroupMatch,
+    isIdList,
+    isKpiOnly: tasks.every((task) => task.isKpiOnly),
+  };
 }

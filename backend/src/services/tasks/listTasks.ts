@@ -44,7 +44,9 @@ export async function listTasks(
   const filter = buildFilter(context, query, textFilter?.condition);
   const isKeyLookup = scope === 'everyone' && textFilter?.isIdList;
   const rows = await selectTaskSummaries(context)
-    .where(isKeyLookup ? filter : buildScopeFilter(context.caller, query, filter))
+    .where(
+      isKeyLookup ? filter : buildScopeFilter(context.caller, query, filter, textFilter?.isKpiOnly),
+    )
     .orderBy('dueAt', order)
     .orderBy('id', order)
     .limit(limit + 1)

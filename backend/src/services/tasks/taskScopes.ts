@@ -54,10 +54,10 @@ function selectTeamPage(request: PageRequest): TaskKeys {
 }
 
 /** A KPI task is visible only to its assignee, its followers and the assignee's managers. */
-function selectVisiblePages(request: PageRequest): TaskKeys[] {
+function selectVisiblePages(request: PageRequest, isKpiOnly: boolean): TaskKeys[] {
   const { caller } = request;
   return [
-    selectPage(request, sql`kpi_id is null and ${isVisibleTo(caller)}`),
+    ...(isKpiOnly ? [] : [selectPage(request, sql`kpi_id is null and ${isVisibleTo(caller)}`)]),
     selectPage(request, sql`assignee_id = ${caller.id}`),
     selectFollowedPage(request),
     ...(caller.appRole === 'manager' ? [selectTeamPage(request)] : []),
@@ -73,10 +73,13 @@ export function buildScopeFilter(
   caller: Caller,
   { scope, order, limit }: TaskListQuery,
   filter: RawBuilder<boolean>,
+  isKpiOnly = false,
 ): RawBuilder<boolean> {
   const request = { caller, filter, direction: sql.raw(order), rowCount: limit + 1 };
   if (scope === 'assigned') return sql`${filter} and assignee_id = ${caller.id}`;
   if (scope === 'following') return isInAnyPage([selectFollowedPage(request)]);
   if (caller.appRole === 'admin') return filter;
-  return isInAnyPage(scope === 'team' ? [selectTeamPage(request)] : selectVisiblePages(request));
+  return isInAnyPage(
+    scope === 'team' ? [selectTeamPage(request)] : selectVisiblePages(request, isKpiOnly),
+  );
 }

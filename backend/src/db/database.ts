@@ -1,8 +1,9 @@
 /** The PostgreSQL connection pool and the typed query builder on top of it. */
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
-import { withPreparedStatements } from './preparedStatements.js';
+import { getStatementName } from './preparedStatements.js';
+import { createRowObjects } from './rowObjects.js';
 import type { DB } from './tables.generated.js';
 
 /** The pool or an open transaction. */
@@ -21,9 +22,29 @@ export function createPool(options: pg.PoolConfig, onError: (error: Error) => vo
   return pool;
 }
 
+async function connectClient(pool: pg.Pool): Promise<PostgresPoolClient> {
+  const client = await pool.connect();
+  async function executeQuery(text: string, values: unknown[] = []): Promise<unknown> {
+    const name = getStatementName(text, values.length);
+    const result = await client.query<unknown[]>({ name, text, rowMode: 'array' }, values);
+    return { command: result.command, rowCount: result.rowCount, rows: createRowObjects(result) };
+  }
+  // The assertion drops the cursor overload of `query`, which only `stream()` calls.
+  return { query: executeQuery as unknown, release: client.release.bind(client) } as PostgresPoolClient;
+}
+
 export function createDatabase(pool: pg.Pool): Database {
+  const camelCasePlugin = new CamelCasePlugin();
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new PostgresDialect({
+      pool: { connect: () => connectClient(pool), end: () => pool.end() },
+    }),
+    plugins: [
+      {
+        transformQuery: (query) => camelCasePlugin.transformQuery(query),
+        // `createRowObjects` has converted the keys.
+        transformResult: ({ result }) => Promise.resolve(result),
+      },
+    ],
   });
 }

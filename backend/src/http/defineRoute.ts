@@ -1,6 +1,6 @@
 /** One definition per route: access, request validation, handler types and response filtering. */
 import type { Request, Response } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { Dependencies } from '../services/context.js';
 import { authorizeRequest, type Access, type ContextByAccess } from './access.js';
@@ -58,6 +58,7 @@ export function defineRoute<const Contract extends RouteContract>(
     input: RouteInput<Contract>,
   ) => RouteResult<Contract> | Promise<RouteResult<Contract>>,
 ): Route {
+  let responseSchema: z.ZodType | undefined;
   return {
     contract,
     async handleRequest(dependencies, request, response) {
@@ -83,7 +84,8 @@ export function defineRoute<const Contract extends RouteContract>(
 
       if (contract.responseContentTypes) return;
       if (contract.response && result !== undefined) {
-        response.status(contract.status ?? 200).json(contract.response.parse(result));
+        responseSchema ??= z.compile(contract.response);
+        response.status(contract.status ?? 200).json(responseSchema.parse(result));
       } else {
         response.status(204).end();
       }

@@ -1,9 +1,11 @@
 /** The HTTP server: its connection timeouts, and the end of keep-alive at shutdown. */
-import { createServer, type RequestListener, type Server, type ServerResponse } from 'node:http';
+import { createServer, type Server, type ServerResponse } from 'node:http';
 
 import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
+import type { Express } from 'express';
 
 import type { Dependencies } from '../services/context.js';
+import { createMessageClasses } from './messageClasses.js';
 
 const HEADERS_TIMEOUT_MS = 60_000;
 // Longer than a proxy's idle timeout, so that the proxy never reuses a connection that is closing.
@@ -16,7 +18,7 @@ function closeConnectionAfter(response: ServerResponse): void {
 
 export function createHttpServer(
   { config, shutdownSignal }: Dependencies,
-  handleRequest: RequestListener,
+  app: Express,
 ): Server {
   const openResponses = new Set<ServerResponse>();
   shutdownSignal.addEventListener('abort', () => {
@@ -28,6 +30,7 @@ export function createHttpServer(
     HEADERS_TIMEOUT_MS +
     secondsToMilliseconds(Math.max(config.REQUEST_TIMEOUT_SECONDS, config.UPLOAD_TIMEOUT_SECONDS));
   const options = {
+    ...createMessageClasses(app),
     headersTimeout: HEADERS_TIMEOUT_MS,
     keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
     requestTimeout: connectionTimeoutMs,
@@ -36,6 +39,6 @@ export function createHttpServer(
     if (shutdownSignal.aborted) closeConnectionAfter(response);
     openResponses.add(response);
     response.on('close', () => openResponses.delete(response));
-    handleRequest(request, response);
+    void app(request, response);
   }).setTimeout(connectionTimeoutMs);
 }

@@ -34,7 +34,7 @@ export async function attemptOptimisticWrite<Result>(
 
   const preconditions = [buildKeyClaim(context), precondition];
   try {
-    return await runWithCommitHooks((hooks) => execute({ ...context, ...hooks, preconditions }));
+    return await runWithCommitHooks((hooks) => execute({ preconditions, ...context, ...hooks }));
   } catch (error) {
     if (isRetryable(error)) return undefined;
     throw error;

@@ -87,10 +87,14 @@ export async function authenticateAccount(
     await db.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', sessionId).execute();
   }
   return {
-    ...dependencies,
     session: { id: sessionId, accountId: row.accountId },
     caller: row.caller,
+    ...dependencies,
   };
+}
+
+function hasMembership(context: AccountContext): context is MemberContext {
+  return context.caller !== null;
 }
 
 export async function authenticateMember(
@@ -98,10 +102,10 @@ export async function authenticateMember(
   token: string,
 ): Promise<MemberContext> {
   const context = await authenticateAccount(dependencies, token);
-  if (!context.caller) {
+  if (!hasMembership(context)) {
     throw new ApiError('MEMBERSHIP_REQUIRED', 'account has no active workspace membership');
   }
-  return { ...context, caller: context.caller };
+  return context;
 }
 
 export async function revokeSession({

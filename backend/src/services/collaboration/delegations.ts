@@ -7,10 +7,10 @@ import type { Task } from '../../schemas/tasks.js';
 import type { MemberContext } from '../context.js';
 import { findTask } from '../tasks/getTask.js';
 import { lockAssignee } from '../tasks/taskAccess.js';
-import { applyTaskChange, writeTask, type TaskWrite } from '../tasks/writeTask.js';
+import { applyTaskChange, writeTask, type LockedTaskWrite } from '../tasks/writeTask.js';
 import { buildFollowerInsert } from './followers.js';
 
-function assertExpectedAssignee({ task }: TaskWrite, { expectedAssigneeId }: TakeTaskInput): void {
+function assertExpectedAssignee({ task }: LockedTaskWrite, { expectedAssigneeId }: TakeTaskInput): void {
   if (expectedAssigneeId && expectedAssigneeId !== task.assigneeId) {
     throw new ApiError(
       'ASSIGNEE_CHANGED',
@@ -20,7 +20,7 @@ function assertExpectedAssignee({ task }: TaskWrite, { expectedAssigneeId }: Tak
 }
 
 async function applyDelegation(
-  write: TaskWrite,
+  write: LockedTaskWrite,
   toId: string,
   reason: string | null,
 ): Promise<void> {

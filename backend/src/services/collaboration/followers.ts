@@ -9,7 +9,7 @@ import { MAX_FOLLOWER_COUNT, type Task } from '../../schemas/tasks.js';
 import type { MemberContext } from '../context.js';
 import { assertActiveMembers } from '../members/team.js';
 import { findTask } from '../tasks/getTask.js';
-import { applyTaskChange, writeTask, type TaskKey, type TaskWrite } from '../tasks/writeTask.js';
+import { applyTaskChange, writeTask, type TaskKey, type LockedTaskWrite } from '../tasks/writeTask.js';
 
 export function buildFollowerInsert(
   task: TaskKey & { dueAt: Date },
@@ -23,7 +23,7 @@ export function buildFollowerInsert(
 
 /** Returns the change to record, or an empty list if `memberIds` are already the followers. */
 export async function replaceFollowers(
-  write: TaskWrite,
+  write: LockedTaskWrite,
   memberIds: string[],
 ): Promise<FieldChange[]> {
   const { db, task } = write;

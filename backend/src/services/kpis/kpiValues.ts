@@ -8,12 +8,12 @@ import type { CorrectionInput, KpiPoint } from '../../schemas/kpiResults.js';
 import { listChecklistItems } from '../checklists/checklistItems.js';
 import type { MemberContext } from '../context.js';
 import { isVisibleTo } from '../tasks/taskExpressions.js';
-import { applyTaskChange, writeTask, type TaskWrite } from '../tasks/writeTask.js';
+import { applyTaskChange, writeTask, type LockedTaskWrite } from '../tasks/writeTask.js';
 import { getKpiMember } from './kpiMembers.js';
 import { loadKpiPoints } from './kpiPoints.js';
 
 /** Does nothing for a task without a KPI, or one that was submitted as not done. */
-export async function insertKpiValue({ db, task }: TaskWrite): Promise<void> {
+export async function insertKpiValue({ db, task }: LockedTaskWrite): Promise<void> {
   if (task.kpiId === null || task.notDoneReason !== null) return;
   await sql`
     insert into kpi_values (
@@ -49,7 +49,7 @@ export async function getTaskKpiPoint(context: MemberContext, taskId: string): P
   return getPoint(key);
 }
 
-async function assertValueInRange({ db, task }: TaskWrite, numberValue: number): Promise<void> {
+async function assertValueInRange({ db, task }: LockedTaskWrite, numberValue: number): Promise<void> {
   const sourceItem = (await listChecklistItems(db, task)).find((item) => item.isKpiSource);
   const error = sourceItem && findAnswerError({ ...sourceItem, numberValue });
   if (error) throw error;

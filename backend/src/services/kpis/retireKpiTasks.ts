@@ -5,7 +5,7 @@ import { isAnyOf } from '../../db/expressions.js';
 import type { MemberContext } from '../context.js';
 import { clearRecurrence, HAS_NO_ACTIVITY } from '../generation/retireTasks.js';
 import { deleteMatchingTasks } from '../tasks/deleteMatchingTasks.js';
-import type { TaskWrite } from '../tasks/writeTask.js';
+import type { LockedTaskWrite } from '../tasks/writeTask.js';
 import type { TransactionHooks } from '../transaction.js';
 
 /** Deletes the KPIs' untouched tasks that are not yet due. The others stay, and no longer repeat. */
@@ -24,7 +24,7 @@ export async function retireKpiTasks(
 }
 
 /** Does nothing unless the task is a KPI task. */
-export async function recordKpiTaskDeletion({ db, task }: TaskWrite): Promise<void> {
+export async function recordKpiTaskDeletion({ db, task }: LockedTaskWrite): Promise<void> {
   const { workspaceId, kpiId, periodStart, assigneeId: memberId } = task;
   if (kpiId === null || periodStart === null) return;
   await db

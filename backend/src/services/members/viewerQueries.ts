@@ -17,7 +17,7 @@ export function compilePerAppRole<Input extends object, Row>(
       const workspaceId = bind(({ caller }) => caller.workspaceId);
       return buildQuery({ db, caller: { id, workspaceId, appRole } }, bind);
     });
-    return ({ db, caller }, input) => executeQuery(db, { ...input, caller });
+    return ({ db, caller }, input) => executeQuery(db, { caller, ...input });
   }
 
   const queries = {

@@ -9,7 +9,7 @@ import type { Dependencies } from '../context.js';
 import { insertGeneratedTasks, type TaskGroup } from '../generation/insertGeneratedTasks.js';
 import { runDueWorkspaces } from '../generation/runDueWorkspaces.js';
 import { lockCalendar, type WorkspaceCalendar } from '../generation/workspaceCalendar.js';
-import type { TaskWrite } from '../tasks/writeTask.js';
+import type { LockedTaskWrite } from '../tasks/writeTask.js';
 import { runTransaction, type TransactionHooks } from '../transaction.js';
 import {
   getNewestOccurrence,
@@ -91,7 +91,7 @@ export async function advanceSeries(
 }
 
 /** Creates the next task at once if the approved task is the newest occurrence of `series`. */
-export async function advanceAfterApproval(write: TaskWrite, series: LockedSeries): Promise<void> {
+export async function advanceAfterApproval(write: LockedTaskWrite, series: LockedSeries): Promise<void> {
   const { periodStart } = await getNewestOccurrence(write.db, series);
   if (periodStart !== write.task.periodStart) return;
   await updateSeriesRow(write.db, series, { nextRunDate: series.calendar.today });

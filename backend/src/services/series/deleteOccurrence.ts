@@ -4,14 +4,14 @@ import { sql } from 'kysely';
 import type { SeriesScope } from '../../schemas/recurrence.js';
 import { HAS_NO_ACTIVITY } from '../generation/retireTasks.js';
 import { deleteMatchingTasks } from '../tasks/deleteMatchingTasks.js';
-import type { TaskWrite } from '../tasks/writeTask.js';
+import type { LockedTaskWrite } from '../tasks/writeTask.js';
 import { insertSkippedOccurrences } from './occurrences.js';
 import type { LockedSeries } from './seriesAccess.js';
 import { stopLockedSeries } from './stopSeries.js';
 
 /** Scope `future` stops the series and deletes the later tasks that nobody has worked on. */
 export async function deleteOccurrence(
-  write: TaskWrite,
+  write: LockedTaskWrite,
   series: LockedSeries | undefined,
   scope: SeriesScope,
 ): Promise<void> {

@@ -14,7 +14,7 @@ import type { UpdateTaskInput } from '../../schemas/tasks.js';
 import { listChecklistItems } from '../checklists/checklistItems.js';
 import { assertCanAssignTo } from '../tasks/taskAccess.js';
 import { IS_UNFINISHED } from '../tasks/taskExpressions.js';
-import type { TaskWrite } from '../tasks/writeTask.js';
+import type { LockedTaskWrite } from '../tasks/writeTask.js';
 import { getNewestOccurrence } from './occurrences.js';
 import { assertCanEditSeries, updateSeriesRow, type LockedSeries } from './seriesAccess.js';
 import { startSeries } from './startSeries.js';
@@ -36,7 +36,7 @@ const SHARED_FIELDS = [
 ] as const;
 
 async function makeTaskRecurring(
-  write: TaskWrite,
+  write: LockedTaskWrite,
   input: UpdateTaskInput,
   recurrence: PeriodType,
 ): Promise<RecurrenceColumns> {
@@ -51,7 +51,7 @@ async function makeTaskRecurring(
 }
 
 async function updateSharedFields(
-  write: TaskWrite,
+  write: LockedTaskWrite,
   series: LockedSeries,
   input: UpdateTaskInput,
 ): Promise<void> {
@@ -66,7 +66,7 @@ async function updateSharedFields(
 
 /** The schedule continues after the newest occurrence, so no existing or deleted one is repeated. */
 async function rescheduleSeries(
-  { db, task }: TaskWrite,
+  { db, task }: LockedTaskWrite,
   series: LockedSeries,
   schedule: Schedule,
   editedDueAt: Date,
@@ -86,7 +86,7 @@ async function rescheduleSeries(
 }
 
 async function updateSeries(
-  write: TaskWrite,
+  write: LockedTaskWrite,
   series: LockedSeries,
   input: UpdateTaskInput,
   recurrence: PeriodType,
@@ -110,7 +110,7 @@ async function updateSeries(
 
 /** Returns the task's new columns. A rule belongs to the series, so it changes in either scope. */
 export async function editSeries(
-  write: TaskWrite,
+  write: LockedTaskWrite,
   series: LockedSeries | undefined,
   input: UpdateTaskInput,
 ): Promise<RecurrenceColumns> {

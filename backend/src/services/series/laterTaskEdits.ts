@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { getInstant, getLocalDate, getLocalTime } from '../../policies/calendar.js';
 import type { UpdateTaskInput } from '../../schemas/tasks.js';
 import { isVisibleTo } from '../tasks/taskExpressions.js';
-import type { TaskWrite } from '../tasks/writeTask.js';
+import type { LockedTaskWrite } from '../tasks/writeTask.js';
 import type { LockedSeries } from './seriesAccess.js';
 
 /** Gives new checklist items their ids, so that the series and each edited task share them. */
@@ -18,7 +18,7 @@ export function assignItemIds(input: UpdateTaskInput): UpdateTaskInput {
 
 /** Each later task keeps its date and takes the new time of day. Submitted work is left as it is. */
 export async function listLaterTaskEdits(
-  { db, caller, task }: TaskWrite,
+  { db, caller, task }: LockedTaskWrite,
   series: LockedSeries,
   input: UpdateTaskInput,
 ): Promise<{ taskId: string; edit: UpdateTaskInput }[]> {

@@ -9,7 +9,7 @@ import type { TaskWriteInput } from '../../schemas/taskWrites.js';
 import type { MemberContext } from '../context.js';
 import { lockCalendar, type WorkspaceCalendar } from '../generation/workspaceCalendar.js';
 import { isManagedBy } from '../members/team.js';
-import { writeTask, type TaskWrite } from '../tasks/writeTask.js';
+import { writeTask, type LockedTaskWrite } from '../tasks/writeTask.js';
 import { runTransaction } from '../transaction.js';
 
 export type SeriesRow = Selectable<TaskSeries>;
@@ -64,7 +64,7 @@ export function writeTaskAndSeries<Result>(
   context: MemberContext,
   taskId: string,
   input: TaskWriteInput,
-  apply: (write: TaskWrite, series: LockedSeries | undefined) => Promise<Result>,
+  apply: (write: LockedTaskWrite, series: LockedSeries | undefined) => Promise<Result>,
 ): Promise<Result | undefined> {
   return runTransaction(context, async (transaction) => {
     const unlockedTask = await transaction.db

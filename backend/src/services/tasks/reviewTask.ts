@@ -10,10 +10,10 @@ import { advanceAfterApproval } from '../series/advanceSeries.js';
 import { writeTaskAndSeries } from '../series/seriesAccess.js';
 import { findActiveMember } from '../members/membershipLocks.js';
 import { findTask } from './getTask.js';
-import { applyTaskChange, writeTask, type TaskWrite } from './writeTask.js';
+import { applyTaskChange, writeTask, type LockedTaskWrite } from './writeTask.js';
 
 async function applyReview(
-  write: TaskWrite,
+  write: LockedTaskWrite,
   status: 'approved' | 'returned',
   { expectedSubmittedAt, note }: ReviewTaskInput,
 ): Promise<void> {

@@ -14,9 +14,9 @@ import type { MemberContext } from '../context.js';
 import { attachSubmissionPhotos } from './attachments.js';
 import { findTask } from './getTask.js';
 import { getStartValues } from './startTask.js';
-import { applyTaskChange, writeTask, type TaskWrite } from './writeTask.js';
+import { applyTaskChange, writeTask, type LockedTaskWrite } from './writeTask.js';
 
-function getSubmissionValues({ task, performedAt }: TaskWrite): Updateable<Tasks> {
+function getSubmissionValues({ task, performedAt }: LockedTaskWrite): Updateable<Tasks> {
   // A review names its submission by submittedAt, so no two submissions may share one.
   const submittedAt = task.submittedAt
     ? max([performedAt, addMilliseconds(task.submittedAt, 1)])

@@ -17,7 +17,7 @@ import { findTask } from './getTask.js';
 import { findSopVersion } from './startTask.js';
 import { assertCanAssignTo } from './taskAccess.js';
 import { findOverwrittenFields } from './taskHistory.js';
-import { applyTaskChange, writeTask, type TaskWrite } from './writeTask.js';
+import { applyTaskChange, writeTask, type LockedTaskWrite } from './writeTask.js';
 
 const EDITABLE_COLUMNS = [
   'title',
@@ -30,7 +30,7 @@ const EDITABLE_COLUMNS = [
 ] as const;
 
 async function assertValuesAllowed(
-  write: TaskWrite,
+  write: LockedTaskWrite,
   { assigneeId, isPrivate }: Updateable<Tasks>,
 ): Promise<void> {
   const { task } = write;
@@ -48,7 +48,7 @@ async function assertValuesAllowed(
 
 /** Returns the columns that change as a consequence of the edited ones. */
 async function getDerivedValues(
-  write: TaskWrite,
+  write: LockedTaskWrite,
   { dueAt, sopId }: Updateable<Tasks>,
 ): Promise<Updateable<Tasks>> {
   const { task, clock } = write;
@@ -62,7 +62,7 @@ async function getDerivedValues(
 
 /** Returns the overwritten fields. */
 async function applyEdit(
-  write: TaskWrite,
+  write: LockedTaskWrite,
   input: UpdateTaskInput,
   recurrenceColumns: RecurrenceColumns = {},
 ): Promise<string[]> {
@@ -97,7 +97,7 @@ async function applyEdit(
 }
 
 async function editTaskAndSeries(
-  write: TaskWrite,
+  write: LockedTaskWrite,
   series: LockedSeries | undefined,
   input: UpdateTaskInput,
 ): Promise<string[]> {

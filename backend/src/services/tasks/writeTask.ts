@@ -20,27 +20,35 @@ import { FOLLOWER_IDS, isVisibleTo } from './taskExpressions.js';
 
 export type TaskKey = Pick<LockedTask, 'workspaceId' | 'id'>;
 
-export interface LockedTask extends Selectable<Tasks> {
+const COMMON_COLUMNS = [
+  'workspaceId', 'id', 'version', 'title', 'status', 'isPrivate', 'creatorId', 'assigneeId',
+  'seriesId', 'kpiId', 'assetId', 'sopId', 'createdAt', 'startedAt', 'filledItemCount', 'flaggedItemCount',
+] as const;
+
+/** What every write reads of its task. */
+export interface WritableTask extends Pick<Selectable<Tasks>, (typeof COMMON_COLUMNS)[number]> {
   followerIds: string[];
   isAssigneeManaged: boolean;
 }
 
-export interface TaskWrite extends MemberContext, TransactionHooks {
+export type LockedTask = WritableTask & Selectable<Tasks>;
+
+export interface TaskWrite<Row = WritableTask> extends MemberContext, TransactionHooks {
   /** The task as it was before this write. */
-  task: LockedTask;
+  task: Row;
   performedAt: Date;
 }
 
-type WritableTaskQuery = SelectQueryBuilder<DB, 'tasks', LockedTask>;
+export type LockedTaskWrite = TaskWrite<LockedTask>;
 
 export function selectWritableTask(
   { db, caller }: ViewerContext,
   bind: Bind<{ taskId: string }>,
-): WritableTaskQuery {
+): SelectQueryBuilder<DB, 'tasks', WritableTask> {
   const id = bind(({ taskId }) => taskId);
   return db
     .selectFrom('tasks')
-    .selectAll()
+    .select(COMMON_COLUMNS)
     .select([
       FOLLOWER_IDS.as('followerIds'),
       isManagedBy(caller, 'tasks.assigneeId').as('isAssigneeManaged'),
@@ -51,14 +59,14 @@ export function selectWritableTask(
 
 export const selectTaskWithoutLock = compilePerAppRole(selectWritableTask);
 const selectTaskWithLock = compilePerAppRole((context, bind: Bind<{ taskId: string }>) =>
-  selectWritableTask(context, bind).forNoKeyUpdate(),
+  selectWritableTask(context, bind).selectAll().forNoKeyUpdate(),
 );
 
-function createTaskWrite(
+function createTaskWrite<Row extends WritableTask>(
   context: MemberContext & TransactionHooks,
-  task: LockedTask,
+  task: Row,
   input: TaskWriteInput,
-): TaskWrite {
+): TaskWrite<Row> {
   const now = context.clock.now();
   const performedAt = clamp(input.performedAt ?? now, { start: task.createdAt, end: now });
   return { ...context, task, performedAt };
@@ -69,7 +77,7 @@ export function writeTask<Result>(
   context: MemberContext,
   taskId: string,
   input: TaskWriteInput,
-  apply: (write: TaskWrite) => Promise<Result>,
+  apply: (write: LockedTaskWrite) => Promise<Result>,
 ): Promise<Result | undefined> {
   return runTransaction(context, async (transaction) => {
     if (!(await claimIdempotencyKey(transaction))) return undefined;
@@ -82,7 +90,7 @@ export function writeTask<Result>(
 /** The optimistic form of `writeTask`. Returns undefined if `task` has changed since it was read. */
 export function attemptTaskWrite<Result>(
   context: MemberContext,
-  task: LockedTask,
+  task: WritableTask,
   input: TaskWriteInput,
   apply: (write: TaskWrite) => Promise<Result>,
 ): Promise<Result | undefined> {

@@ -55,3 +55,5 @@ create unique index members_active_auth_uid_index on members (auth_uid) where ac
 create index members_auth_uid_index on members (auth_uid);
 create index members_manager_chain_ids_index on members using gin (manager_chain_ids);
 create index members_job_role_id_index on members (workspace_id, job_role_id);
+create index members_manager_id_index on members (workspace_id, manager_id);
+create index members_admin_index on members (workspace_id) where app_role = 'admin';

@@ -18,3 +18,9 @@ create table media (
   primary key (workspace_id, key),
   foreign key (workspace_id, created_by) references members on delete cascade
 );
+
+-- Deleted workspaces whose media directory may still exist. The cleanup job removes no directory
+-- without a row here, so a server that is pointed at the wrong database deletes no files.
+create table deleted_workspaces (
+  id uuid primary key
+);

@@ -32,6 +32,10 @@ create table tasks (
   review_note text,
   -- The due_at for which the overdue notification was sent.
   overdue_notified_due_at timestamptz(3),
+  -- The member whose checklist answers the task's other participants have not been notified of.
+  unnotified_answerer_id uuid,
+  -- Set on a follow-up task. Reports of the same failure on the same asset have the same key.
+  fault_key uuid,
   checklist_item_count integer not null default 0,
   filled_item_count integer not null default 0,
   flagged_item_count integer not null default 0,
@@ -68,11 +72,21 @@ create index tasks_unfinished_asset_id_index on tasks (workspace_id, asset_id, d
   where asset_id is not null and status <> 'approved';
 create index tasks_submitted_at_index on tasks (workspace_id, submitted_at, id)
   where status = 'submitted';
+create index tasks_submitted_assignee_id_index on tasks (workspace_id, assignee_id)
+  where status = 'submitted';
+create index tasks_approved_reviewed_at_index on tasks (workspace_id, reviewed_at)
+  where status = 'approved' and reviewed_at is not null;
+create index tasks_unnotified_answers_index on tasks (workspace_id, unnotified_answerer_id)
+  where unnotified_answerer_id is not null;
+create index tasks_open_fault_key_index on tasks (workspace_id, fault_key)
+  where fault_key is not null and status <> 'approved';
 create index tasks_overdue_candidate_index on tasks (due_at)
   where status in ('open', 'in_progress');
 create index tasks_sop_id_index on tasks (workspace_id, sop_id, status) where sop_id is not null;
 create index tasks_parent_task_id_index on tasks (workspace_id, parent_task_id)
   where parent_task_id is not null;
+create index tasks_series_id_due_at_index on tasks (workspace_id, series_id, due_at)
+  where series_id is not null;
 create unique index tasks_series_period_index on tasks (workspace_id, series_id, period_start)
   where series_id is not null;
 create unique index tasks_kpi_period_index

@@ -23,6 +23,8 @@ create table delegations (
   delegated_by uuid not null,
   -- Null when the new assignee took the task.
   reason text,
+  -- Null when a member delegated the task. No foreign key: it outlives a cancelled absence.
+  absence_id uuid,
   created_at timestamptz(3) not null,
   primary key (workspace_id, task_id, id),
   foreign key (workspace_id, task_id) references tasks on delete cascade,

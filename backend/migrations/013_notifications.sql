@@ -41,11 +41,3 @@ create table push_tokens (
   platform push_platform not null,
   session_id uuid not null unique references sessions on delete cascade
 );
-
--- The member whose checklist answers the task's other participants have not been notified of.
-alter table tasks add column unnotified_answerer_id uuid;
-
-create index tasks_unnotified_answers_index on tasks (workspace_id, unnotified_answerer_id)
-  where unnotified_answerer_id is not null;
-
-create index members_admin_index on members (workspace_id) where app_role = 'admin';

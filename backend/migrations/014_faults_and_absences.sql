@@ -1,11 +1,5 @@
 -- Failed checks with their follow-up tasks, and the dates on which members are away.
 
--- Set on a follow-up task. Reports of the same failure on the same asset have the same key.
-alter table tasks add column fault_key uuid;
-
-create index tasks_open_fault_key_index on tasks (workspace_id, fault_key)
-  where fault_key is not null and status <> 'approved';
-
 create table fault_reports (
   workspace_id uuid not null,
   -- The follow-up task.
@@ -49,6 +43,3 @@ create table absences (
 
 create index absences_member_id_index on absences (member_id, end_date);
 create index absences_end_date_index on absences (end_date, workspace_id);
-
--- Null when a member delegated the task. No foreign key: it outlives a cancelled absence.
-alter table delegations add column absence_id uuid;

@@ -30,7 +30,10 @@ async function connectClient(pool: pg.Pool): Promise<PostgresPoolClient> {
     return { command: result.command, rowCount: result.rowCount, rows: createRowObjects(result) };
   }
   // The assertion drops the cursor overload of `query`, which only `stream()` calls.
-  return { query: executeQuery as unknown, release: client.release.bind(client) } as PostgresPoolClient;
+  return {
+    query: executeQuery as unknown,
+    release: client.release.bind(client),
+  } as PostgresPoolClient;
 }
 
 export function createDatabase(pool: pg.Pool): Database {

@@ -13,7 +13,10 @@ function getKey({ name }: pg.FieldDef): string {
 }
 
 /** The result of several statements, such as a migration, has no `fields` or `rows`. */
-export function createRowObjects({ fields = [], rows = [] }: Partial<pg.QueryArrayResult<unknown[]>>): object[] {
+export function createRowObjects({
+  fields = [],
+  rows = [],
+}: Partial<pg.QueryArrayResult<unknown[]>>): object[] {
   const keys = fields.map(getKey);
   return rows.map((values) => {
     const row: Record<string, unknown> = {};

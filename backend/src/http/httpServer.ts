@@ -16,10 +16,7 @@ function closeConnectionAfter(response: ServerResponse): void {
   else response.setHeader('Connection', 'close');
 }
 
-export function createHttpServer(
-  { config, shutdownSignal }: Dependencies,
-  app: Express,
-): Server {
+export function createHttpServer({ config, shutdownSignal }: Dependencies, app: Express): Server {
   const openResponses = new Set<ServerResponse>();
   shutdownSignal.addEventListener('abort', () => {
     openResponses.forEach(closeConnectionAfter);

@@ -5,7 +5,7 @@ import { createTextSchema, idSchema, pageQuerySchema, timestampSchema } from './
 
 export const MAX_UNREAD_COUNT = 100;
 
-export const notificationTypeSchema = z
+const notificationTypeSchema = z
   .enum(['new_task', 'update', 'query', 'mention', 'approval', 'fault', 'sop'])
   .meta({ id: 'NotificationType' });
 

@@ -19,11 +19,9 @@ export const playbookPageSummarySchema = z
     id: z.string(),
     section: z.string(),
     title: z.string(),
-    order: z
-      .int()
-      .meta({
-        description: 'Position in the whole playbook. Sections are ordered by their first page.',
-      }),
+    order: z.int().meta({
+      description: 'Position in the whole playbook. Sections are ordered by their first page.',
+    }),
     version: z.int(),
     updatedAt: timestampSchema,
   })

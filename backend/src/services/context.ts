@@ -28,7 +28,7 @@ export interface Dependencies {
   eventPublisher: EventPublisher;
 }
 
-export interface Session {
+interface Session {
   id: string;
   accountId: string;
 }

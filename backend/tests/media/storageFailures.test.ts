@@ -1,7 +1,8 @@
 /** Uploads to a full or read-only media directory. Permission bits would not stop root. */
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
-import { readdir, writeFile } from 'node:fs/promises';
+import fs, { readdir } from 'node:fs/promises';
+import { syncBuiltinESMExports } from 'node:module';
 import path from 'node:path';
 
 import { describe, expect, it, vi } from 'vitest';
@@ -10,7 +11,8 @@ import { createTestImage, uploadTestFile } from '../support/media.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace } from '../support/workspaces.js';
 
-vi.mock('node:fs/promises', { spy: true });
+const writeFile = vi.spyOn(fs, 'writeFile');
+syncBuiltinESMExports();
 
 const server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } });
 const photo = await createTestImage().jpeg().toBuffer();
@@ -18,7 +20,7 @@ const photo = await createTestImage().jpeg().toBuffer();
 describe.each(['ENOSPC', 'EROFS'])('an upload that fails with %s', (code) => {
   async function sendFailingUpload() {
     const { employee } = await createTestWorkspace(server);
-    vi.mocked(writeFile).mockImplementationOnce((filePath) => {
+    writeFile.mockImplementationOnce((filePath) => {
       if (code === 'ENOSPC') writeFileSync(filePath as string, photo.subarray(0, 100));
       return Promise.reject(Object.assign(new Error(code), { code }));
     });

@@ -86,11 +86,9 @@ export async function authenticateAccount(
   if (now.getTime() - row.lastUsedAt.getTime() > millisecondsInDay) {
     await db.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', sessionId).execute();
   }
-  return {
-    session: { id: sessionId, accountId: row.accountId },
-    caller: row.caller,
-    ...dependencies,
-  };
+  const session = { id: sessionId, accountId: row.accountId };
+  // On Node 20, a spread followed by new keys gives each object its own V8 hidden class.
+  return Object.assign({}, dependencies, { session, caller: row.caller });
 }
 
 function hasMembership(context: AccountContext): context is MemberContext {

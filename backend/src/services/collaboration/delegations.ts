@@ -10,7 +10,10 @@ import { lockAssignee } from '../tasks/taskAccess.js';
 import { applyTaskChange, writeTask, type LockedTaskWrite } from '../tasks/writeTask.js';
 import { buildFollowerInsert } from './followers.js';
 
-function assertExpectedAssignee({ task }: LockedTaskWrite, { expectedAssigneeId }: TakeTaskInput): void {
+function assertExpectedAssignee(
+  { task }: LockedTaskWrite,
+  { expectedAssigneeId }: TakeTaskInput,
+): void {
   if (expectedAssigneeId && expectedAssigneeId !== task.assigneeId) {
     throw new ApiError(
       'ASSIGNEE_CHANGED',

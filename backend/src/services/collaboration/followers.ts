@@ -9,7 +9,12 @@ import { MAX_FOLLOWER_COUNT, type Task } from '../../schemas/tasks.js';
 import type { MemberContext } from '../context.js';
 import { assertActiveMembers } from '../members/team.js';
 import { findTask } from '../tasks/getTask.js';
-import { applyTaskChange, writeTask, type TaskKey, type LockedTaskWrite } from '../tasks/writeTask.js';
+import {
+  applyTaskChange,
+  writeTask,
+  type TaskKey,
+  type LockedTaskWrite,
+} from '../tasks/writeTask.js';
 
 export function buildFollowerInsert(
   task: TaskKey & { dueAt: Date },

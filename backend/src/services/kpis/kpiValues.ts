@@ -49,7 +49,10 @@ export async function getTaskKpiPoint(context: MemberContext, taskId: string): P
   return getPoint(key);
 }
 
-async function assertValueInRange({ db, task }: LockedTaskWrite, numberValue: number): Promise<void> {
+async function assertValueInRange(
+  { db, task }: LockedTaskWrite,
+  numberValue: number,
+): Promise<void> {
   const sourceItem = (await listChecklistItems(db, task)).find((item) => item.isKpiSource);
   const error = sourceItem && findAnswerError({ ...sourceItem, numberValue });
   if (error) throw error;

@@ -91,7 +91,10 @@ export async function advanceSeries(
 }
 
 /** Creates the next task at once if the approved task is the newest occurrence of `series`. */
-export async function advanceAfterApproval(write: LockedTaskWrite, series: LockedSeries): Promise<void> {
+export async function advanceAfterApproval(
+  write: LockedTaskWrite,
+  series: LockedSeries,
+): Promise<void> {
   const { periodStart } = await getNewestOccurrence(write.db, series);
   if (periodStart !== write.task.periodStart) return;
   await updateSeriesRow(write.db, series, { nextRunDate: series.calendar.today });

@@ -12,7 +12,7 @@ export const FOLLOWER_IDS = sql<string[]>`array(
   order by member_id
 )`;
 
-export function isFollowedBy(viewer: Viewer): RawBuilder<boolean> {
+function isFollowedBy(viewer: Viewer): RawBuilder<boolean> {
   return sql<boolean>`exists (
     select from task_followers
     where workspace_id = tasks.workspace_id and task_id = tasks.id and member_id = ${viewer.id}

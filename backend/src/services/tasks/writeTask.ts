@@ -21,8 +21,22 @@ import { FOLLOWER_IDS, isVisibleTo } from './taskExpressions.js';
 export type TaskKey = Pick<LockedTask, 'workspaceId' | 'id'>;
 
 const COMMON_COLUMNS = [
-  'workspaceId', 'id', 'version', 'title', 'status', 'isPrivate', 'creatorId', 'assigneeId',
-  'seriesId', 'kpiId', 'assetId', 'sopId', 'createdAt', 'startedAt', 'filledItemCount', 'flaggedItemCount',
+  'workspaceId',
+  'id',
+  'version',
+  'title',
+  'status',
+  'isPrivate',
+  'creatorId',
+  'assigneeId',
+  'seriesId',
+  'kpiId',
+  'assetId',
+  'sopId',
+  'createdAt',
+  'startedAt',
+  'filledItemCount',
+  'flaggedItemCount',
 ] as const;
 
 /** What every write reads of its task. */

@@ -20,4 +20,4 @@ EXPOSE 4000
 HEALTHCHECK --interval=10s --timeout=5s --start-period=60s \
   CMD ["node", "--eval", "fetch(`http://127.0.0.1:${process.env.PORT || 4000}/ready`).then((response) => process.exit(response.ok ? 0 : 1))"]
 # Node is the container's first process, so it receives SIGTERM.
-CMD ["node", "dist/server.js"]
+CMD ["node", "--max-old-space-size=1024", "dist/server.js"]

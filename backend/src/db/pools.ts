@@ -34,6 +34,8 @@ export function createPools(
   return {
     requestPool: createConfiguredPool({
       max: config.DATABASE_POOL_SIZE,
+      // A closed connection loses its prepared statements.
+      idleTimeoutMillis: 0,
       statement_timeout: secondsToMilliseconds(config.STATEMENT_TIMEOUT_SECONDS),
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     }),

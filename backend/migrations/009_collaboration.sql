@@ -78,3 +78,6 @@ create table comments (
   foreign key (workspace_id, task_id, parent_id) references comments on delete cascade,
   foreign key (workspace_id, author_id) references members on delete cascade
 );
+
+create index comments_mention_ids_index on comments using gin (mention_ids)
+  where mention_ids <> '{}';

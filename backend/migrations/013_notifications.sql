@@ -16,6 +16,8 @@ create table notifications (
   task_id uuid,
   sop_id uuid,
   title text not null,
+  -- When set, this member's current name precedes `body`.
+  actor_id uuid,
   body text not null,
   read boolean not null default false,
   -- The time of the next push attempt; null when no push is pending.
@@ -31,6 +33,9 @@ create index notifications_type_index on notifications (member_id, type, sequenc
 create index notifications_unread_index on notifications (member_id, type) where not read;
 create unique index notifications_unread_update_index on notifications (member_id, task_id)
   where type = 'update' and not read;
+-- The notifications that quote a mention or a cover reason, which a change of name rewrites.
+create index notifications_excerpt_index on notifications (task_id)
+  where event_type in ('commented', 'delegated');
 create index notifications_push_due_at_index on notifications (push_due_at)
   where push_due_at is not null;
 

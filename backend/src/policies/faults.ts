@@ -30,10 +30,8 @@ export function getReportedAnswer(item: ChecklistItem): ReportedAnswer {
   return { label, reading, note: note || null, photoKey };
 }
 
-export function describeFault(
-  reporterName: string,
-  { label, reading, note }: ReportedAnswer,
-): string {
+/** The rest of a sentence that starts with the reporter's name. */
+export function describeFault({ label, reading, note }: ReportedAnswer): string {
   const finding = reading ? `${reading} for “${label}”` : `that “${label}” failed`;
-  return appendExcerpt(`${reporterName} reported ${finding}`, note);
+  return appendExcerpt(`reported ${finding}`, note);
 }

@@ -48,14 +48,14 @@ function describeAutomaticEvent(event: NotifiedEvent, type: NotificationType): s
   return 'You have a new task';
 }
 
-/** `actorName` is undefined for an event that no member performed. */
+/** With an `actorId` in the result, `body` is the rest of a sentence that starts with their name. */
 export function describeEvent(
   event: NotifiedEvent,
-  type: NotificationType,
-  actorName: string | undefined,
-): string {
-  const sentence = actorName
-    ? `${actorName} ${describeAction(event, type)}`
-    : describeAutomaticEvent(event, type);
-  return appendExcerpt(sentence, event.commentBody ?? event.note);
+  { memberId, type }: { memberId: string; type: NotificationType },
+  actorId: string | undefined,
+): { body: string; actorId?: string } {
+  const note = event.commentBody ?? event.note;
+  if (!actorId) return { body: appendExcerpt(describeAutomaticEvent(event, type), note) };
+  const body = appendExcerpt(describeAction(event, type), note);
+  return memberId === actorId ? { body: `You ${body}` } : { body, actorId };
 }

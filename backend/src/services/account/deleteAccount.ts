@@ -2,6 +2,7 @@
 import type { LeaveQuery } from '../../schemas/account.js';
 import type { AccountContext } from '../context.js';
 import { leaveWorkspace } from '../members/leaveWorkspace.js';
+import { renameMember } from '../members/renameMember.js';
 import { runTransaction } from '../transaction.js';
 
 const ERASED_DISPLAY_NAME = 'Former member';
@@ -10,11 +11,12 @@ export function deleteAccount(context: AccountContext, query: LeaveQuery): Promi
   return runTransaction(context, async (transaction) => {
     const { db, session, caller } = transaction;
     if (caller) await leaveWorkspace({ ...transaction, caller }, query);
-    await db
-      .updateTable('members')
-      .set({ displayName: ERASED_DISPLAY_NAME })
+    const members = await db
+      .selectFrom('members')
+      .select(['workspaceId', 'id'])
       .where('authUid', '=', session.accountId)
       .execute();
+    for (const member of members) await renameMember(transaction, member, ERASED_DISPLAY_NAME);
     await db.deleteFrom('accounts').where('id', '=', session.accountId).execute();
   });
 }

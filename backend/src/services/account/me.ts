@@ -3,6 +3,7 @@ import { formatPhone } from '../../policies/phoneNumbers.js';
 import type { Me } from '../../schemas/account.js';
 import type { AccountContext, MemberContext } from '../context.js';
 import { getMember } from '../members/directory.js';
+import { renameMember } from '../members/renameMember.js';
 import { getWorkspace } from '../workspaces/workspaces.js';
 import { getAccount } from './accounts.js';
 
@@ -18,12 +19,6 @@ export async function getMe(context: AccountContext): Promise<Me> {
 }
 
 export async function renameMe(context: MemberContext, displayName: string): Promise<Me> {
-  const { db, caller } = context;
-  await db
-    .updateTable('members')
-    .set({ displayName })
-    .where('workspaceId', '=', caller.workspaceId)
-    .where('id', '=', caller.id)
-    .execute();
+  await renameMember(context, context.caller, displayName);
   return getMe(context);
 }

@@ -41,11 +41,11 @@ export async function sendFaultAlerts(
     .where((eb) => eb.and({ workspaceId, id: report.id }))
     .where(isAnyOf('memberId', memberIds))
     .execute();
-  const body = describeFault(write.caller.displayName, report);
+  const body = describeFault(report);
   const alert = { workspaceId, id: report.id, type: 'fault', title, body, taskId } as const;
   await createNotifications(
     write,
-    memberIds.map((memberId) => ({ ...alert, memberId })),
+    memberIds.map((memberId) => ({ ...alert, memberId, actorId: write.caller.id })),
   );
 }
 
@@ -57,7 +57,7 @@ export async function updateFaultAlerts(
   const memberIds = await findRecipientIds(write, followUp);
   await write.db
     .updateTable('notifications')
-    .set({ body: describeFault(write.caller.displayName, report) })
+    .set({ body: describeFault(report) })
     .where((eb) => eb.and({ workspaceId: followUp.workspaceId, id: report.id }))
     .where(isAnyOf('memberId', memberIds))
     .execute();

@@ -13,6 +13,7 @@ import {
   lockWorkspaceAsAdmin,
   requireOtherAdmin,
 } from './membershipLocks.js';
+import { renameMember } from './renameMember.js';
 import { revokeMemberInvites } from './revokeMemberInvites.js';
 
 async function assertCanReportTo(
@@ -38,14 +39,14 @@ export function updateMember(
   return runTransaction(context, async (transaction) => {
     await lockWorkspaceAsAdmin(transaction);
     const member = await getActiveMember(transaction, memberId);
-    const { displayName, appRole, jobRoleId, managerId } = { ...member, ...input };
+    const { appRole, jobRoleId, managerId } = { ...member, ...input };
     if (appRole !== 'admin') await requireOtherAdmin(transaction, memberId);
     if (input.jobRoleId) await lockJobRole(transaction, input.jobRoleId);
     if (input.managerId) await assertCanReportTo(transaction, memberId, input.managerId);
 
     await transaction.db
       .updateTable('members')
-      .set({ displayName, appRole, jobRoleId, managerId })
+      .set({ appRole, jobRoleId, managerId })
       .where('workspaceId', '=', member.workspaceId)
       .where('id', '=', memberId)
       .execute();
@@ -57,6 +58,7 @@ export function updateMember(
       await updateKpiTaskCreators(transaction, member);
     }
     if (jobRoleId !== member.jobRoleId) await reconcileMemberKpiTasks(transaction, member);
+    if (input.displayName) await renameMember(transaction, member, input.displayName);
     return getMember(transaction, memberId);
   });
 }

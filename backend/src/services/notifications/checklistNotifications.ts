@@ -34,7 +34,7 @@ export function getDebounceValues(
 }
 
 async function notifyBatch(context: Dependencies & TransactionHooks): Promise<number> {
-  const { rows: tasks } = await sql<ChangedTask & { actorId: string; actorName: string }>`
+  const { rows: tasks } = await sql<ChangedTask & { actorId: string }>`
     with idle as (
       select workspace_id, id, unnotified_answerer_id as actor_id from tasks
       where unnotified_answerer_id is not null
@@ -45,14 +45,11 @@ async function notifyBatch(context: Dependencies & TransactionHooks): Promise<nu
     update tasks set unnotified_answerer_id = null
     from idle
     where tasks.workspace_id = idle.workspace_id and tasks.id = idle.id
-    returning ${CHANGED_TASK_COLUMNS}, actor_id, (
-      select display_name from members where workspace_id = idle.workspace_id and id = actor_id
-    ) as actor_name`.execute(context.db);
+    returning ${CHANGED_TASK_COLUMNS}, actor_id`.execute(context.db);
 
-  const notifications = tasks.flatMap((task) => {
-    const actor = { id: task.actorId, displayName: task.actorName };
-    return buildTaskNotifications(task, { type: 'item_answered' }, { actor });
-  });
+  const notifications = tasks.flatMap((task) =>
+    buildTaskNotifications(task, { type: 'item_answered' }, { actorId: task.actorId }),
+  );
   await createNotifications(context, notifications);
   return tasks.length;
 }

@@ -14,6 +14,8 @@ export interface NewNotification {
   type: NotificationType;
   title: string;
   body: string;
+  /** The member whose name precedes `body` when it is read. */
+  actorId?: string;
   id?: string;
   taskId?: string;
   eventType?: TaskEvent['type'];
@@ -45,17 +47,17 @@ function buildInsert(
 ): RawBuilder<InsertedNotification> {
   return sql`
     insert into notifications (
-      workspace_id, member_id, id, type, title, body, task_id, event_type, sop_id, created_at,
-      push_due_at
+      workspace_id, member_id, id, type, title, body, task_id, event_type, sop_id, actor_id,
+      created_at, push_due_at
     )
     select "workspaceId", "memberId", coalesce(id, gen_random_uuid()), type, title, body, "taskId",
-      "eventType", "sopId", ${now}, (
+      "eventType", "sopId", "actorId", ${now}, (
         select ${now}::timestamptz from sessions join push_tokens on session_id = sessions.id
         where account_id = recipient.auth_uid limit 1
       )
     from jsonb_to_recordset(${toJsonb(notifications)}) as input (
       "workspaceId" uuid, "memberId" uuid, id uuid, type notification_type, title text, body text,
-      "taskId" uuid, "eventType" task_event_type, "sopId" uuid
+      "taskId" uuid, "eventType" task_event_type, "sopId" uuid, "actorId" uuid
     ), lateral (
       select auth_uid from members
       where workspace_id = input."workspaceId" and id = input."memberId" and active offset 0
@@ -64,7 +66,7 @@ function buildInsert(
     on conflict (member_id, task_id) where type = 'update' and not read do update set
       sequence_number = excluded.sequence_number, event_type = excluded.event_type,
       title = excluded.title, body = excluded.body, created_at = excluded.created_at,
-      push_attempt_count = 0,
+      actor_id = excluded.actor_id, push_attempt_count = 0,
       push_due_at = case when ${IS_SAME_CHECKLIST_RUN}
         then notifications.push_due_at else excluded.push_due_at end
     returning member_id as "memberId", task_id as "taskId"`;

@@ -6,6 +6,7 @@ import { toJsonb } from '../../db/expressions.js';
 import type { Notification, PushToken } from '../../schemas/notifications.js';
 import { SESSION_LIFETIME_MS } from '../auth/sessions.js';
 import type { Dependencies } from '../context.js';
+import { NOTIFICATION_BODY } from './notificationBody.js';
 
 interface PendingPush extends Pick<Notification, 'memberId' | 'title' | 'body' | 'taskId'> {
   sequenceNumber: number;
@@ -31,7 +32,7 @@ async function claimPushes({ db, clock }: Dependencies): Promise<PendingPush[]> 
     set push_attempt_count = push_attempt_count + 1,
       push_due_at = ${now}::timestamptz + ${FIRST_RETRY_DELAY} * 2 ^ push_attempt_count
     where (workspace_id, member_id, id) in (select * from due)
-    returning member_id, sequence_number, title, body, task_id, push_attempt_count, (
+    returning member_id, sequence_number, title, task_id, push_attempt_count, (
       select json_agg(json_build_object('token', token, 'platform', platform))
       from members
       join sessions on sessions.account_id = members.auth_uid
@@ -40,7 +41,7 @@ async function claimPushes({ db, clock }: Dependencies): Promise<PendingPush[]> 
         and members.id = notifications.member_id and members.active
         and not sessions.is_member_removed
         and sessions.last_used_at >= ${subMilliseconds(now, SESSION_LIFETIME_MS)}
-    ) as devices`.execute(db);
+    ) as devices, ${NOTIFICATION_BODY} as body`.execute(db);
   return rows;
 }
 

@@ -11,6 +11,7 @@ import {
   type UnreadCounts,
 } from '../../schemas/notifications.js';
 import type { MemberContext } from '../context.js';
+import { NOTIFICATION_BODY } from './notificationBody.js';
 
 export async function listNotifications(
   { db, caller }: MemberContext,
@@ -18,7 +19,8 @@ export async function listNotifications(
 ): Promise<Page<Notification>> {
   let query = db
     .selectFrom('notifications')
-    .selectAll()
+    .select(['id', 'memberId', 'type', 'taskId', 'sopId', 'title', 'read', 'createdAt'])
+    .select(['sequenceNumber', NOTIFICATION_BODY.as('body')])
     .where((eb) => eb.and({ workspaceId: caller.workspaceId, memberId: caller.id }));
   if (type) query = query.where('type', '=', type);
   if (cursor) query = query.where('sequenceNumber', '<', decodeCursor(cursor, z.int()));

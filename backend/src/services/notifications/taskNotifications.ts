@@ -6,7 +6,7 @@ import type { NewNotification } from './createNotifications.js';
 
 interface EventOrigin {
   /** Undefined for a job. */
-  actor?: { id: string; displayName: string };
+  actorId?: string;
   /** The assignee's managers. Needed only for the events that notify the creator of a KPI task. */
   managerIds?: string[];
 }
@@ -14,15 +14,15 @@ interface EventOrigin {
 export function buildTaskNotifications(
   task: ChangedTask,
   event: NotifiedEvent,
-  { actor, managerIds }: EventOrigin = {},
+  { actorId, managerIds }: EventOrigin = {},
 ): NewNotification[] {
-  const recipients = getRecipients(task, event, { actorId: actor?.id, managerIds });
+  const recipients = getRecipients(task, event, { actorId, managerIds });
   return recipients.map(({ memberId, type }) => ({
     workspaceId: task.workspaceId,
     memberId,
     type,
     title: task.title,
-    body: describeEvent(event, type, memberId === actor?.id ? 'You' : actor?.displayName),
+    ...describeEvent(event, { memberId, type }, actorId),
     taskId: task.id,
     eventType: event.type,
   }));

@@ -37,7 +37,7 @@ async function notifyMembers(
     .where(isAnyOf('jobRoleId', jobRoleIds))
     .where('id', '<>', caller.id)
     .execute();
-  const body = `${caller.displayName} asks you to read and confirm version ${sop.version}`;
+  const body = `asks you to read and confirm version ${sop.version}`;
   await createNotifications(
     context,
     recipients.map((recipient) => ({
@@ -45,6 +45,7 @@ async function notifyMembers(
       type: 'sop',
       sopId: sop.id,
       title: sop.title,
+      actorId: caller.id,
       body,
     })),
   );

@@ -64,7 +64,7 @@ export async function recordTaskEvent(
       : [];
   const notifications = isAnswerEvent(event)
     ? []
-    : buildTaskNotifications(task, event, { actor: context.caller, managerIds });
+    : buildTaskNotifications(task, event, { actorId: context.caller.id, managerIds });
 
   await createNotifications(context, notifications, [
     ...statements,

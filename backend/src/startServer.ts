@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
-import { pino } from 'pino';
+import { destination, pino } from 'pino';
 
 import { createApp } from './app.js';
 import type { Config } from './config.js';
@@ -29,6 +29,8 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+// Log lines are written in blocks of 4 kB, at least every 200 ms, and at exit.
+const LOG_BUFFERING = { sync: false, minLength: 4096, periodicFlush: 200 };
 const SYSTEM_CLOCK: Clock = { now: () => new Date() };
 
 export async function startServer(
@@ -36,7 +38,7 @@ export async function startServer(
   integrations: Integrations,
   clock = SYSTEM_CLOCK,
 ): Promise<RunningServer> {
-  const logger = pino({ level: config.LOG_LEVEL });
+  const logger = pino({ level: config.LOG_LEVEL }, destination(LOG_BUFFERING));
   const { requestPool, jobPool, migrationPool } = createPools(config, logger);
   await migrateDatabase(migrationPool).finally(() => migrationPool.end());
 

@@ -10,3 +10,8 @@ export function toJsonb<Value>(value: Value): RawBuilder<Value> {
 export function isAnyOf(column: string, values: readonly unknown[]): RawBuilder<boolean> {
   return sql<boolean>`${sql.ref(column)} = any(${values})`;
 }
+
+/** `isAnyOf` for a frequent query. Knowing the id count, PostgreSQL would plan each execution anew. */
+export function isAnyId(column: string, ids: RawBuilder<readonly string[]>): RawBuilder<boolean> {
+  return sql<boolean>`${sql.ref(column)} = any((select ${ids}::uuid[])::uuid[])`;
+}

@@ -2,12 +2,11 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
 import { millisecondsInDay } from 'date-fns/constants';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
 
-import { compileOnce, type Bind } from '../../db/compiledQueries.js';
 import { ApiError } from '../../errors.js';
 import type { AccountContext, Dependencies, MemberContext } from '../context.js';
 import type { TransactionHooks } from '../transaction.js';
+import { findSession } from './findSession.js';
 
 export const SESSION_LIFETIME_MS = 90 * millisecondsInDay;
 
@@ -37,44 +36,13 @@ export async function createSession(
   return { token: signSessionId(config.SESSION_SECRET, session.id) };
 }
 
-/** Reads the session and the active membership in one query, so a removal takes effect at once. */
-const selectSession = compileOnce((db, bind: Bind<{ sessionId: string }>) =>
-  db
-    .selectFrom('sessions')
-    .select((eb) => [
-      'accountId',
-      'isMemberRemoved',
-      'lastUsedAt',
-      eb
-        .selectFrom('members')
-        .select((member) =>
-          jsonBuildObject({
-            id: member.ref('members.id'),
-            workspaceId: member.ref('workspaceId'),
-            displayName: member.ref('displayName'),
-            appRole: member.ref('appRole'),
-            managerId: member.ref('managerId'),
-            jobRoleId: member.ref('jobRoleId'),
-          }).as('member'),
-        )
-        .whereRef('authUid', '=', 'sessions.accountId')
-        .where((member) => member.ref('active'))
-        .as('caller'),
-    ])
-    .where(
-      'id',
-      '=',
-      bind(({ sessionId }) => sessionId),
-    ),
-);
-
 export async function authenticateAccount(
   dependencies: Dependencies,
   token: string,
 ): Promise<AccountContext> {
   const { db, clock, config } = dependencies;
   const sessionId = verifyToken(config.SESSION_SECRET, token);
-  const [row] = await selectSession(db, { sessionId });
+  const row = await findSession(db, sessionId);
 
   const now = clock.now();
   if (!row || now.getTime() - row.lastUsedAt.getTime() > SESSION_LIFETIME_MS) {

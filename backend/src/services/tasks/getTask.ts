@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 
 import type { Bind } from '../../db/compiledQueries.js';
+import { isAnyId } from '../../db/expressions.js';
 import { createPage } from '../../db/pagination.js';
 import { ApiError } from '../../errors.js';
 import type { TaskAttachment } from '../../schemas/attachments.js';
@@ -95,9 +96,11 @@ const selectTasks = compilePerAppRole((context, bind: Bind<{ taskIds: string[] }
       COMMENTS.as('comments'),
       FAULT_REPORTS.as('faultReports'),
     ])
-    // The subquery hides the id count, with which PostgreSQL would plan each execution anew.
     .where(
-      sql<boolean>`tasks.id = any((select ${bind(({ taskIds }) => taskIds)}::uuid[])::uuid[])`,
+      isAnyId(
+        'tasks.id',
+        bind(({ taskIds }) => taskIds),
+      ),
     ),
 );
 

@@ -5,6 +5,7 @@ import pg from 'pg';
 import { getStatementName } from './preparedStatements.js';
 import { createRowObjects } from './rowObjects.js';
 import type { DB } from './tables.generated.js';
+import { isStaleConnectionError } from './transientErrors.js';
 
 /** The pool or an open transaction. */
 export type Database = Kysely<DB>;
@@ -24,15 +25,23 @@ export function createPool(options: pg.PoolConfig, onError: (error: Error) => vo
 
 async function connectClient(pool: pg.Pool): Promise<PostgresPoolClient> {
   const client = await pool.connect();
+  let isStale = false;
   async function executeQuery(text: string, values: unknown[] = []): Promise<unknown> {
     const name = getStatementName(text, values.length);
-    const result = await client.query<unknown[]>({ name, text, rowMode: 'array' }, values);
-    return { command: result.command, rowCount: result.rowCount, rows: createRowObjects(result) };
+    try {
+      const result = await client.query<unknown[]>({ name, text, rowMode: 'array' }, values);
+      return { command: result.command, rowCount: result.rowCount, rows: createRowObjects(result) };
+    } catch (error) {
+      isStale ||= isStaleConnectionError(error);
+      throw error;
+    }
   }
   // The assertion drops the cursor overload of `query`, which only `stream()` calls.
   return {
     query: executeQuery as unknown,
-    release: client.release.bind(client),
+    release() {
+      client.release(isStale);
+    },
   } as PostgresPoolClient;
 }
 

@@ -13,6 +13,10 @@ const parseJson = promisify<Request, Response>(
   express.json({ limit: MAX_JSON_BYTES, type: () => true }),
 );
 
+function createClosedConnectionError(): ApiError {
+  return new ApiError('MALFORMED_REQUEST', 'connection closed before the request body was read');
+}
+
 export async function readJsonBody(request: Request, response: Response): Promise<void> {
   try {
     await parseJson(request, response);
@@ -24,9 +28,7 @@ export async function readJsonBody(request: Request, response: Response): Promis
   }
   // The parser skips a request whose connection has closed. Handled as an empty body, that request
   // would claim its Idempotency-Key, and the retry would be ignored. `is` is null without a body.
-  if (request.body === undefined && request.is('*/*') !== null) {
-    throw new ApiError('MALFORMED_REQUEST', 'connection closed before the request body was read');
-  }
+  if (request.body === undefined && request.is('*/*') !== null) throw createClosedConnectionError();
 }
 
 /** Returns the part named `file`, and leaves the text fields in `request.body`. */
@@ -35,6 +37,8 @@ export async function readUpload(
   response: Response,
   maxBytes: number,
 ): Promise<Buffer> {
+  // Multer would wait forever for the events of a closed connection.
+  if (request.destroyed) throw createClosedConnectionError();
   const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 };
   try {
     await promisify(multer({ limits }).single('file'))(request, response);

@@ -3,8 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request as sendRequest } from 'node:http';
 
+import express from 'express';
+import supertest from 'supertest';
 import { expect, it } from 'vitest';
 
+import { readUpload } from '../../src/http/requestBody.js';
 import { createTestTask, getTestTask } from '../support/tasks.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace } from '../support/workspaces.js';
@@ -39,4 +42,18 @@ it('applies the retry of an edit whose connection closed before its body was rea
 
     expect(await getTestTask(manager, task.id)).toMatchObject(edit);
   }
+});
+
+it('rejects an upload whose connection closed before its body was read', async () => {
+  const errors: unknown[] = [];
+  const app = express().use(async (request, response) => {
+    request.socket.destroy();
+    await new Promise((resolve) => request.once('close', resolve));
+    await readUpload(request, response, 1024).catch((error: unknown) => errors.push(error));
+  });
+
+  const upload = supertest(app).post('/').attach('file', Buffer.from('Name'), 'assets.csv');
+
+  await expect(upload).rejects.toThrow();
+  await expect.poll(() => errors).toMatchObject([{ code: 'MALFORMED_REQUEST' }]);
 });

@@ -7,8 +7,10 @@ import { canSeeTask } from '../services/tasks/taskAccess.js';
 import { getMemberRoom, getSessionRoom, getTaskRoom } from './rooms.js';
 import type { MemberSocket, SocketServer } from './socketTypes.js';
 
-function logUnexpectedError({ logger }: Dependencies, error: unknown): void {
-  if (!(error instanceof ApiError)) logger.warn({ err: error }, 'socket access check failed');
+/** A client whose transport closes reconnects by itself, joins its rooms again and refetches. */
+function handleFailedCheck({ logger }: Dependencies, socket: MemberSocket, error: unknown): void {
+  logger.warn({ err: error }, 'socket access check failed');
+  socket.conn.close();
 }
 
 /** Reads the membership again, because the app role may have changed since the handshake. */
@@ -21,7 +23,7 @@ export async function canSocketSeeTask(
     const { db, caller } = await authenticateMember(dependencies, socket.data.token);
     return await canSeeTask(db, caller, taskId);
   } catch (error) {
-    logUnexpectedError(dependencies, error);
+    if (!(error instanceof ApiError)) handleFailedCheck(dependencies, socket, error);
     return false;
   }
 }
@@ -57,7 +59,7 @@ function handleConnection(dependencies: Dependencies, socket: MemberSocket): voi
   // A removal or sign-out that committed during the handshake found this socket in no room.
   authenticateSocket(dependencies, socket).catch((error: unknown) => {
     if (error instanceof ApiError) socket.disconnect(true);
-    else socket.conn.close();
+    else handleFailedCheck(dependencies, socket, error);
   });
 
   // Requests run in order, so that a leave cannot overtake the access check of a join.
@@ -73,10 +75,7 @@ function handleConnection(dependencies: Dependencies, socket: MemberSocket): voi
   }
 }
 
-/**
- * A refused handshake gives the client a `connect_error` whose message is the API error code. Any
- * other failure closes the transport, because a client reconnects by itself only after that.
- */
+/** A refused handshake gives the client a `connect_error` whose message is the API error code. */
 export function acceptConnections(io: SocketServer, dependencies: Dependencies): void {
   io.use((socket, next) => {
     authenticateSocket(dependencies, socket).then(
@@ -84,9 +83,8 @@ export function acceptConnections(io: SocketServer, dependencies: Dependencies):
         next();
       },
       (error: unknown) => {
-        logUnexpectedError(dependencies, error);
         if (error instanceof ApiError) next(new Error(error.code));
-        else socket.conn.close();
+        else handleFailedCheck(dependencies, socket, error);
       },
     );
   });

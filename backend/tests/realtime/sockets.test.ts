@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { startServer } from '../../src/startServer.js';
+import { waitForBlockedStatement } from '../support/locks.js';
 import { connectTestSocket } from '../support/sockets.js';
 import { createTestTask, submitTestTask } from '../support/tasks.js';
 import { startTestServer } from '../support/testServer.js';
@@ -35,6 +36,24 @@ it('refuses the room of a private task, a foreign task and a malformed id', asyn
   for (const taskId of [privateTask.id, foreignTask.id, 'not-an-id', null]) {
     expect(await socket.emitWithAck('task:join', taskId)).toEqual({ isJoined: false });
   }
+});
+
+it('closes the transport if the access check of a join fails, so that the client joins again', async () => {
+  const { employee, colleague } = await createTestWorkspace(server);
+  const task = await createTestTask(employee);
+  const { socket } = await connectTestSocket(server.url, colleague.token);
+
+  await server.db.transaction().execute(async (transaction) => {
+    await sql`lock table tasks`.execute(transaction);
+    socket.emit('task:join', task.id);
+    await waitForBlockedStatement(server.db);
+    await sql`
+      select pg_cancel_backend(pid) from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`.execute(server.db);
+    await expect.poll(() => socket.connected).toBe(false);
+  });
+
+  expect(socket.active).toBe(true);
 });
 
 describe.each([

@@ -13,11 +13,11 @@ const RESTART_DELAY_MS = 5000;
 function startWorkers(dependencies: Dependencies): Promise<Runner> {
   const { config, pool, logger, metrics } = dependencies;
   // A failed scheduled run is not retried, because the next run does the same work.
-  const cronItems = JOBS.flatMap(({ name, cron }) =>
-    cron
-      ? [{ task: name, match: cron, options: { maxAttempts: 1, jobKey: name, priority: -1 } }]
-      : [],
-  );
+  const cronItems = JOBS.map(({ name, cron }) => ({
+    task: name,
+    match: cron,
+    options: { maxAttempts: 1, jobKey: name },
+  }));
   return run({
     pgPool: pool,
     concurrency: config.JOB_CONCURRENCY,
@@ -30,7 +30,7 @@ function startWorkers(dependencies: Dependencies): Promise<Runner> {
     taskList: Object.fromEntries(
       JOBS.map((job) => [
         job.name,
-        (payload: unknown) => metrics.measureJob(job.name, () => job.run(dependencies, payload)),
+        () => metrics.measureJob(job.name, () => job.run(dependencies)),
       ]),
     ),
     parsedCronItems: parseCronItems(cronItems),

@@ -9,9 +9,9 @@ import { markOverdueTasks } from '../services/tasks/markOverdueTasks.js';
 
 export interface JobDefinition {
   name: string;
-  /** A cron expression in UTC. A job without one runs when a service enqueues it. */
-  cron?: string;
-  run(dependencies: Dependencies, payload: unknown): Promise<void>;
+  /** A cron expression in UTC. */
+  cron: string;
+  run(dependencies: Dependencies): Promise<void>;
 }
 
 export const JOBS: JobDefinition[] = [

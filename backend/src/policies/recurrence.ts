@@ -40,7 +40,7 @@ export function createSchedule(
   return { recurrence, recurrenceRule: rules[recurrence] };
 }
 
-function getDueDate({ recurrence, recurrenceRule }: Schedule, periodStart: string): string {
+export function getDueDate({ recurrence, recurrenceRule }: Schedule, periodStart: string): string {
   const dayNumber = recurrenceRule.weekday ?? recurrenceRule.dayOfMonth ?? 1;
   const dueDate = shiftDate(periodStart, dayNumber - 1);
   const periodEnd = getPeriodEnd(periodStart, recurrence);
@@ -79,7 +79,7 @@ export function planOccurrences(
   while (nextRunDate <= today) {
     const dueDate = getDueDate(series, nextPeriodStart);
     const isPaused = isDatePaused(series, dueDate);
-    // The cursor never moves back, so it waits at an occurrence that a resume could still restore.
+    // A resume does not move the cursor back, so it waits at an occurrence that can still be unpaused.
     if (isPaused && dueDate >= today) break;
 
     occurrences.push({ periodStart: nextPeriodStart, dueDate, isPaused });

@@ -1,23 +1,30 @@
-/** Reading, pausing and stopping a series. A series is created and edited through its tasks. */
+/** Reading, editing, pausing and stopping a series. A series is created with its first task. */
 import { z } from 'zod';
 
 import { defineRoute } from '../http/defineRoute.js';
 import { idParamsSchema } from '../schemas/common.js';
-import { pauseInputSchema, taskSeriesSchema } from '../schemas/taskSeries.js';
+import {
+  pauseInputSchema,
+  taskSeriesSchema,
+  taskSeriesSummarySchema,
+  updateSeriesSchema,
+} from '../schemas/taskSeries.js';
 import { setSeriesPause } from '../services/series/pauseSeries.js';
-import { getSeries, listPausedSeries } from '../services/series/readSeries.js';
+import { getSeries, listIdleSeries } from '../services/series/readSeries.js';
 import { stopSeries } from '../services/series/stopSeries.js';
+import { updateSeries } from '../services/series/updateSeries.js';
 
 export const taskSeriesRoutes = [
   defineRoute(
     {
       method: 'get',
-      path: '/task-series/paused',
-      operationId: 'listPausedSeries',
-      summary: 'List the paused series that the caller is assigned or may edit',
-      response: z.object({ items: z.array(taskSeriesSchema) }),
+      path: '/task-series/idle',
+      operationId: 'listIdleSeries',
+      summary:
+        'List the series of the caller and their team that are paused or have no current task',
+      response: z.object({ items: z.array(taskSeriesSummarySchema) }),
     },
-    (context) => listPausedSeries(context),
+    (context) => listIdleSeries(context),
   ),
   defineRoute(
     {
@@ -29,6 +36,17 @@ export const taskSeriesRoutes = [
       response: taskSeriesSchema,
     },
     (context, { params }) => getSeries(context, params.id),
+  ),
+  defineRoute(
+    {
+      method: 'patch',
+      path: '/task-series/:id',
+      operationId: 'updateSeries',
+      summary: 'Change the rule of a series, or the fields of its future tasks',
+      params: idParamsSchema,
+      body: updateSeriesSchema,
+    },
+    (context, { params, body }) => updateSeries(context, params.id, body),
   ),
   defineRoute(
     {

@@ -100,6 +100,17 @@ describe('a KPI task', () => {
     expect(await listPeriodDates(employee)).toEqual(['03-05', '03-04']);
   });
 
+  it('repeats again when its KPI is restored, if its member still has the job role', async () => {
+    const { admin, employee, colleague, updateKpi } = await createTestKpi(server);
+    for (const member of [employee, colleague]) await submitKpiValue(member, 40);
+    await updateKpi({ isArchived: true }).expect(200);
+    await admin.api.patch(`/members/${colleague.id}`).send({ jobRoleId: null }).expect(200);
+    await updateKpi({ isArchived: false }).expect(200);
+
+    expect(await listKpiTasks(employee)).toMatchObject([{ recurrence: 'daily' }]);
+    expect(await listKpiTasks(colleague)).toMatchObject([{ recurrence: 'none' }]);
+  });
+
   it('returns 403 for a change of recurrence', async () => {
     const { admin, employee } = await createTestKpi(server);
     const [task] = await listKpiTasks(employee);

@@ -72,6 +72,38 @@ describe('PATCH /tasks/:id of a series', () => {
     },
   );
 
+  it('creates the days after a first task that is moved to an earlier date', async () => {
+    const { task, manager, listDueDates } = await createTestSeries(server, {
+      dueAt: '2027-03-04T17:00:00Z',
+    });
+    await manager.api
+      .patch(`/tasks/${task.id}`)
+      .send({ dueAt: '2027-03-02T17:00:00Z', scope: 'future' })
+      .expect(200);
+    await runSeriesJob(server, '2027-03-05T00:00:00Z');
+    expect(await listDueDates()).toEqual(['03-02', '03-03', '03-04', '03-05']);
+  });
+
+  it.each([
+    ['monthly', { interval: 3 }, { interval: 1 }, ['04-01', '05-01', '06-01']],
+    ['weekly', { weekday: 1 }, { weekday: 7 }, ['03-07', '03-14', '03-21']],
+  ])(
+    'leaves no gap when a %s task of rule %j moves earlier with rule %j',
+    async (recurrence, oldRule, recurrenceRule, expectedDates) => {
+      const { task, manager, completeTask, getNewestTask, listDueDates } = await createTestSeries(
+        server,
+        { recurrence, recurrenceRule: oldRule },
+      );
+      await completeTask(task.id);
+      await manager.api
+        .patch(`/tasks/${(await getNewestTask()).id}`)
+        .send({ recurrenceRule, dueAt: `2027-${expectedDates[0]}T17:00:00Z`, scope: 'future' })
+        .expect(200);
+      await runSeriesJob(server, `2027-${expectedDates.at(-1)}T00:00:00Z`);
+      expect(await listDueDates()).toEqual(['03-01', ...expectedDates]);
+    },
+  );
+
   it('makes a one-off task recurring', async () => {
     const { manager } = await createTestWorkspace(server);
     const task = await createTestTask(manager, {

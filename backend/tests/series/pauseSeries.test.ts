@@ -58,9 +58,9 @@ describe('/task-series/:id/pause', () => {
     const { manager, employee, colleague, seriesPath } = await createTestSeries(server);
     await manager.api.put(`${seriesPath}/pause`).send(MARCH).expect(200);
 
-    const { body } = await employee.api.get('/task-series/paused').expect(200);
+    const { body } = await employee.api.get('/task-series/idle').expect(200);
     expect(body.items).toMatchObject([{ pause: MARCH, canEdit: false }]);
-    await colleague.api.get('/task-series/paused').expect(200, { items: [] });
+    await colleague.api.get('/task-series/idle').expect(200, { items: [] });
   });
 
   it.each([

@@ -1,15 +1,16 @@
-/** Series of recurring tasks. Pausing and stopping need a connection. */
+/** Series of recurring tasks. Editing, pausing and stopping need a connection. */
 
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
-import type { SeriesPauseInput, TaskSeries } from '../api';
+import type { SeriesPauseInput, TaskSeries, TaskSeriesSummary, UpdateSeriesInput } from '../api';
 import {
   getSeries,
-  listPausedSeries,
+  listIdleSeries,
   pauseSeries,
   resumeSeries,
   stopSeries,
+  updateSeries,
 } from '../services/seriesService';
 import { TASK_DERIVED_KEY } from '../sync/cache/queryKeys';
 import { useApi } from './useApi';
@@ -24,9 +25,32 @@ export function useSeries(seriesId: string): UseQueryResult<TaskSeries> {
   return useQuery({ queryKey: [...SERIES_KEY, seriesId], queryFn: () => getSeries(api, seriesId) });
 }
 
-export function usePausedSeries(): UseQueryResult<TaskSeries[]> {
+/** Never cached, because the editor keeps the values that it opens with. */
+export function useEditedSeries(seriesId: string): UseQueryResult<TaskSeries> {
   const api = useApi();
-  return useQuery({ queryKey: [...SERIES_KEY, 'paused'], queryFn: () => listPausedSeries(api) });
+  return useQuery({
+    queryKey: ['editedSeries', seriesId],
+    queryFn: () => getSeries(api, seriesId),
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+/** The series that are paused or have no current task. */
+export function useIdleSeries(): UseQueryResult<TaskSeriesSummary[]> {
+  const api = useApi();
+  return useQuery({ queryKey: [...SERIES_KEY, 'idle'], queryFn: () => listIdleSeries(api) });
+}
+
+export function useUpdateSeries(
+  seriesId: string,
+): UseMutationResult<void, Error, UpdateSeriesInput> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input) => updateSeries(api, seriesId, input),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: SERIES_KEY }),
+  });
 }
 
 /** `onChanged` also runs if the change has removed the task whose screen made it. */

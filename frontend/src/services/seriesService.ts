@@ -1,14 +1,22 @@
 /** Endpoints of a series of recurring tasks. */
 
-import type { SeriesPauseInput, TaskSeries } from '../api';
+import type { SeriesPauseInput, TaskSeries, TaskSeriesSummary, UpdateSeriesInput } from '../api';
 import type { ApiClient } from './apiClient';
 
-export async function listPausedSeries(api: ApiClient): Promise<TaskSeries[]> {
-  return (await api.get<{ items: TaskSeries[] }>('/task-series/paused')).data.items;
+export async function listIdleSeries(api: ApiClient): Promise<TaskSeriesSummary[]> {
+  return (await api.get<{ items: TaskSeriesSummary[] }>('/task-series/idle')).data.items;
 }
 
 export async function getSeries(api: ApiClient, seriesId: string): Promise<TaskSeries> {
   return (await api.get<TaskSeries>(`/task-series/${seriesId}`)).data;
+}
+
+export async function updateSeries(
+  api: ApiClient,
+  seriesId: string,
+  input: UpdateSeriesInput,
+): Promise<void> {
+  await api.patch(`/task-series/${seriesId}`, input);
 }
 
 export async function pauseSeries(

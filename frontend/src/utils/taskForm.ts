@@ -61,6 +61,9 @@ export const TASK_FORM_SCHEMA = v.pipe(
 
 export type TaskFormValues = v.InferInput<typeof TASK_FORM_SCHEMA>;
 
+/** An existing task, or the next task of a series. */
+export type EditedTask = Pick<Task, keyof TaskInput | 'kpiId' | 'status'>;
+
 export const EMPTY_TASK_VALUES: TaskFormValues = {
   title: '',
   description: '',
@@ -99,7 +102,7 @@ export function createNewTaskValues(
   };
 }
 
-export function createEditedTaskValues(task: Task): TaskFormValues {
+export function createEditedTaskValues(task: EditedTask): TaskFormValues {
   return {
     ...EMPTY_TASK_VALUES,
     ...task.recurrenceRule,

@@ -1,8 +1,5 @@
-/** What happens to existing tasks when their series or KPI no longer applies. */
-import { sql, type Expression, type SqlBool } from 'kysely';
-
-import type { Dependencies } from '../context.js';
-import { isInWorkingSetRange } from '../tasks/getWorkingSet.js';
+/** Decides which tasks can be deleted when their series or KPI no longer applies. */
+import { sql } from 'kysely';
 
 /** Nobody has worked on the task or written on it, so deleting it loses nothing. */
 export const HAS_NO_ACTIVITY = sql<boolean>`(
@@ -12,19 +9,3 @@ export const HAS_NO_ACTIVITY = sql<boolean>`(
       and type in ('item_answered', 'attachment_added', 'commented', 'query_raised')
   )
 )`;
-
-/** Marks the matching tasks that phones still list as no longer repeating. seriesId and kpiId stay. */
-export async function clearRecurrence(
-  { db, clock }: Dependencies,
-  workspaceId: string,
-  predicate: Expression<SqlBool>,
-): Promise<void> {
-  await db
-    .updateTable('tasks')
-    .set({ recurrence: 'none', recurrenceRule: null })
-    .where('workspaceId', '=', workspaceId)
-    .where('recurrence', '<>', 'none')
-    .where(isInWorkingSetRange(clock))
-    .where(predicate)
-    .execute();
-}

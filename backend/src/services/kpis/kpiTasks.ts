@@ -1,5 +1,5 @@
 /** Creates the report task of each KPI, member and period. */
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 
 import type { Database } from '../../db/database.js';
 import type { Kpis } from '../../db/tables.generated.js';
@@ -9,8 +9,9 @@ import { isAwayThroughout } from '../absences/absenceExpressions.js';
 import { createUnansweredItem } from '../checklists/checklistItems.js';
 import type { Dependencies } from '../context.js';
 import { insertGeneratedTasks } from '../generation/insertGeneratedTasks.js';
-import { clearRecurrence, HAS_NO_ACTIVITY } from '../generation/retireTasks.js';
+import { HAS_NO_ACTIVITY } from '../generation/retireTasks.js';
 import { runDueWorkspaces } from '../generation/runDueWorkspaces.js';
+import { NO_RECURRENCE, setTaskRecurrence } from '../generation/setTaskRecurrence.js';
 import { lockCalendar, type WorkspaceCalendar } from '../generation/workspaceCalendar.js';
 import { DIRECT_MANAGER_OR_ADMIN_ID } from '../members/team.js';
 import { deleteMatchingTasks } from '../tasks/deleteMatchingTasks.js';
@@ -28,6 +29,12 @@ const EARLIEST_PERIOD_START = sql<string | null>`(
   select min(next_period_start) from kpis where workspace_id = workspaces.id and archived_at is null
 )`;
 
+/** A predicate on `members`. */
+function isKpiAssignee(kpi: KpiRow, memberId: string | undefined): RawBuilder<boolean> {
+  return sql`workspace_id = ${kpi.workspaceId} and job_role_id = ${kpi.jobRoleId} and active
+    and ${memberId ? sql`id = ${memberId}` : sql`true`}`;
+}
+
 async function listKpiAssignees(
   db: Database,
   kpi: KpiRow,
@@ -37,8 +44,7 @@ async function listKpiAssignees(
   const { rows } = await sql<{ assigneeId: string; creatorId: string }>`
     select id as assignee_id, ${DIRECT_MANAGER_OR_ADMIN_ID} as creator_id
     from members
-    where workspace_id = ${kpi.workspaceId} and job_role_id = ${kpi.jobRoleId} and active
-      and ${memberId ? sql`id = ${memberId}` : sql`true`}
+    where ${isKpiAssignee(kpi, memberId)}
       and not ${isAwayThroughout(sql`members.id`, periodStart, periodEnd)}
       and not exists (
         select from deleted_kpi_tasks
@@ -48,7 +54,7 @@ async function listKpiAssignees(
   return rows;
 }
 
-export async function insertKpiTasks(
+async function insertKpiTasks(
   context: Dependencies & TransactionHooks,
   { timeZone, workingDays }: WorkspaceCalendar,
   kpi: KpiRow,
@@ -78,6 +84,24 @@ export async function insertKpiTasks(
       instances: assignees.map((assignee) => ({ ...assignee, periodStart, dueAt })),
     },
   ]);
+}
+
+/** A task that was kept when the KPI stopped applying to its member repeats again. */
+export async function ensureCurrentKpiTasks(
+  context: Dependencies & TransactionHooks,
+  calendar: WorkspaceCalendar,
+  kpi: KpiRow,
+  memberId?: string,
+): Promise<void> {
+  const periodStart = getPeriodStart(calendar.today, kpi.period);
+  await setTaskRecurrence(
+    context,
+    kpi.workspaceId,
+    sql`kpi_id = ${kpi.id} and period_start = ${periodStart}
+      and assignee_id in (select id from members where ${isKpiAssignee(kpi, memberId)})`,
+    { recurrence: kpi.period, recurrenceRule: null },
+  );
+  await insertKpiTasks(context, calendar, kpi, { periodStart, memberId });
 }
 
 /** Creates the tasks of one KPI for one period. Returns false if no KPI has a period pending. */
@@ -153,9 +177,6 @@ export async function reconcileMemberKpiTasks(
     workspaceId,
     sql`${isObsolete} and ${isDeletable} and ${HAS_NO_ACTIVITY}`,
   );
-  await clearRecurrence(context, workspaceId, isObsolete);
-  for (const kpi of kpis) {
-    const periodStart = getPeriodStart(calendar.today, kpi.period);
-    await insertKpiTasks(context, calendar, kpi, { periodStart, memberId });
-  }
+  await setTaskRecurrence(context, workspaceId, isObsolete, NO_RECURRENCE);
+  for (const kpi of kpis) await ensureCurrentKpiTasks(context, calendar, kpi, memberId);
 }

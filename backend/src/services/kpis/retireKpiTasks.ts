@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 
 import { isAnyOf } from '../../db/expressions.js';
 import type { MemberContext } from '../context.js';
-import { clearRecurrence, HAS_NO_ACTIVITY } from '../generation/retireTasks.js';
+import { HAS_NO_ACTIVITY } from '../generation/retireTasks.js';
+import { NO_RECURRENCE, setTaskRecurrence } from '../generation/setTaskRecurrence.js';
 import { deleteMatchingTasks } from '../tasks/deleteMatchingTasks.js';
 import type { LockedTaskWrite } from '../tasks/writeTask.js';
 import type { TransactionHooks } from '../transaction.js';
@@ -20,7 +21,7 @@ export async function retireKpiTasks(
     workspaceId,
     sql`${isOfKpis} and due_at >= ${context.clock.now()} and ${HAS_NO_ACTIVITY}`,
   );
-  await clearRecurrence(context, workspaceId, isOfKpis);
+  await setTaskRecurrence(context, workspaceId, isOfKpis, NO_RECURRENCE);
 }
 
 /** Does nothing unless the task is a KPI task. */

@@ -7,10 +7,10 @@ import { assertValidKpi, isSourceItem } from '../../policies/kpis.js';
 import { checklistDefinitionInputSchema } from '../../schemas/checklists.js';
 import type { CreateKpiInput, Kpi, UpdateKpiInput } from '../../schemas/kpis.js';
 import type { MemberContext } from '../context.js';
-import { lockCalendar, type WorkspaceCalendar } from '../generation/workspaceCalendar.js';
+import { lockCalendar } from '../generation/workspaceCalendar.js';
 import { lockJobRole } from '../jobRoles/lockJobRole.js';
-import { runTransaction, type TransactionHooks } from '../transaction.js';
-import { insertKpiTasks, type KpiRow } from './kpiTasks.js';
+import { runTransaction } from '../transaction.js';
+import { ensureCurrentKpiTasks, type KpiRow } from './kpiTasks.js';
 import { getKpi } from './readKpis.js';
 import { retireKpiTasks } from './retireKpiTasks.js';
 
@@ -28,15 +28,6 @@ async function recordTarget({ db }: MemberContext, kpi: KpiRow, today: string): 
     .insertInto('kpiTargets')
     .values({ workspaceId, kpiId, effectiveFrom, target, direction })
     .execute();
-}
-
-function insertCurrentTasks(
-  context: MemberContext & TransactionHooks,
-  calendar: WorkspaceCalendar,
-  kpi: KpiRow,
-): Promise<void> {
-  const periodStart = getPeriodStart(calendar.today, kpi.period);
-  return insertKpiTasks(context, calendar, kpi, { periodStart });
 }
 
 export function createKpi(context: MemberContext, input: CreateKpiInput): Promise<Kpi> {
@@ -61,7 +52,7 @@ export function createKpi(context: MemberContext, input: CreateKpiInput): Promis
       .returningAll()
       .executeTakeFirstOrThrow();
     await recordTarget(transaction, kpi, calendar.today);
-    await insertCurrentTasks(transaction, calendar, kpi);
+    await ensureCurrentKpiTasks(transaction, calendar, kpi);
     return getKpi(transaction, kpi.id);
   });
 }
@@ -129,7 +120,7 @@ export function updateKpi(
       .execute();
     await recordTarget(transaction, kpi, calendar.today);
     if (isArchived || hasNewJobRole) await retireKpiTasks(transaction, [kpiId]);
-    if (isRestarted) await insertCurrentTasks(transaction, calendar, kpi);
+    if (isRestarted) await ensureCurrentKpiTasks(transaction, calendar, kpi);
     return getKpi(transaction, kpiId);
   });
 }

@@ -1,22 +1,17 @@
 /** Applies a task edit to the task's series: starts it, stops it, or changes its rule and fields. */
-import { isDeepStrictEqual } from 'node:util';
-
 import type { Updateable } from 'kysely';
 
-import { toJsonb } from '../../db/expressions.js';
 import type { Tasks } from '../../db/tables.generated.js';
 import { ApiError } from '../../errors.js';
-import { getLocalDate, getLocalTime } from '../../policies/calendar.js';
-import { diffFields } from '../../policies/fieldMerge.js';
-import { createCursor, createSchedule, type Schedule } from '../../policies/recurrence.js';
+import { getLocalDate, getPeriodStart, shiftDate } from '../../policies/calendar.js';
 import type { PeriodType } from '../../schemas/recurrence.js';
 import type { UpdateTaskInput } from '../../schemas/tasks.js';
 import { listChecklistItems } from '../checklists/checklistItems.js';
 import { assertCanAssignTo } from '../tasks/taskAccess.js';
-import { IS_UNFINISHED } from '../tasks/taskExpressions.js';
 import type { LockedTaskWrite } from '../tasks/writeTask.js';
-import { getNewestOccurrence } from './occurrences.js';
-import { assertCanEditSeries, updateSeriesRow, type LockedSeries } from './seriesAccess.js';
+import { findPreviousOccurrence, getNewestOccurrence, type DueOccurrence } from './occurrences.js';
+import { assertCanEditSeries, type LockedSeries } from './seriesAccess.js';
+import { rescheduleSeries, resolveSchedule, updateSharedFields } from './seriesFields.js';
 import { startSeries } from './startSeries.js';
 import { stopLockedSeries } from './stopSeries.js';
 
@@ -24,16 +19,6 @@ export type RecurrenceColumns = Pick<
   Updateable<Tasks>,
   'recurrence' | 'recurrenceRule' | 'seriesId' | 'periodStart'
 >;
-
-const SHARED_FIELDS = [
-  'title',
-  'description',
-  'assigneeId',
-  'isPrivate',
-  'sopId',
-  'assetId',
-  'followerIds',
-] as const;
 
 async function makeTaskRecurring(
   write: LockedTaskWrite,
@@ -50,42 +35,21 @@ async function makeTaskRecurring(
   });
 }
 
-async function updateSharedFields(
-  write: LockedTaskWrite,
-  series: LockedSeries,
-  input: UpdateTaskInput,
-): Promise<void> {
-  const { values } = diffFields(series, input, SHARED_FIELDS);
-  if (values.assigneeId) await assertCanAssignTo(write, values.assigneeId);
-  await updateSeriesRow(write.db, series, {
-    ...values,
-    checklistItems: input.checklistItems && toJsonb(input.checklistItems),
-    dueTime: input.dueAt ? getLocalTime(input.dueAt, series.calendar.timeZone) : series.dueTime,
-  });
+/**
+ * The newest task takes an earlier period when it is moved there, so that the periods in between
+ * get tasks. It stays after the previous occurrence, because periodStart orders and identifies them.
+ */
+function getMovedPeriodStart(
+  duePeriodStart: string,
+  { periodStart }: DueOccurrence,
+  previousOccurrence: DueOccurrence | undefined,
+): string {
+  if (duePeriodStart >= periodStart) return periodStart;
+  if (!previousOccurrence || duePeriodStart > previousOccurrence.periodStart) return duePeriodStart;
+  return shiftDate(previousOccurrence.periodStart, 1);
 }
 
-/** The schedule continues after the newest occurrence, so no existing or deleted one is repeated. */
-async function rescheduleSeries(
-  { db, task }: LockedTaskWrite,
-  series: LockedSeries,
-  schedule: Schedule,
-  editedDueAt: Date,
-): Promise<void> {
-  const { workspaceId, timeZone, today } = series.calendar;
-  const { periodStart, dueAt } = await getNewestOccurrence(db, series);
-  const dueDate = getLocalDate(periodStart === task.periodStart ? editedDueAt : dueAt, timeZone);
-  const anchorDate = dueDate > periodStart ? dueDate : periodStart;
-  await updateSeriesRow(db, series, { ...schedule, ...createCursor(schedule, anchorDate, today) });
-  await db
-    .updateTable('tasks')
-    .set(schedule)
-    .where('workspaceId', '=', workspaceId)
-    .where('seriesId', '=', series.id)
-    .where(IS_UNFINISHED)
-    .execute();
-}
-
-async function updateSeries(
+async function applyEditToSeries(
   write: LockedTaskWrite,
   series: LockedSeries,
   input: UpdateTaskInput,
@@ -94,18 +58,30 @@ async function updateSeries(
   const { timeZone } = series.calendar;
   const { dueAt = write.task.dueAt } = input;
   const dueDate = getLocalDate(dueAt, timeZone);
-  const keepsRule = input.recurrenceRule === undefined && recurrence === series.recurrence;
-  const rule = keepsRule ? series.recurrenceRule : (input.recurrenceRule ?? {});
-  const schedule = createSchedule(recurrence, rule, dueDate);
-  const isRuleChanged = !isDeepStrictEqual(schedule.recurrenceRule, series.recurrenceRule);
+  const { schedule, isRuleChanged } = resolveSchedule(series, { ...input, recurrence }, dueDate);
   if (!isRuleChanged && input.scope === 'this') return {};
 
   assertCanEditSeries(write.caller, series);
   if (input.scope === 'future') await updateSharedFields(write, series, input);
-  if (isRuleChanged || dueDate !== getLocalDate(write.task.dueAt, timeZone)) {
-    await rescheduleSeries(write, series, schedule, dueAt);
+  if (!isRuleChanged && dueDate === getLocalDate(write.task.dueAt, timeZone)) return schedule;
+
+  const newestOccurrence = await getNewestOccurrence(write.db, series);
+  if (newestOccurrence.periodStart !== write.task.periodStart) {
+    await rescheduleSeries(write, series, schedule, newestOccurrence);
+    return schedule;
   }
-  return schedule;
+  const previousOccurrence = await findPreviousOccurrence(
+    write.db,
+    series,
+    newestOccurrence.periodStart,
+  );
+  const periodStart = getMovedPeriodStart(
+    getPeriodStart(dueDate, recurrence),
+    newestOccurrence,
+    previousOccurrence,
+  );
+  await rescheduleSeries(write, series, schedule, { periodStart, dueAt });
+  return { ...schedule, periodStart };
 }
 
 /** Returns the task's new columns. A rule belongs to the series, so it changes in either scope. */
@@ -125,6 +101,6 @@ export async function editSeries(
     return { recurrence, recurrenceRule: null };
   }
   return series
-    ? updateSeries(write, series, input, recurrence)
+    ? applyEditToSeries(write, series, input, recurrence)
     : makeTaskRecurring(write, input, recurrence);
 }

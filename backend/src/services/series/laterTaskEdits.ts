@@ -8,7 +8,9 @@ import type { LockedTaskWrite } from '../tasks/writeTask.js';
 import type { LockedSeries } from './seriesAccess.js';
 
 /** Gives new checklist items their ids, so that the series and each edited task share them. */
-export function assignItemIds(input: UpdateTaskInput): UpdateTaskInput {
+export function assignItemIds<Input extends Pick<UpdateTaskInput, 'checklistItems'>>(
+  input: Input,
+): Input {
   const checklistItems = input.checklistItems?.map((item) => ({
     ...item,
     id: item.id ?? randomUUID(),

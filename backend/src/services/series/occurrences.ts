@@ -1,14 +1,19 @@
 /** The record of a series' occurrences: its tasks, and the occurrences that were deleted or paused. */
-import { sql, type Selectable } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 
 import type { Database } from '../../db/database.js';
 import { toJsonb } from '../../db/expressions.js';
-import type { SkipReason, Tasks } from '../../db/tables.generated.js';
+import type { DB, SkipReason, Tasks } from '../../db/tables.generated.js';
 import type { Dependencies } from '../context.js';
 
 export interface DueOccurrence {
   periodStart: string;
   dueAt: Date;
+}
+
+interface SeriesKey {
+  workspaceId: string;
+  id: string;
 }
 
 const COPIED_COLUMNS = [
@@ -43,20 +48,33 @@ export async function insertSkippedOccurrences(
     )`.execute(db);
 }
 
-export function getNewestOccurrence(
+function selectNewestOccurrences(
   db: Database,
-  series: { workspaceId: string; id: string },
-): Promise<DueOccurrence> {
+  series: SeriesKey,
+  beforePeriodStart: string,
+): SelectQueryBuilder<DB & { occurrences: DueOccurrence }, 'occurrences', DueOccurrence> {
   const [newestTask, newestSkipped] = ['tasks', 'skippedOccurrences'].map(
     (table) => sql`(
       select period_start, due_at from ${sql.table(table)}
       where workspace_id = ${series.workspaceId} and series_id = ${series.id}
+        and period_start < ${beforePeriodStart}
       order by period_start desc limit 1
     )`,
   );
   return db
     .selectFrom(sql<DueOccurrence>`(${newestTask} union all ${newestSkipped})`.as('occurrences'))
     .selectAll()
-    .orderBy('periodStart', 'desc')
-    .executeTakeFirstOrThrow();
+    .orderBy('periodStart', 'desc');
+}
+
+export function getNewestOccurrence(db: Database, series: SeriesKey): Promise<DueOccurrence> {
+  return selectNewestOccurrences(db, series, 'infinity').executeTakeFirstOrThrow();
+}
+
+export function findPreviousOccurrence(
+  db: Database,
+  series: SeriesKey,
+  periodStart: string,
+): Promise<DueOccurrence | undefined> {
+  return selectNewestOccurrences(db, series, periodStart).executeTakeFirst();
 }

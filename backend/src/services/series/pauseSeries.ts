@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 
 import { isAnyOf } from '../../db/expressions.js';
-import { ApiError, createFieldError } from '../../errors.js';
+import { createFieldError } from '../../errors.js';
 import { getInstant, getLocalDate, shiftDate } from '../../policies/calendar.js';
 import { isDatePaused } from '../../policies/recurrence.js';
 import type { PauseInput, TaskSeries } from '../../schemas/taskSeries.js';
@@ -14,12 +14,7 @@ import { runTransaction, type TransactionHooks } from '../transaction.js';
 import { advanceSeries, createSeriesTaskGroup } from './advanceSeries.js';
 import { insertSkippedOccurrences } from './occurrences.js';
 import { getSeries } from './readSeries.js';
-import {
-  assertCanEditSeries,
-  lockSeries,
-  updateSeriesRow,
-  type LockedSeries,
-} from './seriesAccess.js';
+import { lockEditableSeries, updateSeriesRow, type LockedSeries } from './seriesAccess.js';
 
 /** A task that is already past due stays, so that a pause cannot hide a missed one. */
 async function skipPausedTasks(
@@ -71,9 +66,7 @@ export async function setSeriesPause(
 ): Promise<TaskSeries> {
   await getSeries(context, seriesId);
   await runTransaction(context, async (transaction) => {
-    const series = await lockSeries(transaction, seriesId);
-    if (!series) throw new ApiError('SERIES_STOPPED', `series ${seriesId} has been stopped`);
-    assertCanEditSeries(context.caller, series);
+    const series = await lockEditableSeries(transaction, seriesId);
     const { calendar } = series;
     if (input && input.until < calendar.today) {
       throw createFieldError('VALIDATION_FAILED', 'until', `until ${input.until} is in the past`);

@@ -93,3 +93,14 @@ export function assertCanEditSeries(caller: Caller, series: SeriesWithRelations)
     throw new ApiError('FORBIDDEN', `member ${caller.id} may not edit series ${series.id}`);
   }
 }
+
+/** As `lockSeries`, but throws if the series has been stopped or the caller may not edit it. */
+export async function lockEditableSeries(
+  context: MemberContext,
+  seriesId: string,
+): Promise<LockedSeries> {
+  const series = await lockSeries(context, seriesId);
+  if (!series) throw new ApiError('SERIES_STOPPED', `series ${seriesId} has been stopped`);
+  assertCanEditSeries(context.caller, series);
+  return series;
+}

@@ -1,9 +1,7 @@
 /** Ends a series. Its existing tasks stay, and no longer repeat. */
-import { sql } from 'kysely';
-
 import type { TaskSeries } from '../../schemas/taskSeries.js';
 import type { MemberContext } from '../context.js';
-import { clearRecurrence } from '../generation/retireTasks.js';
+import { NO_RECURRENCE } from '../generation/setTaskRecurrence.js';
 import { runTransaction } from '../transaction.js';
 import { getSeries } from './readSeries.js';
 import {
@@ -12,19 +10,17 @@ import {
   updateSeriesRow,
   type LockedSeries,
 } from './seriesAccess.js';
+import { copyRuleToTasks, type SeriesWrite } from './seriesFields.js';
 
-export async function stopLockedSeries(
-  context: MemberContext,
-  series: LockedSeries,
-): Promise<void> {
-  const { db, caller, clock } = context;
+export async function stopLockedSeries(write: SeriesWrite, series: LockedSeries): Promise<void> {
+  const { db, caller, clock } = write;
   assertCanEditSeries(caller, series);
   await updateSeriesRow(db, series, {
     stoppedAt: clock.now(),
     pausedFrom: null,
     pausedUntil: null,
   });
-  await clearRecurrence(context, series.workspaceId, sql`series_id = ${series.id}`);
+  await copyRuleToTasks(write, series, NO_RECURRENCE);
 }
 
 export async function stopSeries(context: MemberContext, seriesId: string): Promise<TaskSeries> {

@@ -4,7 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
-import type { SeriesPauseInput, TaskSeries } from '../../api';
+import type { SeriesPauseInput, TaskSeriesSummary } from '../../api';
 import { useDevice } from '../../context/DeviceContext';
 import { useChangeSeries } from '../../hooks/useSeries';
 import type { SeriesChange } from '../../hooks/useSeries';
@@ -18,10 +18,11 @@ import Sheet from '../common/Sheet';
 import PauseFields from './PauseFields';
 
 interface SeriesSheetProps {
-  series: TaskSeries;
+  series: TaskSeriesSummary;
   isOpen: boolean;
   onClose: () => void;
   onPaused?: () => void;
+  onEditPress?: () => void;
 }
 
 const SUCCESS_TOASTS: Record<SeriesChange['type'], { title: string; message?: string }> = {
@@ -40,6 +41,7 @@ export default function SeriesSheet({
   isOpen,
   onClose,
   onPaused,
+  onEditPress,
 }: SeriesSheetProps): ReactElement {
   const { dialogs } = useDevice();
   const [editedPause, setEditedPause] = useState<SeriesPauseInput | null>(null);
@@ -86,6 +88,14 @@ export default function SeriesSheet({
           label="Resume now"
           isBusy={pendingType === 'resume'}
           onPress={() => mutate({ type: 'resume' })}
+        />
+      )}
+      {onEditPress && (
+        <Button
+          variant="outline"
+          icon="create-outline"
+          label="Edit future tasks"
+          onPress={onEditPress}
         />
       )}
       <Button

@@ -3,8 +3,8 @@
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 
-import type { Task } from '../../api';
 import { useAllAssets } from '../../hooks/useAssets';
+import type { EditedTask } from '../../utils/taskForm';
 import { createAssetOption } from '../assets/assetTypes';
 import MultiSelectField from '../common/MultiSelectField';
 import SelectField from '../common/SelectField';
@@ -13,7 +13,7 @@ import { useFieldBinding } from '../forms/formContext';
 
 interface TaskAssetFieldProps {
   /** Undefined for a new task. */
-  task: Task | undefined;
+  task: EditedTask | undefined;
 }
 
 const FIELD_APPEARANCE = { label: 'Asset', icon: 'cube-outline', placeholder: 'None' } as const;

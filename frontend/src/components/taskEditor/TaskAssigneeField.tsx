@@ -3,19 +3,19 @@
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 
-import type { Task } from '../../api';
 import { useMembers } from '../../hooks/useMembers';
 import { useCurrentMember } from '../../hooks/useSession';
+import type { EditedTask } from '../../utils/taskForm';
 import { isTaskToDo } from '../../utils/taskRules';
 import { BoundSelectField } from '../forms/boundFields';
 import { createMemberOption } from '../tasks/taskOptions';
 
 interface TaskAssigneeFieldProps {
   /** Undefined for a new task. */
-  task: Task | undefined;
+  task: EditedTask | undefined;
 }
 
-function getDisabledHint(task: Task): string | undefined {
+function getDisabledHint(task: EditedTask): string | undefined {
   if (task.kpiId) return 'A KPI report stays with its member.';
   return isTaskToDo(task) ? undefined : 'A submitted task keeps its assignee.';
 }

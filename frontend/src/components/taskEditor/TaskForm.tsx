@@ -15,18 +15,10 @@ import {
   TASK_FORM_SCHEMA,
 } from '../../utils/taskForm';
 import type { TaskFormValues } from '../../utils/taskForm';
-import { isTaskToDo } from '../../utils/taskRules';
 import { showToast } from '../../utils/toast';
-import Banner from '../common/Banner';
 import FormContent from '../common/FormContent';
-import Section from '../common/Section';
 import { createValidationOptions, useAppForm } from '../forms/useAppForm';
-import TaskAssetField from './TaskAssetField';
-import TaskAssigneeField from './TaskAssigneeField';
-import TaskChecklistField from './TaskChecklistField';
-import TaskScheduleFields from './TaskScheduleFields';
-import TaskSopField from './TaskSopField';
-import TaskVisibilityFields from './TaskVisibilityFields';
+import TaskFields from './TaskFields';
 
 interface TaskFormProps {
   /** Undefined for a new task. */
@@ -98,32 +90,7 @@ export default function TaskForm({
         </form.AppForm>
       }
     >
-      <form.AppField name="title">
-        {(field) => <field.TextField label="Title" placeholder="What needs doing?" />}
-      </form.AppField>
-      <form.AppField name="description">
-        {(field) => <field.TextField label="Description" placeholder="Optional" multiline />}
-      </form.AppField>
-      <form.AppField name="assigneeId">{() => <TaskAssigneeField task={task} />}</form.AppField>
-      <TaskScheduleFields form={form} canRepeat={!task?.kpiId} isNewTask={!task} />
-      {task && !isTaskToDo(task) ? (
-        <Banner message="The checklist of a submitted task cannot change until the task is returned." />
-      ) : (
-        <form.AppField name="checklistItems">
-          {() => (
-            <TaskChecklistField
-              onTemplateApplied={({ name }) =>
-                form.setFieldValue('title', (title) => title || name)
-              }
-            />
-          )}
-        </form.AppField>
-      )}
-      <Section title="Linked to">
-        <form.AppField name="assetIds">{() => <TaskAssetField task={task} />}</form.AppField>
-        <form.AppField name="sopId">{() => <TaskSopField />}</form.AppField>
-      </Section>
-      <TaskVisibilityFields form={form} isAlwaysPrivate={Boolean(task?.kpiId)} />
+      <TaskFields form={form} task={task} isDateEditable />
     </FormContent>
   );
 }

@@ -50,8 +50,8 @@ function createNumberOptions(
 
 export default withForm({
   defaultValues: EMPTY_TASK_VALUES,
-  props: { canRepeat: true, isNewTask: true },
-  render: function TaskScheduleFields({ form, canRepeat, isNewTask }) {
+  props: { canRepeat: true, isNewTask: true, isDateEditable: true },
+  render: function TaskScheduleFields({ form, canRepeat, isNewTask, isDateEditable }) {
     const values = useSelector(form.store, (state) => state.values);
     const recurrence = canRepeat ? values.recurrence : 'none';
     const rule = buildRecurrenceRule({ ...values, recurrence });
@@ -61,7 +61,9 @@ export default withForm({
     return (
       <Section title="When">
         <form.AppField name="dueAt">
-          {(field) => <field.DateTimeField label="Due" mode="datetime" />}
+          {(field) => (
+            <field.DateTimeField label="Due" mode={isDateEditable ? 'datetime' : 'time'} />
+          )}
         </form.AppField>
         {canRepeat && (
           <form.AppField name="recurrence">

@@ -11,7 +11,7 @@ import TaskCard from './TaskCard';
 interface TaskTabListProps {
   rows: TaskListRow[];
   now: Date;
-  emptyState: ReactElement;
+  emptyState: ReactElement | null;
   footer: ReactElement | null;
 }
 

@@ -11,7 +11,7 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import StatStrip from '../../components/common/StatStrip';
 import TopTabs from '../../components/common/TopTabs';
-import PausedSeriesList from '../../components/series/PausedSeriesList';
+import IdleSeriesList from '../../components/series/IdleSeriesList';
 import SyncBanner from '../../components/sync/SyncBanner';
 import NoMatchingTasks from '../../components/tasks/NoMatchingTasks';
 import TaskFilterBar from '../../components/tasks/TaskFilterBar';
@@ -48,6 +48,8 @@ export default function TasksScreen(): ReactElement {
   );
   const visibleTasks = filterTasks(lists[tab], filters);
   const counts = workingSet && countTasks(lists[tab]);
+  // The Recurring tab also lists series, so its footer decides whether the empty state shows.
+  const isRecurringTabEmpty = tab === 'recurring' && lists.recurring.length === 0;
   const emptyState =
     lists[tab].length > 0 ? (
       <NoMatchingTasks onClearFilters={() => setFilters(NO_FILTERS)} />
@@ -97,8 +99,12 @@ export default function TasksScreen(): ReactElement {
             key={tab}
             rows={tab === 'week' ? groupTasksByDay(visibleTasks, now) : visibleTasks}
             now={now}
-            emptyState={emptyState}
-            footer={tab === 'recurring' ? <PausedSeriesList /> : null}
+            emptyState={isRecurringTabEmpty ? null : emptyState}
+            footer={
+              tab === 'recurring' ? (
+                <IdleSeriesList emptyState={isRecurringTabEmpty ? emptyState : null} />
+              ) : null
+            }
           />
         )}
       </QueryBoundary>

@@ -80,6 +80,11 @@ async function captureSeries(preview: Preview) {
   await preview.pressButton('Pause');
   await preview.saveScreenshots('recurring-paused');
   await preview.pressButton(/^Weekly stock count, Paused/);
+  await preview.saveScreenshots('series-sheet-paused');
+  await preview.pressButton('Edit future tasks');
+  await preview.saveScreenshots('series-editor');
+  await preview.pressButton('Back');
+  await preview.pressButton(/^Weekly stock count, Paused/);
   await preview.pressButton('Resume now');
 }
 

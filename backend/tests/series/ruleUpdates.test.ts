@@ -18,8 +18,17 @@ it("sends the task's new version to its assignee when the series stops", async (
 });
 
 it.each([
-  [{ recurrence: 'none' }, [{ field: 'recurrence', oldValue: 'daily', newValue: 'none' }, { field: 'recurrenceRule', newValue: null }]],
-  [{ recurrenceRule: { weekdays: [5] } }, [{ field: 'recurrenceRule', newValue: { weekdays: [5] } }]],
+  [
+    { recurrence: 'none' },
+    [
+      { field: 'recurrence', oldValue: 'daily', newValue: 'none' },
+      { field: 'recurrenceRule', newValue: null },
+    ],
+  ],
+  [
+    { recurrenceRule: { weekdays: [5] } },
+    [{ field: 'recurrenceRule', newValue: { weekdays: [5] } }],
+  ],
 ])('records the edit %j once on each unfinished task', async (edit, expectedChanges) => {
   const { task, manager, getNewestTask } = await createTestSeries(server);
   await runSeriesJob(server, '2027-03-02T00:00:00Z');

@@ -132,6 +132,17 @@ describe('crash reporter', () => {
     expect(sentry.captureException).not.toHaveBeenCalled();
   });
 
+  it.each([
+    ['session', `3f2b8c1e-5a4d-4e6f-9b7a-0c1d2e3f4a5b.${'x'.repeat(43)}`],
+    ['email link', 'ab'.repeat(32)],
+  ])('removes a bare %s token from an error message', (_kind, value) => {
+    createSentryCrashReporter('https://key@sentry.example.com/1');
+
+    const event = sentry.init.mock.lastCall[0].beforeSend({ exception: { values: [{ value }] } });
+
+    expect(event.exception.values).toEqual([{ value: '[redacted]' }]);
+  });
+
   it('removes tokens and personal data from an event', () => {
     createSentryCrashReporter('https://key@sentry.example.com/1');
     const value =

@@ -4,7 +4,9 @@ import * as Sentry from '@sentry/react-native';
 import type { CrashReporterAdapter } from '../crashReporter';
 
 const SENSITIVE_PATTERNS = [
-  /eyJ[\w-]+\.[\w-]+\.[\w-]+/g, // Signed tokens
+  /eyJ[\w-]+\.[\w-]+\.[\w-]+/g, // Google ID tokens
+  /[\da-f-]{36}\.[\w-]{43}/g, // Session tokens
+  /\b[\da-f]{64}\b/g, // Email link tokens
   /[^\s@"']+@[^\s@"']+/g, // Email addresses
   /\+\d[\d ()-]{5,}\d/g, // Phone numbers
   /[?#]\w+=\S+/g, // URL parameters

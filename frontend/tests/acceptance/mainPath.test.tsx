@@ -1,6 +1,8 @@
 /** From an invite and a template to an approved task, with every step taken in the app. */
 import { screen } from '@testing-library/react-native';
 
+import { DEFAULT_ACCENT_COLOR } from '../../src/styles/palette';
+import { createTheme } from '../../src/styles/theme';
 import { openAdminRow, verifyNewPhone } from '../support/accountFlows';
 import { fetchTask } from '../support/assignedTasks';
 import { fillField, pressButton, pressControl } from '../support/interactions';
@@ -118,7 +120,9 @@ it("keeps Submit disabled and marks a template's required photo until it is adde
 
   await screen.findByRole('button', { name: '1 item left' });
   expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+  const { tones } = createTheme(DEFAULT_ACCENT_COLOR, 'dark');
   expect(screen.getByText('Required')).toBeVisible();
+  expect(screen.getByText('Required')).toHaveStyle({ color: tones.warning.text });
 
   await pressButton('Take photo: Forks');
 

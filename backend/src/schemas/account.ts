@@ -18,11 +18,15 @@ const accountSchema = z
   })
   .meta({ id: 'Account' });
 
+const currentWorkspaceSchema = workspaceSchema
+  .extend({ formattedContactPhone: formattedPhoneSchema })
+  .meta({ id: 'CurrentWorkspace' });
+
 export const meSchema = z
   .object({
     account: accountSchema,
     member: memberSchema.nullable(),
-    workspace: workspaceSchema.nullable(),
+    workspace: currentWorkspaceSchema.nullable(),
   })
   .meta({ id: 'Me' });
 

@@ -10,7 +10,7 @@ export const phoneSchema = createTextSchema(1, 40);
 
 export const formattedPhoneSchema = z
   .string()
-  .meta({ description: '`phone` with its digits grouped, for display.' });
+  .meta({ description: 'The phone number with its digits grouped, for display.' });
 
 export const regionSchema = z
   .string()

@@ -1,6 +1,7 @@
 /** Schemas of members and invites. */
 import { z } from 'zod';
 
+import { formattedPhoneSchema } from './auth.js';
 import { createTextSchema, idSchema, nameSchema, timestampSchema } from './common.js';
 
 const appRoleSchema = z.enum(['admin', 'manager', 'employee']).meta({ id: 'AppRole' });
@@ -30,6 +31,7 @@ export const memberSchema = z
     active: z.boolean(),
     isInMyTeam: z.boolean().meta({ description: "The caller is one of this member's managers." }),
     phone: contactDetailSchema,
+    formattedPhone: formattedPhoneSchema.nullable(),
     email: contactDetailSchema,
   })
   .meta({ id: 'Member' });

@@ -5,7 +5,7 @@ import type { Member } from '../../src/schemas/members.js';
 import { getBody } from '../support/content.js';
 import { createTestKpi, submitKpiValue } from '../support/kpis.js';
 import { listUnreadTypes } from '../support/notifications.js';
-import { generateEmail, generatePhone, getOutcome } from '../support/signIn.js';
+import { generateEmail, getOutcome } from '../support/signIn.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestMember, createTestWorkspace, type TestMember } from '../support/workspaces.js';
 
@@ -22,7 +22,7 @@ async function findDirectoryEntry(viewer: TestMember, member: TestMember) {
 
 it('shows phone and email only to the member and their managers', async () => {
   const { admin, manager, otherManager, employee, colleague } = await createTestWorkspace(server);
-  const contact = { phone: generatePhone(), email: generateEmail() };
+  const contact = { phone: '+442079460123', email: generateEmail() };
   await server.db
     .updateTable('accounts')
     .set(contact)
@@ -30,10 +30,17 @@ it('shows phone and email only to the member and their managers', async () => {
     .execute();
 
   for (const viewer of [employee, manager, admin]) {
-    expect(await findDirectoryEntry(viewer, employee)).toMatchObject(contact);
+    expect(await findDirectoryEntry(viewer, employee)).toMatchObject({
+      ...contact,
+      formattedPhone: '+44 20 7946 0123',
+    });
   }
   for (const viewer of [colleague, otherManager]) {
-    expect(await findDirectoryEntry(viewer, employee)).toMatchObject({ phone: null, email: null });
+    expect(await findDirectoryEntry(viewer, employee)).toMatchObject({
+      phone: null,
+      formattedPhone: null,
+      email: null,
+    });
   }
 });
 

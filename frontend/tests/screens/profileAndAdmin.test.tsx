@@ -86,6 +86,27 @@ describe('Admin area', () => {
     expect(await screen.findByRole('button', { name: 'Eve Employee, Manager' })).toBeOnTheScreen();
   });
 
+  it('keeps a demotion that another device saved while the member form was open', async () => {
+    const { admin, manager } = await createTestWorkspace();
+    await signInAs(admin);
+    await openAdminRow('Members');
+    await pressButton(/^Max Manager/);
+    await fillField('Name', 'Max Miller');
+    await admin.api.patch(`/members/${manager.id}`, { appRole: 'employee' });
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'Max Miller, Employee' })).toBeOnTheScreen();
+  });
+
+  it('shows one error for a contact phone that the server refuses', async () => {
+    await signInAs((await createTestWorkspace()).admin);
+    await openAdminRow('Workspace details');
+    await fillField('Contact phone', '12');
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^Check the phone number/)).toBeOnTheScreen();
+  });
+
   it('removes a member and hands their task to the picked successor', async () => {
     const { admin, employee, colleague } = await createTestWorkspace();
     const { data: task } = await employee.api.post('/tasks', {

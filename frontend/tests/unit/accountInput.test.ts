@@ -1,6 +1,7 @@
 /** Hex codes and email links as people type or paste them. */
 import { normalizeHexColor } from '../../src/utils/color';
 import { parseEmailLink } from '../../src/utils/emailLinks';
+import { searchMembers } from '../../src/utils/searchMembers';
 
 const TOKEN = 'ab'.repeat(32);
 const LINK = `https://stepwell.example/auth/email/link?action=reset-password&token=${TOKEN}`;
@@ -24,3 +25,25 @@ it.each([
 it('returns null for a truncated email link', () => {
   expect(parseEmailLink(LINK.slice(0, -1))).toBeNull();
 });
+
+it.each(['07700 900123', '0044 7700-900123', '+44 (0)7700 900123', 'forklift', 'zoe employee'])(
+  'finds a member by "%s"',
+  (searchText) => {
+    const otherMember = {
+      displayName: 'Sam',
+      appRole: 'employee',
+      jobRoleId: null,
+      phone: '+447700900999',
+      email: null,
+    } as const;
+    const driver = {
+      ...otherMember,
+      displayName: 'Zoë',
+      jobRoleId: 'driver',
+      phone: '+447700900123',
+    };
+    const jobRoles = [{ id: 'driver', name: 'Forklift driver' }];
+
+    expect(searchMembers([driver, otherMember], jobRoles, searchText)).toEqual([driver]);
+  },
+);

@@ -11,10 +11,14 @@ export async function getMe(context: AccountContext): Promise<Me> {
   const { db, caller } = context;
   const { id, phone, email, passwordHash } = await getAccount(context);
   const formattedPhone = phone && formatPhone(phone);
+  const workspace = caller && (await getWorkspace(db, caller.workspaceId));
   return {
     account: { id, phone, formattedPhone, email, hasPassword: passwordHash !== null },
     member: caller && (await getMember({ ...context, caller }, caller.id)),
-    workspace: caller && (await getWorkspace(db, caller.workspaceId)),
+    workspace: workspace && {
+      ...workspace,
+      formattedContactPhone: formatPhone(workspace.contactPhone),
+    },
   };
 }
 

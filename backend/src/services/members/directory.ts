@@ -4,12 +4,22 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
 import type { DB } from '../../db/tables.generated.js';
 import { createNotFoundError } from '../../errors.js';
+import { formatPhone } from '../../policies/phoneNumbers.js';
 import { idSchema, type PageQuery } from '../../schemas/common.js';
 import type { Member } from '../../schemas/members.js';
 import type { MemberContext } from '../context.js';
 import { isManagedBy } from './team.js';
 
-function selectMembers({ db, caller }: MemberContext): SelectQueryBuilder<DB, 'members', Member> {
+type MemberRow = Omit<Member, 'formattedPhone'>;
+
+function addFormattedPhone(row: MemberRow): Member {
+  return { formattedPhone: row.phone && formatPhone(row.phone), ...row };
+}
+
+function selectMembers({
+  db,
+  caller,
+}: MemberContext): SelectQueryBuilder<DB, 'members', MemberRow> {
   const isInMyTeam = isManagedBy(caller, 'members.id');
   return db
     .selectFrom('members')
@@ -31,7 +41,8 @@ function selectMembers({ db, caller }: MemberContext): SelectQueryBuilder<DB, 'm
 export function getMember(context: MemberContext, memberId: string): Promise<Member> {
   return selectMembers(context)
     .where('id', '=', memberId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('member', memberId));
+    .executeTakeFirstOrThrow(() => createNotFoundError('member', memberId))
+    .then(addFormattedPhone);
 }
 
 export async function listMembers(
@@ -42,5 +53,6 @@ export async function listMembers(
     .orderBy('id')
     .limit(limit + 1);
   if (cursor) query = query.where('id', '>', decodeCursor(cursor, idSchema));
-  return createPage(await query.execute(), limit, (member) => member.id);
+  const rows = await query.execute();
+  return createPage(rows.map(addFormattedPhone), limit, (member) => member.id);
 }

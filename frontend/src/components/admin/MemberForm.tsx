@@ -3,11 +3,11 @@ import { useSelector } from '@tanstack/react-form';
 import { useState, type ReactElement } from 'react';
 import * as v from 'valibot';
 
-import type { Member } from '../../api';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { Member, UpdateMemberInput } from '../../api';
+import { useCloseEditor } from '../../hooks/useCloseEditor';
 import { useUpdateMember } from '../../hooks/useMemberAdministration';
 import { useCurrentMember } from '../../hooks/useSession';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { pickChangedFields } from '../../utils/changedFields';
 import { POSITION_SCHEMA } from '../../utils/memberForm';
 import { createNameSchema } from '../../utils/validation';
 import Avatar from '../common/Avatar';
@@ -26,31 +26,31 @@ interface MemberFormProps {
 
 const SCHEMA = v.object({ displayName: createNameSchema(), position: POSITION_SCHEMA });
 
+function buildMemberInput({
+  displayName,
+  position,
+}: v.InferInput<typeof SCHEMA>): UpdateMemberInput {
+  return { displayName, ...position };
+}
+
 export default function MemberForm({ member, activeMembers }: MemberFormProps): ReactElement {
   const { id, displayName, appRole, jobRoleId, managerId } = member;
-  const navigation = useAppNavigation();
   const isCurrentMember = useCurrentMember().id === id;
   const [isRemoveSheetOpen, setIsRemoveSheetOpen] = useState(false);
   const saveMutation = useUpdateMember(id);
+  const [defaultValues] = useState({ displayName, position: { appRole, jobRoleId, managerId } });
   const form = useAppForm({
-    defaultValues: { displayName, position: { appRole, jobRoleId, managerId } },
+    defaultValues,
     ...createValidationOptions(SCHEMA),
-    onSubmit: ({ value }) =>
+    onSubmit: ({ value }): void =>
       saveMutation.mutate(
-        { displayName: value.displayName, ...value.position },
-        { onSuccess: closeEditor },
+        pickChangedFields(buildMemberInput(defaultValues), buildMemberInput(value)),
+        { onSuccess: () => closeEditor('Member saved') },
       ),
   });
-  const { disableGuard } = useUnsavedChangesGuard(
-    useSelector(form.store, (state) => !state.isDefaultValue),
-  );
+  const closeEditor = useCloseEditor(useSelector(form.store, (state) => !state.isDefaultValue));
   const selectedAppRole = useSelector(form.store, (state) => state.values.position.appRole);
   const hasReports = activeMembers.some((report) => report.managerId === id);
-
-  function closeEditor(): void {
-    disableGuard();
-    navigation.goBack();
-  }
 
   return (
     <FormContent
@@ -63,7 +63,7 @@ export default function MemberForm({ member, activeMembers }: MemberFormProps): 
       <ListCard
         leading={<Avatar name={displayName} />}
         title={displayName}
-        subtitle={[member.phone, member.email].filter(Boolean).join('\n')}
+        subtitle={[member.formattedPhone, member.email].filter(Boolean).join('\n')}
       />
       <form.AppField name="displayName">
         {(field) => <field.TextField label="Name" icon="person-outline" autoCapitalize="words" />}
@@ -90,7 +90,7 @@ export default function MemberForm({ member, activeMembers }: MemberFormProps): 
         successors={activeMembers.filter(
           (other) => other.id !== id && !(hasReports && other.appRole === 'employee'),
         )}
-        onRemoved={closeEditor}
+        onRemoved={() => closeEditor(`${displayName} was removed`)}
       />
     </FormContent>
   );

@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import type { Member } from '../../api';
 import { useRemoveMember } from '../../hooks/useMemberAdministration';
 import { useCurrentMember } from '../../hooks/useSession';
-import { showToast } from '../../utils/toast';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import ErrorBanner from '../common/ErrorBanner';
@@ -31,7 +30,6 @@ export default function RemoveMemberSheet({
   const removeMutation = useRemoveMember(member.id);
 
   function handleRemoved(): void {
-    showToast('success', `${member.displayName} was removed`);
     onClose();
     onRemoved();
   }

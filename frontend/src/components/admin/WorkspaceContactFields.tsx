@@ -2,9 +2,17 @@
 import { EMAIL_INPUT_PROPS, PHONE_INPUT_PROPS } from '../auth/inputProps';
 import { withFieldGroup } from '../forms/useAppForm';
 
+interface WorkspaceContactFieldsProps {
+  /** Why the server refused the contact phone. */
+  phoneError?: string;
+}
+
+const DEFAULT_PROPS: WorkspaceContactFieldsProps = {};
+
 export default withFieldGroup({
   defaultValues: { name: '', contactEmail: '', contactPhone: '' },
-  render: function WorkspaceContactFields({ group }) {
+  props: DEFAULT_PROPS,
+  render: function WorkspaceContactFields({ group, phoneError }) {
     return (
       <>
         <group.AppField name="name">
@@ -20,7 +28,9 @@ export default withFieldGroup({
           {(field) => <field.TextField {...EMAIL_INPUT_PROPS} label="Contact email" />}
         </group.AppField>
         <group.AppField name="contactPhone">
-          {(field) => <field.TextField {...PHONE_INPUT_PROPS} label="Contact phone" />}
+          {(field) => (
+            <field.TextField {...PHONE_INPUT_PROPS} label="Contact phone" error={phoneError} />
+          )}
         </group.AppField>
       </>
     );

@@ -12,10 +12,9 @@ import ScreenHeader from '../../components/common/ScreenHeader';
 import Section from '../../components/common/Section';
 import { createValidationOptions, useAppForm } from '../../components/forms/useAppForm';
 import { useTheme, WorkspaceThemeProvider } from '../../context/WorkspaceThemeContext';
+import { useCloseEditor } from '../../hooks/useCloseEditor';
 import { useCurrentWorkspace } from '../../hooks/useSession';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useUpdateWorkspace } from '../../hooks/useWorkspace';
-import type { ScreenProps } from '../../navigation/types';
 import { BLACK, DEFAULT_ACCENT_COLOR } from '../../styles/palette';
 import { normalizeHexColor } from '../../utils/color';
 import { selectForegroundColor } from '../../utils/contrast';
@@ -30,25 +29,19 @@ const SCHEMA = v.object({
   ),
 });
 
-export default function AccentColorScreen({
-  navigation,
-}: ScreenProps<'AccentColor'>): ReactElement {
+export default function AccentColorScreen(): ReactElement {
   const { isDark } = useTheme();
   const workspace = useCurrentWorkspace();
   const saveMutation = useUpdateWorkspace();
   const form = useAppForm({
     defaultValues: { hexCode: workspace.accentColor },
     ...createValidationOptions(SCHEMA),
-    onSubmit: (): void => saveMutation.mutate({ accentColor }, { onSuccess: closeEditor }),
+    onSubmit: (): void =>
+      saveMutation.mutate({ accentColor }, { onSuccess: () => closeEditor('Accent colour saved') }),
   });
   const hexCode = useSelector(form.store, (state) => state.values.hexCode);
   const accentColor = normalizeHexColor(hexCode) ?? workspace.accentColor;
-  const { disableGuard } = useUnsavedChangesGuard(accentColor !== workspace.accentColor);
-
-  function closeEditor(): void {
-    disableGuard();
-    navigation.goBack();
-  }
+  const closeEditor = useCloseEditor(accentColor !== workspace.accentColor);
 
   return (
     <WorkspaceThemeProvider accentColor={accentColor} themeMode={isDark ? 'dark' : 'light'}>

@@ -1,7 +1,6 @@
 /** The searchable list of the workspace's members. */
 import { useState, type ReactElement } from 'react';
 
-import type { Member } from '../../api';
 import AppRoleBadge from '../../components/admin/AppRoleBadge';
 import Avatar from '../../components/common/Avatar';
 import EmptyState from '../../components/common/EmptyState';
@@ -13,19 +12,17 @@ import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import SearchField from '../../components/common/SearchField';
+import { useJobRoles } from '../../hooks/useJobRoles';
 import { useMembers } from '../../hooks/useMembers';
 import { usePositionFormatter } from '../../hooks/usePositionFormatter';
 import type { ScreenProps } from '../../navigation/types';
 import { APP_ROLE_LABELS } from '../../utils/appRoles';
 import { formatCount } from '../../utils/formatters';
-import { filterBySearchText } from '../../utils/search';
-
-function getSearchableText({ displayName, appRole, phone, email }: Member): string {
-  return [displayName, APP_ROLE_LABELS[appRole], phone, email].join(' ');
-}
+import { searchMembers } from '../../utils/searchMembers';
 
 export default function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElement {
   const membersQuery = useMembers();
+  const { data: jobRoles = [] } = useJobRoles();
   const formatPosition = usePositionFormatter();
   const [searchText, setSearchText] = useState('');
 
@@ -41,7 +38,7 @@ export default function MembersScreen({ navigation }: ScreenProps<'Members'>): R
       <QueryBoundary query={membersQuery}>
         {(members) => (
           <List
-            data={filterBySearchText(members, searchText, getSearchableText)}
+            data={searchMembers(members, jobRoles, searchText)}
             keyExtractor={(member) => member.id}
             onRefresh={membersQuery.refetch}
             hasFloatingButton
@@ -63,7 +60,7 @@ export default function MembersScreen({ navigation }: ScreenProps<'Members'>): R
               <EmptyState
                 icon="search-outline"
                 title="Nobody found"
-                hint="Try a name, an app role, a phone number or an email."
+                hint="Try a name, a role, a phone number or an email."
               />
             }
           />

@@ -1,19 +1,21 @@
 /** Edits the workspace's name, contact details, time zone and working days. */
 import { useSelector } from '@tanstack/react-form';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import * as v from 'valibot';
 
+import type { UpdateWorkspaceInput } from '../../api';
 import WorkspaceContactFields from '../../components/admin/WorkspaceContactFields';
 import FormContent from '../../components/common/FormContent';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import { createValidationOptions, useAppForm } from '../../components/forms/useAppForm';
 import { useDevice } from '../../context/DeviceContext';
+import { useCloseEditor } from '../../hooks/useCloseEditor';
 import { useCurrentWorkspace } from '../../hooks/useSession';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useTimeZones, useUpdateWorkspace } from '../../hooks/useWorkspace';
-import type { ScreenProps } from '../../navigation/types';
+import { getFieldErrorMessage } from '../../services/errorMessages';
 import { WORKSPACE_CONTACT_SCHEMA } from '../../utils/accountValidation';
+import { pickChangedFields } from '../../utils/changedFields';
 
 const SCHEMA = v.object({
   contact: WORKSPACE_CONTACT_SCHEMA,
@@ -21,30 +23,38 @@ const SCHEMA = v.object({
   workingDays: v.pipe(v.array(v.number()), v.nonEmpty('Pick at least one day.')),
 });
 
-export default function WorkspaceDetailsScreen({
-  navigation,
-}: ScreenProps<'WorkspaceDetails'>): ReactElement {
+function buildWorkspaceInput({
+  contact,
+  ...schedule
+}: v.InferInput<typeof SCHEMA>): UpdateWorkspaceInput {
+  return { ...contact, ...schedule };
+}
+
+export default function WorkspaceDetailsScreen(): ReactElement {
   const locale = useDevice().getLocale();
-  const { name, contactEmail, contactPhone, timeZone, workingDays } = useCurrentWorkspace();
+  const { name, contactEmail, formattedContactPhone, timeZone, workingDays } =
+    useCurrentWorkspace();
   const timeZones = new Set([timeZone, locale.timeZone, ...(useTimeZones().data ?? [])]);
   const saveMutation = useUpdateWorkspace();
+  const phoneError = getFieldErrorMessage(saveMutation.error, 'contactPhone');
+  const [defaultValues] = useState({
+    contact: { name, contactEmail, contactPhone: formattedContactPhone },
+    timeZone,
+    workingDays,
+  });
   const form = useAppForm({
-    defaultValues: { contact: { name, contactEmail, contactPhone }, timeZone, workingDays },
+    defaultValues,
     ...createValidationOptions(SCHEMA),
-    onSubmit: ({ value: { contact, ...schedule } }) =>
+    onSubmit: ({ value }): void =>
       saveMutation.mutate(
-        { ...contact, ...schedule, region: locale.regionCode ?? undefined },
-        { onSuccess: closeEditor },
+        {
+          ...pickChangedFields(buildWorkspaceInput(defaultValues), buildWorkspaceInput(value)),
+          region: locale.regionCode ?? undefined,
+        },
+        { onSuccess: () => closeEditor('Workspace details saved') },
       ),
   });
-  const { disableGuard } = useUnsavedChangesGuard(
-    useSelector(form.store, (state) => !state.isDefaultValue),
-  );
-
-  function closeEditor(): void {
-    disableGuard();
-    navigation.goBack();
-  }
+  const closeEditor = useCloseEditor(useSelector(form.store, (state) => !state.isDefaultValue));
 
   return (
     <Screen>
@@ -52,11 +62,13 @@ export default function WorkspaceDetailsScreen({
       <FormContent
         footer={
           <form.AppForm>
-            <form.SaveFooter mutation={saveMutation} />
+            <form.SaveFooter
+              mutation={phoneError ? { ...saveMutation, error: null } : saveMutation}
+            />
           </form.AppForm>
         }
       >
-        <WorkspaceContactFields form={form} fields="contact" />
+        <WorkspaceContactFields form={form} fields="contact" phoneError={phoneError} />
         <form.AppField name="timeZone">
           {(field) => (
             <field.SelectField

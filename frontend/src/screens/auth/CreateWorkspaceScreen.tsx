@@ -12,6 +12,7 @@ import { createValidationOptions, useAppForm } from '../../components/forms/useA
 import { useDevice } from '../../context/DeviceContext';
 import { useCurrentAccount } from '../../hooks/useSession';
 import { useCreateWorkspace } from '../../hooks/useWorkspace';
+import { getFieldErrorMessage } from '../../services/errorMessages';
 import { WORKSPACE_CONTACT_SCHEMA } from '../../utils/accountValidation';
 import { createOptionalTextSchema, MAX_NAME_LENGTH } from '../../utils/validation';
 
@@ -24,6 +25,7 @@ export default function CreateWorkspaceScreen(): ReactElement {
   const { regionCode, timeZone } = useDevice().getLocale();
   const { formattedPhone, email } = useCurrentAccount();
   const createMutation = useCreateWorkspace();
+  const phoneError = getFieldErrorMessage(createMutation.error, 'contactPhone');
   const form = useAppForm({
     defaultValues: {
       contact: { name: '', contactEmail: email ?? '', contactPhone: formattedPhone ?? '' },
@@ -40,12 +42,12 @@ export default function CreateWorkspaceScreen(): ReactElement {
       <FormContent
         footer={
           <form.AppForm>
-            <ErrorBanner error={createMutation.error} />
+            {phoneError ? null : <ErrorBanner error={createMutation.error} />}
             <form.SubmitButton label="Create" isBusy={createMutation.isPending} />
           </form.AppForm>
         }
       >
-        <WorkspaceContactFields form={form} fields="contact" />
+        <WorkspaceContactFields form={form} fields="contact" phoneError={phoneError} />
         <form.AppField name="displayName">
           {(field) => <field.TextField {...OWN_NAME_INPUT_PROPS} />}
         </form.AppField>

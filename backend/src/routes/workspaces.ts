@@ -57,7 +57,7 @@ export const workspaceRoutes = [
       path: '/time-zones',
       operationId: 'listTimeZones',
       summary: 'List the IANA time zones',
-      access: 'admin',
+      access: 'account',
       response: z.object({ items: z.array(z.string()) }),
     },
     async (context) => ({ items: await listTimeZones(context) }),

@@ -16,6 +16,7 @@ const ACCOUNT_OPERATION_IDS = [
   'deleteAccount',
   'getMe',
   'joinWorkspace',
+  'listTimeZones',
   'logOut',
   'sendConfirmationLink',
   'setPassword',

@@ -10,6 +10,7 @@ import {
   requestPhoneCode,
   verifyNewPhone,
 } from '../support/accountFlows';
+import { createFakeDevice } from '../support/device/fakeDevice';
 import { fillField, pressButton, pressControl } from '../support/interactions';
 import { renderApp, restartApp, signInAs } from '../support/renderApp';
 import { getApiUrl, readEmailLink } from '../support/server/testServer';
@@ -227,4 +228,22 @@ describe('Google', () => {
     expect(await screen.findByText('No tasks yet')).toBeOnTheScreen();
     expect(signInWithGoogle).toHaveBeenCalledWith(expect.anything(), 'id-token');
   });
+});
+
+it("asks for a new workspace's time zone when the server refuses the phone's", async () => {
+  const device = createFakeDevice();
+  device.getLocale.mockReturnValue({ ...device.getLocale(), timeZone: 'GMT+05:30' });
+  await renderApp(device);
+  await verifyNewPhone(generatePhone());
+  await pressButton('Create workspace');
+  await fillField('Workspace name', 'North Depot');
+  await fillField('Contact email', 'office@example.com');
+  await pressButton('Create');
+
+  await pressButton('Time zone');
+  await fillField('Search', 'kolkata');
+  await pressControl('radio', 'Asia/Kolkata');
+  await pressButton('Create');
+
+  expect(await screen.findByText('No tasks yet')).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import * as v from 'valibot';
 
 import type { UpdateWorkspaceInput } from '../../api';
+import TimeZoneField from '../../components/admin/TimeZoneField';
 import WorkspaceContactFields from '../../components/admin/WorkspaceContactFields';
 import FormContent from '../../components/common/FormContent';
 import Screen from '../../components/common/Screen';
@@ -12,7 +13,7 @@ import { createValidationOptions, useAppForm } from '../../components/forms/useA
 import { useDevice } from '../../context/DeviceContext';
 import { useCloseEditor } from '../../hooks/useCloseEditor';
 import { useCurrentWorkspace } from '../../hooks/useSession';
-import { useTimeZones, useUpdateWorkspace } from '../../hooks/useWorkspace';
+import { useUpdateWorkspace } from '../../hooks/useWorkspace';
 import { getFieldErrorMessage } from '../../services/errorMessages';
 import { WORKSPACE_CONTACT_SCHEMA } from '../../utils/accountValidation';
 import { pickChangedFields } from '../../utils/changedFields';
@@ -34,7 +35,6 @@ export default function WorkspaceDetailsScreen(): ReactElement {
   const locale = useDevice().getLocale();
   const { name, contactEmail, formattedContactPhone, timeZone, workingDays } =
     useCurrentWorkspace();
-  const timeZones = new Set([timeZone, locale.timeZone, ...(useTimeZones().data ?? [])]);
   const saveMutation = useUpdateWorkspace();
   const phoneError = getFieldErrorMessage(saveMutation.error, 'contactPhone');
   const [defaultValues] = useState({
@@ -70,14 +70,7 @@ export default function WorkspaceDetailsScreen(): ReactElement {
       >
         <WorkspaceContactFields form={form} fields="contact" phoneError={phoneError} />
         <form.AppField name="timeZone">
-          {(field) => (
-            <field.SelectField
-              label="Time zone"
-              icon="globe-outline"
-              hint="Recurring tasks and KPI periods follow it. Existing tasks keep their times."
-              options={[...timeZones].map((value) => ({ value, label: value.replace(/_/g, ' ') }))}
-            />
-          )}
+          {() => <TimeZoneField suggestedTimeZones={[timeZone, locale.timeZone]} />}
         </form.AppField>
         <form.AppField name="workingDays">
           {(field) => (

@@ -1,7 +1,8 @@
 /** Creates a workspace, with the signed-in account as its Admin. */
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import * as v from 'valibot';
 
+import TimeZoneField from '../../components/admin/TimeZoneField';
 import WorkspaceContactFields from '../../components/admin/WorkspaceContactFields';
 import { OWN_NAME_INPUT_PROPS } from '../../components/auth/inputProps';
 import ErrorBanner from '../../components/common/ErrorBanner';
@@ -18,23 +19,36 @@ import { createOptionalTextSchema, MAX_NAME_LENGTH } from '../../utils/validatio
 
 const SCHEMA = v.object({
   contact: WORKSPACE_CONTACT_SCHEMA,
+  timeZone: v.pipe(v.string(), v.nonEmpty('Pick your time zone.')),
   displayName: createOptionalTextSchema(MAX_NAME_LENGTH),
 });
 
 export default function CreateWorkspaceScreen(): ReactElement {
-  const { regionCode, timeZone } = useDevice().getLocale();
+  const locale = useDevice().getLocale();
   const { formattedPhone, email } = useCurrentAccount();
   const createMutation = useCreateWorkspace();
   const phoneError = getFieldErrorMessage(createMutation.error, 'contactPhone');
+  const [isTimeZoneRequired, setIsTimeZoneRequired] = useState(false);
   const form = useAppForm({
     defaultValues: {
       contact: { name: '', contactEmail: email ?? '', contactPhone: formattedPhone ?? '' },
+      timeZone: locale.timeZone,
       displayName: '',
     },
     ...createValidationOptions(SCHEMA),
-    onSubmit: ({ value: { contact, displayName } }) =>
-      createMutation.mutate({ ...contact, displayName, timeZone, region: regionCode ?? undefined }),
+    onSubmit: ({ value: { contact, ...values } }): void =>
+      createMutation.mutate(
+        { ...contact, ...values, region: locale.regionCode ?? undefined },
+        { onError: handleError },
+      ),
   });
+
+  /** The server refuses a phone's zone that is an offset or a legacy name, such as GMT+05:30. */
+  function handleError(error: Error): void {
+    if (!getFieldErrorMessage(error, 'timeZone')) return;
+    form.setFieldValue('timeZone', '');
+    setIsTimeZoneRequired(true);
+  }
 
   return (
     <Screen>
@@ -51,6 +65,9 @@ export default function CreateWorkspaceScreen(): ReactElement {
         <form.AppField name="displayName">
           {(field) => <field.TextField {...OWN_NAME_INPUT_PROPS} />}
         </form.AppField>
+        {isTimeZoneRequired && (
+          <form.AppField name="timeZone">{() => <TimeZoneField />}</form.AppField>
+        )}
       </FormContent>
     </Screen>
   );

@@ -1,0 +1,24 @@
+/** Picks a workspace's time zone. It binds to the enclosing form field. */
+import type { ReactElement } from 'react';
+
+import { useTimeZones } from '../../hooks/useWorkspace';
+import { BoundSelectField } from '../forms/boundFields';
+
+interface TimeZoneFieldProps {
+  /** Listed first, also when the server's list lacks them. */
+  suggestedTimeZones?: string[];
+}
+
+export default function TimeZoneField({
+  suggestedTimeZones = [],
+}: TimeZoneFieldProps): ReactElement {
+  const timeZones = new Set([...suggestedTimeZones, ...(useTimeZones().data ?? [])]);
+  return (
+    <BoundSelectField
+      label="Time zone"
+      icon="globe-outline"
+      hint="Recurring tasks and KPI periods follow it. Existing tasks keep their times."
+      options={[...timeZones].map((value) => ({ value, label: value.replace(/_/g, ' ') }))}
+    />
+  );
+}

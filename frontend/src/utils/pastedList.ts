@@ -1,59 +1,79 @@
 /** Splits a numbered or bulleted list, as people paste one, into its entries. */
+import { findEntryLines, hasMarker, normalizeBullet, type EntryLine } from './listMarkers';
 
-// "1.", "1)", "(1)", "1 - ", "Step 1:" and a spreadsheet's "1<tab>", but not "1.5 litres".
-const NUMBER_MARKER =
-  /^(?:\(?\d{1,3}[.)](?!\d)|\d{1,3}(?:\t| [-–] (?!\d))|step \d{1,3}\b ?[:.)–-]?)\s*/i;
-// U+F0B7 is the bullet that Word copies.
-const BULLET_MARKER = /^(?:[-*+–—]\s|[•◦▪●·‣☐\uF0B7])\s*/;
+// U+000B is Word's manual line break.
+const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\u2028\u2029]/;
 
-interface ParsedList {
-  /** The text before the first entry. */
-  introduction: string;
-  entries: string[];
+/** A shorter line was ended by its author, not by the page width. */
+const MIN_WRAPPED_LINE_LENGTH = 40;
+
+function removeMarkdown(line: string): string {
+  return line.replace(/^#{1,6} (?!\p{Ll})|^[-*_]{3,}$/u, '').replace(/\*\*([^*]+)\*\*/g, '$1');
 }
 
-function measureIndent(line: string): number {
-  return line.length - line.trimStart().length;
+function isWrappedLine(previousLine: string, line: string): boolean {
+  return (
+    previousLine.length >= MIN_WRAPPED_LINE_LENGTH &&
+    !/[.:!?]$/.test(previousLine) &&
+    /^[\p{Ll}\d]/u.test(line) &&
+    !hasMarker(line)
+  );
 }
 
-function findMarker(line: string): RegExp | undefined {
-  return [NUMBER_MARKER, BULLET_MARKER].find((marker) => marker.test(line.trimStart()));
+function joinLines(lines: string[]): string {
+  return lines
+    .map((line) => normalizeBullet(line.trim()).replace(/\s+/g, ' '))
+    .map((line, index, contents) =>
+      isWrappedLine(contents[index - 1] ?? '', line) ? ` ${line}` : `\n${line}`,
+    )
+    .join('')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
 }
 
-/** A selection often starts after the first entry's indent, so that entry alone does not decide. */
-function getTopLevelIndent(entryLines: string[]): number {
-  const [firstIndent = 0, ...otherIndents] = entryLines.map(measureIndent);
-  return Math.max(firstIndent, Math.min(...otherIndents));
+/** Returns the index of the heading above `entryLine`, or of `entryLine` if it has no heading. */
+function findStartIndex(lines: string[], entryLine: EntryLine, previousIndex: number): number {
+  const { lineIndex, ordinal } = entryLine;
+  const headingIndex = lines[lineIndex - 1]?.trim() ? lineIndex - 1 : lineIndex - 2;
+  const heading = lines[headingIndex]?.trimEnd() ?? '';
+  if (headingIndex <= previousIndex || !/^\S/.test(heading) || hasMarker(heading)) return lineIndex;
+
+  const canStartList = (ordinal ?? 1) === 1 && !lines[headingIndex - 1]?.trim();
+  const isHeading = heading.endsWith(':') || (canStartList && !/[.!?]$/.test(heading));
+  return isHeading ? headingIndex : lineIndex;
 }
 
-/** A wrapped line, or an entry of a nested list, stays with the entry above it. */
-function parseList(text: string): ParsedList {
-  const lines = text.split(/\r\n|[\n\r\u2028]/);
-  const marker = lines.map(findMarker).find(Boolean);
-  const topLevelIndent = getTopLevelIndent(lines.filter((line) => findMarker(line) === marker));
-  const blocks: string[][] = [[]];
-  for (const line of lines) {
-    const content = line.trimStart();
-    if (marker?.test(content) && measureIndent(line) <= topLevelIndent) {
-      blocks.push([content.replace(marker, '')]);
-    } else {
-      blocks.at(-1)?.push(content);
-    }
-  }
-  const [introduction = '', ...entries] = blocks.map((block) => block.join('\n').trim());
-  return { introduction, entries: entries.filter(Boolean) };
-}
-
-function countMarkers(text: string): number {
-  return text.split(/[\n\r\u2028]/).filter(findMarker).length;
+/** A list that is pasted right after existing text gets its own line. */
+function splitLines(previousText: string, text: string): string[] {
+  const appendedText = text.startsWith(previousText) ? text.slice(previousText.length) : '';
+  const separatedText = hasMarker(appendedText) ? `${previousText}\n${appendedText}` : text;
+  return separatedText.split(LINE_BREAK_PATTERN).map(removeMarkdown);
 }
 
 /**
- * Returns one text per entry when an edit added a list, else null. Typing adds one marker at a
- * time, so a list that is typed inside a step stays in that step.
+ * Returns one text per entry when an edit added a list, else null. Typing changes one line at a
+ * time, so a list that is typed inside a field stays in that field. Wrapped lines and nested
+ * entries stay with the entry above them, and a heading with the entry below it.
  */
 export function splitPastedList(previousText: string, text: string): string[] | null {
-  if (countMarkers(text) < countMarkers(previousText) + 2) return null;
-  const { introduction, entries } = parseList(text);
-  return entries.length < 2 ? null : [introduction, ...entries].filter(Boolean);
+  const lines = splitLines(previousText, text);
+  const entryLines = findEntryLines(lines);
+  const previousContent = splitLines('', previousText).join('\n');
+  const addedLines = entryLines.filter(
+    ({ lineIndex }) => !previousContent.includes(lines[lineIndex] ?? ''),
+  );
+  if (addedLines.length < 2) return null;
+
+  // The leading text is an entry if it was typed, or if the selection missed the first marker.
+  const isLeadingTextEntry = previousText.trim() !== '' || entryLines[0]?.ordinal === 2;
+  const startIndexes = entryLines.map((entryLine, index) => {
+    const previousLine = entryLines[index - 1];
+    if (previousLine) return findStartIndex(lines, entryLine, previousLine.lineIndex);
+    return isLeadingTextEntry ? entryLine.lineIndex : 0;
+  });
+  for (const entryLine of entryLines) lines[entryLine.lineIndex] = entryLine.text;
+  const entries = [0, ...startIndexes]
+    .map((startIndex, index) => joinLines(lines.slice(startIndex, startIndexes[index])))
+    .filter(Boolean);
+  return entries.length < 2 ? null : entries;
 }

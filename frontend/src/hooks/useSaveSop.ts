@@ -7,7 +7,7 @@ import { useDevice } from '../context/DeviceContext';
 import { uploadMedia } from '../services/mediaService';
 import { createSop, updateSop } from '../services/sopService';
 import { SOP_KEY } from '../sync/cache/queryKeys';
-import type { DraftStep, SopValues } from '../utils/sopForm';
+import { convertToStepInputs, type DraftStep, type SopValues } from '../utils/sopForm';
 import { invalidateRolesAndSops } from './contentQueryKeys';
 import { saveDocument } from './saveDocument';
 import { storeSop } from './sopQueries';
@@ -37,7 +37,7 @@ export function useSaveSop(
       const input = {
         ...fields,
         requestAcknowledgement: fields.requestAcknowledgement && fields.activityId !== null,
-        steps: steps.map(({ id, text, media }) => ({ id, text, mediaKey: media?.mediaKey })),
+        steps: convertToStepInputs(steps),
       };
       return saveDocument(baseVersion, {
         create: () => createSop(api, { ...input, id: sopId }),

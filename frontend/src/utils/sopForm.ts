@@ -1,7 +1,7 @@
 /** The values and rules of the SOP editor. */
 import * as v from 'valibot';
 
-import type { MediaType, PhotoSource, Sop, SopStep } from '../api';
+import type { CreateSopInput, MediaType, PhotoSource, Sop, SopStep } from '../api';
 import type { LocalFile } from '../device/files';
 import { createNameSchema, createRequiredTextSchema } from './validation';
 
@@ -21,10 +21,18 @@ export interface DraftStep {
 
 export const MAX_STEP_COUNT = 200;
 
+/** The server's limit for a JSON body, less 2 KB for the fields other than `steps`. */
+const MAX_STEPS_BYTES = 2 * 1024 * 1024 - 2048;
+
+const STEPS_JSON_SCHEMA = v.pipe(v.string(), v.maxBytes(MAX_STEPS_BYTES));
 const STEP_TEXT_SCHEMA = createRequiredTextSchema('Say what to do in this step.');
 
 export function getStepError(step: DraftStep): string | undefined {
   return v.safeParse(STEP_TEXT_SCHEMA, step.text).issues?.[0].message;
+}
+
+export function convertToStepInputs(steps: DraftStep[]): CreateSopInput['steps'] {
+  return steps.map(({ id, text, media }) => ({ id, text, mediaKey: media?.mediaKey }));
 }
 
 export const SOP_SCHEMA = v.object({
@@ -40,6 +48,10 @@ export const SOP_SCHEMA = v.object({
     v.check(
       (steps) => !steps.some(getStepError),
       ({ input: steps }) => `Check the text of step ${steps.findIndex(getStepError) + 1}.`,
+    ),
+    v.check(
+      (steps) => v.is(STEPS_JSON_SCHEMA, JSON.stringify(convertToStepInputs(steps))),
+      'An SOP holds up to 2 MB of text. Move some steps to another SOP.',
     ),
   ),
 });

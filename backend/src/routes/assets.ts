@@ -40,6 +40,7 @@ export const assetRoutes = [
       operationId: 'createAsset',
       summary: 'Create an asset and generate its QR code',
       access: 'admin',
+      isIdempotent: true,
       body: createAssetSchema,
       status: 201,
       response: assetSchema,

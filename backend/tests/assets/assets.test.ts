@@ -14,6 +14,17 @@ describe('assets', () => {
     expect(asset.qrCode).toBe(`stepwell://assets/${asset.id}`);
   });
 
+  it('creates one asset for concurrent requests with one Idempotency-Key', async () => {
+    const sendRequest = () =>
+      admin.api
+        .post('/assets')
+        .set('Idempotency-Key', 'van-9')
+        .send({ name: 'Van 9', type: 'vehicle' })
+        .expect(201);
+    const [first, second] = await Promise.all([sendRequest(), sendRequest()]);
+    expect(second.body).toEqual(first.body);
+  });
+
   it('keeps the qrCode when the asset is renamed', async () => {
     const asset = await createTestAsset(admin);
     const response = await admin.api

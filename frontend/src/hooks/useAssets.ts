@@ -1,9 +1,10 @@
 /** The workspace's assets, held whole so that scanning and searching work offline. */
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { QueryClient, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 
 import type { Asset, CreateAssetInput, UpdateAssetInput } from '../api';
+import { useDevice } from '../context/DeviceContext';
 import type { ApiClient } from '../services/apiClient';
 import { createAsset, listAssets, updateAsset } from '../services/assetService';
 import { fetchAllPages } from '../services/pagination';
@@ -81,8 +82,20 @@ export function useSaveAsset(
 ): UseMutationResult<Asset, Error, CreateAssetInput & UpdateAssetInput> {
   const api = useApi();
   const queryClient = useQueryClient();
+  const { generateUuid } = useDevice();
+  const idempotencyKeyRef = useRef<string>(null);
+
+  /** A retry can return the asset of an earlier attempt, which lacks the edits made since. */
+  async function createAssetOnce(input: CreateAssetInput): Promise<Asset> {
+    const isRetry = idempotencyKeyRef.current !== null;
+    const idempotencyKey = idempotencyKeyRef.current ?? generateUuid();
+    idempotencyKeyRef.current = idempotencyKey;
+    const asset = await createAsset(api, input, idempotencyKey);
+    return isRetry ? updateAsset(api, asset.id, input) : asset;
+  }
+
   return useMutation({
-    mutationFn: (input) => (assetId ? updateAsset(api, assetId, input) : createAsset(api, input)),
+    mutationFn: (input) => (assetId ? updateAsset(api, assetId, input) : createAssetOnce(input)),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ASSETS_KEY }),
   });
 }

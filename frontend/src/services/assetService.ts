@@ -10,8 +10,13 @@ export async function listAssets(
   return (await api.get<Page<Asset>>('/assets', { params })).data;
 }
 
-export async function createAsset(api: ApiClient, input: CreateAssetInput): Promise<Asset> {
-  return (await api.post<Asset>('/assets', input)).data;
+export async function createAsset(
+  api: ApiClient,
+  input: CreateAssetInput,
+  idempotencyKey: string,
+): Promise<Asset> {
+  const headers = { 'Idempotency-Key': idempotencyKey };
+  return (await api.post<Asset>('/assets', input, { headers })).data;
 }
 
 export async function updateAsset(

@@ -43,6 +43,26 @@ it('opens a new asset with its open tasks when its generated QR code is scanned'
   expect(await screen.findByText('Replace wiper')).toBeOnTheScreen();
 });
 
+it('creates one asset, with the latest values, when the first reply is lost', async () => {
+  const { admin } = await createTestWorkspace();
+  const { proxy } = await signInAs(admin);
+  await openAssets();
+  await pressButton('New asset');
+  await fillField('Name', 'Van 3');
+  const faults: 'dropReply'[] = ['dropReply'];
+  proxy.injectFaults(({ method, path }) =>
+    method === 'POST' && path === '/assets' ? faults.pop() : undefined,
+  );
+  await pressButton('Save asset');
+  await screen.findByText(/No connection/);
+
+  await fillField('Name', 'Van 4');
+  await pressButton('Save asset');
+
+  await screen.findByText('Asset saved');
+  expect((await admin.api.get('/assets')).data.items).toMatchObject([{ name: 'Van 4' }]);
+});
+
 it('explains a denied camera permission and offers manual asset search', async () => {
   const { employee } = await createWorkspaceWithVan();
   const device = createFakeDevice();

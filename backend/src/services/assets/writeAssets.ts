@@ -1,12 +1,11 @@
 /** Creates, edits and archives assets. */
-import { randomUUID } from 'node:crypto';
-
 import { sql, type RawBuilder } from 'kysely';
 
 import { toJsonb } from '../../db/expressions.js';
 import { createNotFoundError } from '../../errors.js';
 import type { Asset, CreateAssetInput, UpdateAssetInput } from '../../schemas/assets.js';
 import type { MemberContext } from '../context.js';
+import { claimIdempotencyKey, generateResourceId } from '../idempotency.js';
 import { runTransaction } from '../transaction.js';
 import { lockWorkspace } from '../workspaces/workspaces.js';
 import { getAsset } from './readAssets.js';
@@ -39,10 +38,12 @@ export function insertAssets(
   });
 }
 
-export async function createAsset(context: MemberContext, input: CreateAssetInput): Promise<Asset> {
-  const id = randomUUID();
-  await insertAssets(context, [{ ...input, id }]);
-  return getAsset(context, id);
+export function createAsset(context: MemberContext, input: CreateAssetInput): Promise<Asset> {
+  const id = generateResourceId(context);
+  return runTransaction(context, async (transaction) => {
+    if (await claimIdempotencyKey(transaction)) await insertAssets(transaction, [{ ...input, id }]);
+    return getAsset(transaction, id);
+  });
 }
 
 export function updateAsset(

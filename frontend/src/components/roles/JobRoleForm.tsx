@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import type { JobRole } from '../../api';
 import { useCloseEditor } from '../../hooks/useCloseEditor';
 import { useDeleteJobRole, useSaveJobRole } from '../../hooks/useJobRoles';
-import { EMPTY_JOB_ROLE } from '../../utils/jobRoleForm';
+import { convertToJobRoleInput, createJobRoleValues } from '../../utils/jobRoleForm';
 import Button from '../common/Button';
 import FormContent from '../common/FormContent';
 import { useAppForm } from '../forms/useAppForm';
@@ -24,9 +24,11 @@ export default function JobRoleForm({ jobRole, otherJobRoles }: JobRoleFormProps
   const saveMutation = useSaveJobRole(jobRole?.id);
   const form = useAppForm({
     ...JOB_ROLE_FORM_OPTIONS,
-    defaultValues: jobRole ?? EMPTY_JOB_ROLE,
+    defaultValues: createJobRoleValues(jobRole),
     onSubmit: ({ value }) =>
-      saveMutation.mutate(value, { onSuccess: () => closeEditor('Job role saved') }),
+      saveMutation.mutate(convertToJobRoleInput(value), {
+        onSuccess: () => closeEditor('Job role saved'),
+      }),
   });
   const closeEditor = useCloseEditor(useSelector(form.store, (state) => !state.isDefaultValue));
   const { confirmDelete, isDeleting } = useDeleteJobRole(() => closeEditor('Job role deleted'));

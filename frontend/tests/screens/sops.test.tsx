@@ -36,7 +36,9 @@ describe('SOP editor', () => {
     await pressButton('Done');
 
     const faults: 'dropReply'[] = ['dropReply'];
-    proxy.injectFaults(({ method, path }) => (method === 'POST' && path === '/sops' ? faults.pop() : undefined));
+    proxy.injectFaults(({ method, path }) =>
+      method === 'POST' && path === '/sops' ? faults.pop() : undefined,
+    );
     await pressButton('Save SOP');
     await screen.findByText(/connection/);
     await pressButton('Save SOP');
@@ -44,7 +46,10 @@ describe('SOP editor', () => {
 
     const { items } = (await manager.api.get('/sops')).data;
     expect(items).toMatchObject([{ title: 'Lock up', version: 1 }]);
-    expect((await manager.api.get(`/sops/${items[0].id}`)).data.steps).toMatchObject([{ text: 'Windows', mediaType: 'image' }, { text: 'Alarm', mediaType: 'audio' }]);
+    expect((await manager.api.get(`/sops/${items[0].id}`)).data.steps).toMatchObject([
+      { text: 'Windows', mediaType: 'image' },
+      { text: 'Alarm', mediaType: 'audio' },
+    ]);
   });
 
   it("keeps an edit that is refused because of someone else's newer version", async () => {
@@ -60,7 +65,22 @@ describe('SOP editor', () => {
     await pressButton('Keep my edit');
     await pressButton('Save SOP');
     await screen.findByText('SOP saved');
-    expect((await admin.api.get(`/sops/${sop.id}`)).data).toMatchObject({ title: 'My title', version: 3 });
+    expect((await admin.api.get(`/sops/${sop.id}`)).data).toMatchObject({
+      title: 'My title',
+      version: 3,
+    });
+  });
+
+  it('keeps the recording of a step without text when its sheet is closed while recording', async () => {
+    await openViewer();
+    await pressButton('Edit SOP');
+    await pressButton('Add step');
+    await pressButton('Record voice clip');
+    await screen.findByRole('button', { name: 'Stop recording' });
+
+    await pressButton('Done');
+
+    expect(await screen.findByText('Voice')).toBeOnTheScreen();
   });
 
   it('asks before discarding a reordered step', async () => {
@@ -93,7 +113,9 @@ describe('SOP editor', () => {
     await pressButton('Delete SOP');
 
     expect(await screen.findByText('No SOPs yet')).toBeOnTheScreen();
-    expect(app.device.dialogs.confirm.mock.lastCall).toMatchObject([{ message: 'It will be removed from Driver.\n1 unfinished task will keep its steps.' }]);
+    expect(app.device.dialogs.confirm.mock.lastCall).toMatchObject([
+      { message: 'It will be removed from Driver.\n1 unfinished task will keep its steps.' },
+    ]);
   });
 });
 
@@ -101,7 +123,10 @@ describe('Run mode without a task', () => {
   async function runForChosenTask() {
     const { manager, employee } = await createTestWorkspace();
     const sop = await createTestSop(manager);
-    const { data: task } = await employee.api.post('/tasks', { title: 'Tidy the yard', dueAt: endOfDay(new Date()) });
+    const { data: task } = await employee.api.post('/tasks', {
+      title: 'Tidy the yard',
+      dueAt: endOfDay(new Date()),
+    });
     const app = await signInAs(employee);
     await openSopLibrary();
     await pressButton(/Van inspection/);
@@ -162,6 +187,8 @@ describe('Run mode without a task', () => {
 
     await screen.findByRole('button', { name: /View photo: Step 1/ });
     await waitUntilOutboxEmpty(app);
-    expect((await manager.api.get('/tasks?scope=assigned')).data.items).toMatchObject([{ title: 'Van inspection', sopId: sop.id, status: 'in_progress' }]);
+    expect((await manager.api.get('/tasks?scope=assigned')).data.items).toMatchObject([
+      { title: 'Van inspection', sopId: sop.id, status: 'in_progress' },
+    ]);
   });
 });

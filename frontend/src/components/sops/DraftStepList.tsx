@@ -9,7 +9,7 @@ import { SPACING } from '../../styles/tokens';
 import { moveItem } from '../../utils/arrays';
 import { splitPastedList } from '../../utils/pastedList';
 import { MAX_STEP_COUNT } from '../../utils/sopForm';
-import type { DraftStep } from '../../utils/sopForm';
+import type { DraftMedia, DraftStep } from '../../utils/sopForm';
 import { showToast } from '../../utils/toast';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -23,6 +23,10 @@ interface DraftStepListProps {
   /** Takes an updater, because a recording can finish after other edits. */
   onChange: (updateSteps: (steps: DraftStep[]) => DraftStep[]) => void;
   header: ReactElement;
+}
+
+function insertAt(steps: DraftStep[], index: number, step: DraftStep): DraftStep[] {
+  return [...steps.slice(0, index), step, ...steps.slice(index)];
 }
 
 export default function DraftStepList({
@@ -48,11 +52,7 @@ export default function DraftStepList({
 
   function insertStep(index: number): void {
     const step = createStep('');
-    onChange((currentSteps) => [
-      ...currentSteps.slice(0, index),
-      step,
-      ...currentSteps.slice(index),
-    ]);
+    onChange((currentSteps) => insertAt(currentSteps, index, step));
     setOpenStepId(step.id);
   }
 
@@ -62,6 +62,16 @@ export default function DraftStepList({
     if (otherTexts.length === 0) return;
     showToast('success', `Made ${otherTexts.length + 1} steps from your list`);
     setOpenStepId(null);
+  }
+
+  /** Closing the sheet removes an empty step before its recording ends, so that step is restored. */
+  function changeMedia(step: DraftStep, index: number, media: DraftMedia | null): void {
+    onChange((currentSteps) =>
+      currentSteps.some(({ id }) => id === step.id)
+        ? currentSteps
+        : insertAt(currentSteps, index, { ...step, text: '' }),
+    );
+    replaceStep(step.id, (currentStep) => ({ ...currentStep, media }));
   }
 
   function closeSheet(stepId: string): void {
@@ -124,7 +134,7 @@ export default function DraftStepList({
           stepNumber={openIndex + 1}
           canAddStep={canAddStep}
           onTextChange={(text) => changeText(openStep, text)}
-          onMediaChange={(media) => replaceStep(openStep.id, (step) => ({ ...step, media }))}
+          onMediaChange={(media) => changeMedia(openStep, openIndex, media)}
           onAddStep={() => insertStep(openIndex + 1)}
           onClose={() => closeSheet(openStep.id)}
         />

@@ -23,6 +23,7 @@ describe('sanitizeHtml', () => {
 
   it.each([
     ['<p style="color:red" onclick="run()">A</p>', '<p>A</p>'],
+    ['<ol start=4 onclick="run()"><li>A</li></ol>', '<ol start="4"><li>A</li></ol>'],
     ['A<script>run()</script><style>p{}</style>', 'A'],
     ['A<img src="https://example.com/a.png" onerror="run()">', 'A'],
     ['<iframe src="https://example.com"></iframe><span>A</span>', 'A'],

@@ -3,6 +3,7 @@ import { useImperativeHandle, useRef, useState, type ReactElement } from 'react'
 
 import type { HtmlEditorProps, HtmlViewProps, RichTextFormat } from '../../src/device/html';
 import type { ScannerViewProps } from '../../src/device/scanner';
+import { convertPastedHtml } from '../../src/utils/pastedHtml';
 
 /** `execCommand` is deprecated but has no successor. The phone's editor runs the same commands. */
 const editableDocument: { execCommand: (name: string, showUi: false, value?: string) => boolean } =
@@ -89,6 +90,7 @@ export function BrowserHtmlEditor({
       });
       runCommand('insertHTML', link.outerHTML);
     },
+    getSelectedText: () => selectedRangeRef.current?.toString() ?? '',
   }));
 
   return (
@@ -102,6 +104,12 @@ export function BrowserHtmlEditor({
         aria-label={accessibilityLabel}
         dangerouslySetInnerHTML={initialContent}
         onBlur={saveSelection}
+        onPaste={(event) => {
+          const clipboardHtml = event.clipboardData.getData('text/html');
+          if (!clipboardHtml) return;
+          event.preventDefault();
+          editableDocument.execCommand('insertHTML', false, convertPastedHtml(clipboardHtml));
+        }}
         onInput={({ currentTarget }) => onChange(currentTarget.innerHTML)}
         style={{
           flex: 1,

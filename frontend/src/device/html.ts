@@ -12,7 +12,9 @@ export type RichTextFormat =
 
 export interface HtmlEditorHandle {
   toggleFormat: (format: RichTextFormat) => void;
+  /** Replaces the selected text. */
   insertLink: (text: string, url: string) => void;
+  getSelectedText: () => string;
 }
 
 /** The editable area only. The caller draws the toolbar and drives it through `ref`. */

@@ -123,6 +123,7 @@ describe('HTML view', () => {
 
 describe('HTML editor', () => {
   const postMessage = jest.fn();
+  const injectJavaScript = jest.fn();
   const props = {
     ref: createRef<HtmlEditorHandle>(),
     initialHtml: '',
@@ -140,7 +141,9 @@ describe('HTML editor', () => {
   }
 
   beforeEach(() => {
-    render(<NativeHtmlEditor {...props} />, { createNodeMock: () => ({ postMessage }) });
+    render(<NativeHtmlEditor {...props} />, {
+      createNodeMock: () => ({ postMessage, injectJavaScript }),
+    });
     fireEvent(screen.getByLabelText('Page text'), 'load');
   });
 
@@ -150,6 +153,12 @@ describe('HTML editor', () => {
 
     expect(props.onChange).toHaveBeenCalledWith('<ul><li><b>Gloves</b></li></ul>');
     expect(props.onActiveFormatsChange).toHaveBeenCalledWith(['bold', 'bulletList']);
+  });
+
+  it('inserts pasted HTML without its styles', () => {
+    emitMessage('pastedHtml', '<span style="color:black;font-weight:700">Gloves</span>');
+
+    expect(injectJavaScript.mock.lastCall[0]).toContain(`'insertHTML', false, "<b>Gloves</b>"`);
   });
 
   it('turns an active heading back into a paragraph', () => {

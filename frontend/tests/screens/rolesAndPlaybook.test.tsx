@@ -21,7 +21,7 @@ describe('job roles', () => {
     await fillField('Name', 'Driver');
     await pressButton('Add responsibility');
     await pressButton('Add responsibility');
-    await fillField('Responsibility 2', 'Deliver on time');
+    await fillField('Responsibility 2', '• Deliver on time\n• Report damage');
     await pressButton('Save job role');
     await screen.findByText('Enter a responsibility, or remove it.');
     await pressButton('Remove responsibility 1');
@@ -42,8 +42,11 @@ describe('job roles', () => {
     expect(await screen.findByText('0 members · 2 activities')).toBeOnTheScreen();
     expect((await admin.api.get('/job-roles')).data.items).toMatchObject([
       {
-        responsibilities: ['Deliver on time'],
-        activities: [{ name: 'Start of shift', sopIds: [sop.id] }, { name: 'Route', sopIds: [] }],
+        responsibilities: ['Deliver on time', 'Report damage'],
+        activities: [
+          { name: 'Start of shift', sopIds: [sop.id] },
+          { name: 'Route', sopIds: [] },
+        ],
         skills: [{ name: 'Reversing', level: 5 }],
       },
     ]);
@@ -59,7 +62,9 @@ describe('job roles', () => {
     await pressButton('Delete job role');
 
     expect(await screen.findByText('No job roles yet')).toBeOnTheScreen();
-    expect(device.dialogs.confirm.mock.lastCall?.[0].message).toContain('1 member will be left without a role.');
+    expect(device.dialogs.confirm.mock.lastCall?.[0].message).toContain(
+      '1 member will be left without a role.',
+    );
   });
 
   it('tells a member without a role whom to ask', async () => {
@@ -110,8 +115,31 @@ describe('playbook', () => {
     await pressButton(/Loads < 1 t/);
 
     expect(device.htmlEditorHandle.toggleFormat).toHaveBeenCalledWith('bold');
-    expect(device.htmlEditorHandle.insertLink).toHaveBeenCalledWith('example.com', 'https://example.com');
-    expect(await screen.findByLabelText('Page: Loads < 1 t')).toHaveTextContent(/<h1>Loads &lt; 1 t<\/h1>.*<b>Lift slowly.<\/b>/);
+    expect(device.htmlEditorHandle.insertLink).toHaveBeenCalledWith(
+      'example.com',
+      'https://example.com',
+    );
+    expect(await screen.findByLabelText('Page: Loads < 1 t')).toHaveTextContent(
+      /<h1>Loads &lt; 1 t<\/h1>.*<b>Lift slowly.<\/b>/,
+    );
+  });
+
+  it('uses the selected text as the text of a link', async () => {
+    const { device } = await signInAs((await createTestWorkspace()).admin);
+    await pressButton(/^Playbook/);
+    await pressButton('Write a page');
+    device.htmlEditorHandle.getSelectedText.mockReturnValue('site map');
+
+    await pressButton('Link');
+    await fillField('Web address, email or phone', 'example.com');
+    await pressButton('Add link');
+
+    await waitFor(() =>
+      expect(device.htmlEditorHandle.insertLink).toHaveBeenCalledWith(
+        'site map',
+        'https://example.com',
+      ),
+    );
   });
 
   it('opens a viewed page offline after a restart', async () => {

@@ -36,31 +36,70 @@ describe('splitPastedList', () => {
   });
 
   it.each([
-    ['indented numbers', '1. Lights\n   1. front\n   2. rear\n2. Horn', 'Lights\n1. front\n2. rear'],
+    [
+      'indented numbers',
+      '1. Lights\n   1. front\n   2. rear\n2. Horn',
+      'Lights\n1. front\n2. rear',
+    ],
     ['unindented hyphens', '1. Lights\n- front\n- rear\n2. Horn', 'Lights\n- front\n- rear'],
-    ['Word sub-letters', '1.\tLights\r\na.\tfront\r\nb.\trear\r\n2.\tHorn', 'Lights\na. front\nb. rear'],
-    ['Word sub-bullets', '•\tLights\r\no\tfront\r\n\uF0A7\tleft\r\n•\tHorn', 'Lights\n• front\n• left'],
+    [
+      'Word sub-letters',
+      '1.\tLights\r\na.\tfront\r\nb.\trear\r\n2.\tHorn',
+      'Lights\na. front\nb. rear',
+    ],
+    [
+      'Word sub-bullets',
+      '•\tLights\r\no\tfront\r\n\uF0A7\tleft\r\n•\tHorn',
+      'Lights\n• front\n• left',
+    ],
     ['unindented hollow bullets', '• Lights\n◦ front\n◦ rear\n• Horn', 'Lights\n• front\n• rear'],
-    ['Google Docs sub-bullets', '* Lights\n   * front\n   * rear\n* Horn', 'Lights\n* front\n* rear'],
+    [
+      'Google Docs sub-bullets',
+      '* Lights\n   * front\n   * rear\n* Horn',
+      'Lights\n* front\n* rear',
+    ],
     ['a Word manual line break', '1.\tLights\vBoth sides\r\n2.\tHorn', 'Lights\nBoth sides'],
     ['a following paragraph', '1. Lights\n\nAsk for help\n\n2. Horn', 'Lights\n\nAsk for help'],
     ['a leading decimal', '1. 2.5 litres of oil\n2. Horn', '2.5 litres of oil'],
-    ['lines that start with decimals', '1. Add\n2.5 litres\n2.6 L if cold\n2. Horn', 'Add\n2.5 litres\n2.6 L if cold'],
-    ['a number that is out of sequence', '1. Inflate to\n40. Then wait\n2. Horn', 'Inflate to\n40. Then wait'],
-    ['a reference to a step', 'Step 1: Skip\nstep 2 at night\nStep 2: Horn', 'Skip\nstep 2 at night'],
+    [
+      'lines that start with decimals',
+      '1. Add\n2.5 litres\n2.6 L if cold\n2. Horn',
+      'Add\n2.5 litres\n2.6 L if cold',
+    ],
+    [
+      'a number that is out of sequence',
+      '1. Inflate to\n40. Then wait\n2. Horn',
+      'Inflate to\n40. Then wait',
+    ],
+    [
+      'a reference to a step',
+      'Step 1: Skip\nstep 2 at night\nStep 2: Horn',
+      'Skip\nstep 2 at night',
+    ],
     ['the title of the list', '# Van check\n1. Lights\n2. Horn', 'Van check\nLights'],
-    ['bullets above a numbered list', 'Wear:\n- gloves\n- boots\n\n1. Lights\n2. Horn', 'Wear:\n- gloves\n- boots\n\nLights'],
+    [
+      'bullets above a numbered list',
+      'Wear:\n- gloves\n- boots\n\n1. Lights\n2. Horn',
+      'Wear:\n- gloves\n- boots\n\nLights',
+    ],
   ])('keeps %s in the first entry', (_name, text, expectedEntry) => {
     expect(splitPastedList('', text)).toEqual([expectedEntry, 'Horn']);
   });
 
   it('joins lines that were wrapped at the page width', () => {
     const firstLine = 'Open the bonnet and fill the washer tank with';
-    expect(splitPastedList('', `1. ${firstLine}\n   2.5 litres of fluid.\n2. Horn`)).toEqual([`${firstLine} 2.5 litres of fluid.`, 'Horn']);
+    expect(splitPastedList('', `1. ${firstLine}\n   2.5 litres of fluid.\n2. Horn`)).toEqual([
+      `${firstLine} 2.5 litres of fluid.`,
+      'Horn',
+    ]);
   });
 
   it('puts a heading between two lists into the entry below it', () => {
-    expect(splitPastedList('', '1. Tyres\n2. Lights\n\nWith the engine on\n1. Horn')).toEqual(['Tyres', 'Lights', 'With the engine on\nHorn']);
+    expect(splitPastedList('', '1. Tyres\n2. Lights\n\nWith the engine on\n1. Horn')).toEqual([
+      'Tyres',
+      'Lights',
+      'With the engine on\nHorn',
+    ]);
   });
 
   it.each([

@@ -4,8 +4,16 @@ import * as v from 'valibot';
 import { createSopValues, SOP_SCHEMA } from '../../src/utils/sopForm';
 
 function listErrors(stepCount: number, text: string) {
-  const steps = Array.from({ length: stepCount }, () => ({ id: crypto.randomUUID(), text, media: null }));
-  const { issues = [] } = v.safeParse(SOP_SCHEMA, { ...createSopValues(undefined), title: 'Van check', steps });
+  const steps = Array.from({ length: stepCount }, () => ({
+    id: crypto.randomUUID(),
+    text,
+    media: null,
+  }));
+  const { issues = [] } = v.safeParse(SOP_SCHEMA, {
+    ...createSopValues(undefined),
+    title: 'Van check',
+    steps,
+  });
   return issues.map(({ message }) => message);
 }
 
@@ -18,6 +26,8 @@ describe('SOP_SCHEMA', () => {
     ['multi-byte characters', 70, 'क'],
     ['JSON escapes', 105, '"'],
   ])('rejects steps that exceed 2 MB because of %s', (_name, stepCount, character) => {
-    expect(listErrors(stepCount, character.repeat(10_000))).toEqual([expect.stringContaining('2 MB')]);
+    expect(listErrors(stepCount, character.repeat(10_000))).toEqual([
+      expect.stringContaining('2 MB'),
+    ]);
   });
 });

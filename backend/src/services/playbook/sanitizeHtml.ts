@@ -17,6 +17,11 @@ function buildLinkTag(tagHtml: string): string {
   return `<a href="${url.replace(/["<>]/g, encodeURIComponent)}">`;
 }
 
+function buildOrderedListTag(tagHtml: string): string {
+  const [, start] = /\sstart=["']?(\d{1,6})/i.exec(tagHtml) ?? [];
+  return start ? `<ol start="${start}">` : '<ol>';
+}
+
 const filter = new FilterXSS({
   allowList: Object.fromEntries(ALLOWED_TAGS.map((tag) => [tag, []])),
   stripIgnoreTag: true,
@@ -26,6 +31,7 @@ const filter = new FilterXSS({
   onTag: (tag, tagHtml, { isWhite, isClosing }) => {
     if (!isWhite) return undefined;
     if (isClosing) return `</${tag}>`;
+    if (tag === 'ol') return buildOrderedListTag(tagHtml);
     return tag === 'a' ? buildLinkTag(tagHtml) : `<${tag}>`;
   },
 });

@@ -8,7 +8,8 @@ import Sheet from '../common/Sheet';
 import { createValidationOptions, useAppForm } from '../forms/useAppForm';
 
 interface LinkSheetProps {
-  isOpen: boolean;
+  /** The selected text, which the link replaces. */
+  initialText: string;
   onInsert: (text: string, url: string) => void;
   onClose: () => void;
 }
@@ -20,19 +21,22 @@ const ADDRESS_SCHEMA = v.pipe(
 );
 const LINK_SCHEMA = v.object({ address: ADDRESS_SCHEMA, text: v.string() });
 
-export default function LinkSheet({ isOpen, onInsert, onClose }: LinkSheetProps): ReactElement {
+export default function LinkSheet({
+  initialText,
+  onInsert,
+  onClose,
+}: LinkSheetProps): ReactElement {
   const form = useAppForm({
-    defaultValues: { address: '', text: '' },
+    defaultValues: { address: '', text: initialText },
     ...createValidationOptions(LINK_SCHEMA),
-    onSubmit: ({ value: { address, text }, formApi }) => {
-      onInsert(text.trim() || address.trim(), v.parse(ADDRESS_SCHEMA, address));
-      formApi.reset();
+    onSubmit: ({ value: { address, text } }) => {
+      onInsert(text.trim() ? text : address.trim(), v.parse(ADDRESS_SCHEMA, address));
       onClose();
     },
   });
 
   return (
-    <Sheet isOpen={isOpen} title="Add a link" onClose={onClose}>
+    <Sheet isOpen title="Add a link" onClose={onClose}>
       <form.AppField name="address">
         {(field) => (
           <field.TextField

@@ -38,7 +38,8 @@ export default function RichTextEditor({
   const styles = useStyles();
   const editorRef = useRef<HtmlEditorHandle>(null);
   const [activeFormats, setActiveFormats] = useState<RichTextFormat[]>([]);
-  const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
+  // Null while the link sheet is closed.
+  const [linkText, setLinkText] = useState<string | null>(null);
 
   return (
     <View style={styles.editor}>
@@ -60,7 +61,7 @@ export default function RichTextEditor({
         <FormatButton
           label="Link"
           symbol={{ icon: 'link' }}
-          onPress={() => setIsLinkSheetOpen(true)}
+          onPress={() => setLinkText(editorRef.current?.getSelectedText() ?? '')}
         />
       </Row>
       <HtmlEditor
@@ -77,11 +78,13 @@ export default function RichTextEditor({
         onChange={onChange}
         onActiveFormatsChange={setActiveFormats}
       />
-      <LinkSheet
-        isOpen={isLinkSheetOpen}
-        onInsert={(text, url) => editorRef.current?.insertLink(text, url)}
-        onClose={() => setIsLinkSheetOpen(false)}
-      />
+      {linkText !== null && (
+        <LinkSheet
+          initialText={linkText}
+          onInsert={(text, url) => editorRef.current?.insertLink(text, url)}
+          onClose={() => setLinkText(null)}
+        />
+      )}
     </View>
   );
 }

@@ -2,6 +2,7 @@
 import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { actions, RichEditor, type SelectionChangeListener } from 'react-native-pell-rich-editor';
 
+import { convertPastedHtml } from '../../utils/pastedHtml';
 import type { HtmlEditorProps, RichTextFormat } from '../html';
 
 const FORMAT_ACTIONS: Record<RichTextFormat, string> = {
@@ -15,7 +16,22 @@ const FORMAT_ACTIONS: Record<RichTextFormat, string> = {
 
 const FORMATS = Object.keys(FORMAT_ACTIONS) as RichTextFormat[];
 
+/** The library reports neither the selected text nor a paste's HTML. Plain text is left to it. */
+const EVENT_SCRIPT = `
+  document.addEventListener('selectionchange', () => {
+    ReactNativeWebView.postMessage(JSON.stringify({ type: 'selectedText', data: String(getSelection()) }));
+  });
+  document.addEventListener('paste', (event) => {
+    const data = event.clipboardData.getData('text/html');
+    if (!data) return;
+    event.preventDefault();
+    event.stopPropagation();
+    ReactNativeWebView.postMessage(JSON.stringify({ type: 'pastedHtml', data }));
+  }, true);
+  true;`;
+
 const EDITOR_OPTIONS = {
+  injectedJavaScript: EVENT_SCRIPT,
   useContainer: false,
   defaultParagraphSeparator: 'p',
   autoCapitalize: 'sentences',
@@ -42,6 +58,7 @@ export default function NativeHtmlEditor({
 }: HtmlEditorProps): ReactElement {
   const editorRef = useRef<RichEditor>(null);
   const activeFormatsRef = useRef<RichTextFormat[]>([]);
+  const selectedTextRef = useRef('');
   const [editorStyle] = useState({
     backgroundColor: colors.background,
     color: colors.text,
@@ -55,7 +72,17 @@ export default function NativeHtmlEditor({
     toggleFormat: (format) =>
       editorRef.current?.sendAction(getToggleAction(format, activeFormatsRef.current), 'result'),
     insertLink: (text, url) => editorRef.current?.insertLink(text, url),
+    getSelectedText: () => selectedTextRef.current,
   }));
+
+  function handleMessage({ type, data = '' }: { type: string; data?: string }): void {
+    if (type === 'selectedText') selectedTextRef.current = data;
+    if (type !== 'pastedHtml') return;
+    // `insertHTML` would restore the library's saved cursor, which a long press does not update.
+    editorRef.current?.injectJavascript(
+      `document.execCommand('insertHTML', false, ${JSON.stringify(convertPastedHtml(data))}); true;`,
+    );
+  }
 
   const handleSelectionChange: SelectionChangeListener = (activeActions) => {
     activeFormatsRef.current = FORMATS.filter((format) =>
@@ -72,6 +99,7 @@ export default function NativeHtmlEditor({
       style={{ backgroundColor: colors.background }}
       editorStyle={editorStyle}
       initialContentHTML={initialHtml}
+      onMessage={handleMessage}
       editorInitializedCallback={() => editorRef.current?.registerToolbar(handleSelectionChange)}
     />
   );

@@ -37,7 +37,11 @@ export function FakeHtmlView({ html, accessibilityLabel }: HtmlViewProps) {
 }
 
 export function createFakeHtmlEditor() {
-  const htmlEditorHandle = { toggleFormat: jest.fn(), insertLink: jest.fn() };
+  const htmlEditorHandle = {
+    toggleFormat: jest.fn(),
+    insertLink: jest.fn(),
+    getSelectedText: jest.fn(() => ''),
+  };
 
   function HtmlEditor({ ref, initialHtml, accessibilityLabel, onChange }: HtmlEditorProps) {
     useImperativeHandle(ref, () => htmlEditorHandle);

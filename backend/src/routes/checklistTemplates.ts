@@ -3,6 +3,7 @@ import { defineRoute } from '../http/defineRoute.js';
 import {
   checklistTemplateInputSchema,
   checklistTemplateSchema,
+  createChecklistTemplateInputSchema,
 } from '../schemas/checklistTemplates.js';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '../schemas/common.js';
 import {
@@ -31,7 +32,7 @@ export const checklistTemplateRoutes = [
       operationId: 'createChecklistTemplate',
       summary: 'Create a checklist template',
       access: 'admin',
-      body: checklistTemplateInputSchema,
+      body: createChecklistTemplateInputSchema,
       status: 201,
       response: checklistTemplateSchema,
     },

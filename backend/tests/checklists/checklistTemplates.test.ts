@@ -37,6 +37,17 @@ test('shows every member the items of a template in their order', async () => {
   expect((await listTemplates(employee)).items).toEqual([template]);
 });
 
+test('creates one template when a request with an id is repeated', async () => {
+  const { admin } = await createTestWorkspace(server);
+  const id = crypto.randomUUID();
+  await createTemplate(admin, { id });
+
+  const response = await admin.api.post('/checklist-templates').send({ ...TEMPLATE, id });
+
+  expect(response.body.error.code).toBe('ALREADY_EXISTS');
+  expect((await listTemplates(admin)).items).toMatchObject([{ id }]);
+});
+
 test('pages by name without skipping templates that share one', async () => {
   const { admin } = await createTestWorkspace(server);
   for (const name of ['Van', 'Fridge', 'Van']) await createTemplate(admin, { name });

@@ -2,8 +2,10 @@
 
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import type { ChecklistTemplate, ChecklistTemplateInput } from '../api';
+import { useDevice } from '../context/DeviceContext';
 import {
   createChecklistTemplate,
   deleteChecklistTemplate,
@@ -11,6 +13,7 @@ import {
   replaceChecklistTemplate,
 } from '../services/checklistTemplateService';
 import type { PrefetchContext } from '../sync/cache/ReferencePrefetcher';
+import { saveDocument } from './saveDocument';
 import { useApi } from './useApi';
 import { useConfirmedDelete, type ConfirmedDelete } from './useConfirmedDelete';
 
@@ -37,11 +40,15 @@ export function useSaveChecklistTemplate(
 ): UseMutationResult<ChecklistTemplate, Error, ChecklistTemplateInput> {
   const api = useApi();
   const queryClient = useQueryClient();
+  const [newId] = useState(useDevice().generateUuid);
   return useMutation({
     mutationFn: (input) =>
       templateId
         ? replaceChecklistTemplate(api, templateId, input)
-        : createChecklistTemplate(api, input),
+        : saveDocument(null, {
+            create: () => createChecklistTemplate(api, { ...input, id: newId }),
+            update: () => replaceChecklistTemplate(api, newId, input),
+          }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: TEMPLATES_KEY }),
   });
 }

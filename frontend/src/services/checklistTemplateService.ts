@@ -1,6 +1,10 @@
 /** Endpoints of checklist templates. */
 
-import type { ChecklistTemplate, ChecklistTemplateInput } from '../api';
+import type {
+  ChecklistTemplate,
+  ChecklistTemplateInput,
+  CreateChecklistTemplateInput,
+} from '../api';
 import type { ApiClient } from './apiClient';
 import { fetchAllPages, type Page } from './pagination';
 
@@ -13,7 +17,7 @@ export function listChecklistTemplates(api: ApiClient): Promise<ChecklistTemplat
 
 export async function createChecklistTemplate(
   api: ApiClient,
-  input: ChecklistTemplateInput,
+  input: CreateChecklistTemplateInput,
 ): Promise<ChecklistTemplate> {
   return (await api.post<ChecklistTemplate>('/checklist-templates', input)).data;
 }

@@ -202,6 +202,26 @@ describe('checklist template', () => {
     ]);
   });
 
+  test('is created once when Save is repeated after a lost reply', async () => {
+    const { admin } = await createTestWorkspace();
+    const app = await signInAs(admin);
+    await openTemplates();
+    await pressButton('Create template');
+    await fillField('Name', 'Van check');
+    await pressButton('Add item');
+    await fillField('What to check', 'Horn works');
+    await pressButton('Save item');
+    const faults = ['dropReply' as const];
+    app.proxy.injectFaults(({ method }) => (method === 'POST' ? faults.pop() : undefined));
+
+    await pressButton('Save template');
+    await screen.findByRole('alert');
+    await pressButton('Save template');
+
+    await screen.findByText('Template saved');
+    expect((await admin.api.get('/checklist-templates')).data.items).toHaveLength(1);
+  });
+
   test('leaves the list after it is deleted', async () => {
     const { admin } = await createTestWorkspace();
     await admin.api.post('/checklist-templates', TEMPLATE);

@@ -7,6 +7,7 @@ import { createNotFoundError } from '../../errors.js';
 import type {
   ChecklistTemplate,
   ChecklistTemplateInput,
+  CreateChecklistTemplateInput,
 } from '../../schemas/checklistTemplates.js';
 import { idSchema, nameSchema, type PageQuery } from '../../schemas/common.js';
 import type { MemberContext } from '../context.js';
@@ -37,11 +38,11 @@ export async function listChecklistTemplates(
 
 export function createChecklistTemplate(
   { db, caller }: MemberContext,
-  { name, items }: ChecklistTemplateInput,
+  { id, name, items }: CreateChecklistTemplateInput,
 ): Promise<ChecklistTemplate> {
   return db
     .insertInto('checklistTemplates')
-    .values({ workspaceId: caller.workspaceId, name, items: toJsonb(items) })
+    .values({ workspaceId: caller.workspaceId, id, name, items: toJsonb(items) })
     .returning(TEMPLATE_COLUMNS)
     .executeTakeFirstOrThrow();
 }

@@ -141,6 +141,17 @@ describe('review', () => {
     expect(response.body.error.code).toBe('SUBMISSION_CHANGED');
   });
 
+  it('limits reviewedAt to submittedAt when performedAt is earlier', async () => {
+    const task = await createTestTask(employee);
+    const performedAt = server.clock.now();
+    server.clock.advanceTime(60_000);
+    const { submittedAt } = await submitTestTask(employee, task.id);
+
+    const response = await manager.api.post(`/tasks/${task.id}/approve`).send({ performedAt });
+
+    expect(response.body.reviewedAt).toBe(submittedAt);
+  });
+
   it('applies one of a concurrent approval and return', async () => {
     const task = await createSubmittedTask();
     const responses = await Promise.all(

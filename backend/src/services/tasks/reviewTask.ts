@@ -1,4 +1,6 @@
 /** Approves or returns a submitted task. */
+import { max } from 'date-fns/max';
+
 import { ApiError } from '../../errors.js';
 import { assertTaskPermission } from '../../policies/taskPermissions.js';
 import { assertStatusAllows } from '../../policies/taskStatus.js';
@@ -33,9 +35,11 @@ async function applyReview(
   const changes = isReassigned
     ? [{ field: 'assigneeId', oldValue: task.assigneeId, newValue: assigneeId }]
     : [];
+  // The reviewer's device clock may be behind the assignee's.
+  const reviewedAt = max([performedAt, task.submittedAt ?? performedAt]);
   await applyTaskChange(
-    write,
-    { status, assigneeId, reviewerId: caller.id, reviewedAt: performedAt, reviewNote: note },
+    { ...write, performedAt: reviewedAt },
+    { status, assigneeId, reviewerId: caller.id, reviewedAt, reviewNote: note },
     { type: status, note, changes },
   );
 }

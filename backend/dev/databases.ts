@@ -40,12 +40,24 @@ async function createFromTemplate(databaseUrl: string, template = 'template1'): 
   await executeStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   try {
     await executeStatement(databaseUrl, 'select 1');
   } catch (error) {
     if (!(error instanceof pg.DatabaseError && error.code === INVALID_CATALOG_NAME)) throw error;
     await createFromTemplate(databaseUrl);
+  }
+}
+
+export async function ensureDatabaseOrExit(databaseUrl: string): Promise<void> {
+  try {
+    await createDatabaseIfMissing(databaseUrl);
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    console.error(
+      `Cannot use PostgreSQL (${message || code}). Start it, or set DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/stepwell_dev`,
+    );
+    process.exit(1);
   }
 }
 

@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { parseConfig } from '../src/config.js';
 import { createGoogleTokenVerifier } from '../src/integrations/googleTokenVerifier.js';
 import { startServer } from '../src/startServer.js';
-import { createDatabaseIfMissing, DEV_DATABASE_URL, dropDatabase } from './databases.js';
+import { DEV_DATABASE_URL, dropDatabase, ensureDatabaseOrExit } from './databases.js';
 import { createFakeIntegrations } from './fakeIntegrations.js';
 import { formatTestLogins, seedDemoDepot } from './seed/index.js';
 
@@ -20,15 +20,7 @@ const config = parseConfig({
   ...process.env,
 });
 
-try {
-  await createDatabaseIfMissing(config.DATABASE_URL);
-} catch (error) {
-  const { message, code } = error as NodeJS.ErrnoException;
-  console.error(
-    `Cannot use PostgreSQL (${message || code}). Start it, or set DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/stepwell_dev`,
-  );
-  process.exit(1);
-}
+await ensureDatabaseOrExit(config.DATABASE_URL);
 
 const server = await startServer(config, {
   ...createFakeIntegrations(console.log),

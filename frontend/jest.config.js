@@ -1,4 +1,6 @@
 /** Acceptance and native adapter tests run under both platform presets; all others run once. */
+const { availableParallelism } = require('node:os');
+
 const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -34,6 +36,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  // The default, one less than the core count, gives a 2-core machine a single worker.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 120_000,
   projects: [
     createProject('ios', ['<rootDir>/tests/**/*.test.ts?(x)']),

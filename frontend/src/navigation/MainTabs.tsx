@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/common/Icon';
 import { useTheme } from '../context/WorkspaceThemeContext';
 import { useUnreadCounts } from '../hooks/useNotifications';
-import { TYPOGRAPHY } from '../styles/tokens';
+import { SPACING, TYPOGRAPHY } from '../styles/tokens';
 import { formatBadgeCount } from '../utils/formatters';
 import { TABS } from './tabs';
 import type { TabParamList } from './types';
@@ -33,7 +33,11 @@ export default function MainTabs(): ReactElement {
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, borderTopWidth: 1 },
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          borderTopWidth: 1,
+          paddingHorizontal: SPACING.sm,
+        },
       }}
     >
       {TABS.map(({ name, label, icon, selectedIcon, component }) => (

@@ -8,6 +8,7 @@ import type { ChecklistItem } from '../api';
 import { useDevice } from '../context/DeviceContext';
 import {
   ChecklistAnswers,
+  hasTooLongText,
   isChangedByDraft,
   isDraftBlockingSubmit,
 } from '../sync/ChecklistAnswers';
@@ -17,6 +18,8 @@ import { useTaskActions } from './useTaskActions';
 interface SubmitReadiness {
   blockingItems: ChecklistItem[];
   hasUnsavedAnswer: boolean;
+  /** A text over the length limit is held only in memory. */
+  hasTooLongAnswer: boolean;
 }
 
 /**
@@ -69,5 +72,6 @@ export function useSubmitReadiness(
   return {
     blockingItems: items.filter((item) => isDraftBlockingSubmit(item, drafts[item.id])),
     hasUnsavedAnswer: items.some((item) => isChangedByDraft(item, drafts[item.id])),
+    hasTooLongAnswer: items.some((item) => hasTooLongText(drafts[item.id])),
   };
 }

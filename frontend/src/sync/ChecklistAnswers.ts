@@ -6,6 +6,7 @@
 import type { ChecklistItem } from '../api';
 import { isItemBlockingSubmit } from '../utils/checklistRules';
 import { Observable } from '../utils/Observable';
+import { getTextLengthError } from '../utils/validation';
 import type { AnswerInput } from './outbox/taskActions';
 
 /** `numberValue` is NaN while its text is not a number in range. */
@@ -13,13 +14,30 @@ export type AnswerDraft = Partial<Pick<ChecklistItem, 'numberValue' | 'textValue
 
 type DraftsByItemId = Partial<Record<string, AnswerDraft>>;
 
-function getValidFields(draft: AnswerDraft): AnswerDraft {
+function isTextTooLong(value: unknown): boolean {
+  return typeof value === 'string' && getTextLengthError(value) !== undefined;
+}
+
+function isValueInvalid(value: unknown): boolean {
+  return Number.isNaN(value) || isTextTooLong(value);
+}
+
+/** Returns undefined when no value of `draft` matches `predicate`. */
+function filterDraft(
+  draft: AnswerDraft,
+  predicate: (value: unknown) => boolean,
+): AnswerDraft | undefined {
+  const entries = Object.entries(draft).filter(([, value]) => predicate(value));
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
+
+function omitInvalidNumber(draft: AnswerDraft): AnswerDraft {
   const { numberValue, ...textFields } = draft;
   return Number.isNaN(numberValue) ? textFields : draft;
 }
 
 export function applyDraft(item: ChecklistItem, draft?: AnswerDraft): ChecklistItem {
-  return draft ? { ...item, ...getValidFields(draft) } : item;
+  return draft ? { ...item, ...omitInvalidNumber(draft) } : item;
 }
 
 export function isChangedByDraft(item: ChecklistItem, draft?: AnswerDraft): boolean {
@@ -31,9 +49,15 @@ export function isChangedByDraft(item: ChecklistItem, draft?: AnswerDraft): bool
   );
 }
 
-/** An invalid number blocks too, because the saved value is not the one on the screen. */
+export function hasTooLongText(draft: AnswerDraft = {}): boolean {
+  return Object.values(draft).some(isTextTooLong);
+}
+
+/** An invalid value blocks too, because the saved value is not the one on the screen. */
 export function isDraftBlockingSubmit(item: ChecklistItem, draft?: AnswerDraft): boolean {
-  return Number.isNaN(draft?.numberValue) || isItemBlockingSubmit(applyDraft(item, draft));
+  return (
+    Object.values(draft ?? {}).some(isValueInvalid) || isItemBlockingSubmit(applyDraft(item, draft))
+  );
 }
 
 export class ChecklistAnswers extends Observable {
@@ -70,17 +94,17 @@ export class ChecklistAnswers extends Observable {
   /** For a row that unmounts, and so loses the text of an invalid number. */
   async closeDraft(itemId: string): Promise<void> {
     const draft = this.drafts[itemId];
-    if (draft) this.setDraft(itemId, getValidFields(draft));
+    if (draft) this.setDraft(itemId, omitInvalidNumber(draft));
     await this.saveDraft(itemId);
   }
 
   private async writeDraft(itemId: string, draft: AnswerDraft): Promise<boolean> {
-    const answer = getValidFields(draft);
-    if (Object.keys(answer).length === 0) return true;
+    const answer = filterDraft(draft, (value) => !isValueInvalid(value));
+    if (!answer) return true;
 
     const isSaved = await this.saveAnswer(itemId, answer);
     if (isSaved && this.drafts[itemId] === draft) {
-      this.setDraft(itemId, answer === draft ? undefined : { numberValue: NaN });
+      this.setDraft(itemId, filterDraft(draft, isValueInvalid));
     }
     return isSaved;
   }

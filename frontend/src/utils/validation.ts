@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import { MAX_DECIMAL, NUMBER_TOO_LARGE_MESSAGE } from './decimal';
 
 export const MAX_NAME_LENGTH = 120;
-export const MAX_TEXT_LENGTH = 10_000;
+const MAX_TEXT_LENGTH = 10_000;
 
 type TextSchema = v.GenericSchema<string>;
 
@@ -15,6 +15,13 @@ export function createOptionalTextSchema(maxLength = MAX_TEXT_LENGTH): TextSchem
     v.trim(),
     v.maxCodePoints(maxLength, `Use ${maxLength.toLocaleString('en')} characters or fewer.`),
   );
+}
+
+const LONG_TEXT_SCHEMA = createOptionalTextSchema();
+
+/** Returns the message for a `text` longer than `MAX_TEXT_LENGTH`, else undefined. */
+export function getTextLengthError(text: string): string | undefined {
+  return v.safeParse(LONG_TEXT_SCHEMA, text).issues?.[0].message;
 }
 
 export function createRequiredTextSchema(

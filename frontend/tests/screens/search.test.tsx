@@ -52,6 +52,16 @@ test('highlights the word that matches, ignoring case and accents', async () => 
   expect(await screen.findByText('Citroën')).toHaveStyle({ fontWeight: '700' });
 });
 
+test('searches for the first 120 characters of a longer text, and keeps all of it', async () => {
+  const text = 'tyres '.repeat(30);
+  await openSearch();
+  await enterSearchText(text);
+
+  expect(await screen.findByText('Searching for the first 120 characters')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Tyres store/ })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Search your workspace')).toHaveDisplayValue(text);
+});
+
 test('shows more results of one kind, and offers every kind when it has none', async () => {
   const { api } = await openSearch();
   for (const name of ['Tyre A', 'Tyre B', 'Tyre C'])

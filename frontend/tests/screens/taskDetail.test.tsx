@@ -10,6 +10,8 @@ import { restartApp, setOnline, signInAs, waitUntilOutboxEmpty } from '../suppor
 import { createTestWorkspace } from '../support/workspace';
 
 const PRESSURE_ITEM = { label: 'Pressure', kind: 'number', required: true, unit: 'psi' } as const;
+const TOO_LONG_TEXT = 'a'.repeat(10_001);
+const LENGTH_MESSAGE = 'Use 10,000 characters or fewer.';
 
 async function openAssignedTask(fields: Partial<CreateTaskInput> = {}) {
   const workspace = await createTestWorkspace();
@@ -107,6 +109,27 @@ describe('checklist', () => {
     ]);
   });
 
+  it('holds an answer over the length limit unsaved until it is shortened', async () => {
+    const { app, fetchSyncedTask } = await openAssignedTask({
+      checklistItems: [{ label: 'Log', kind: 'text' }],
+    });
+    await pressButton('Start');
+    app.device.dialogs.confirm.mockResolvedValueOnce(false);
+
+    await fillField('Log', TOO_LONG_TEXT);
+    await pressButton('Back');
+
+    expect(app.device.dialogs.confirm.mock.lastCall?.[0].title).toBe('Discard changes?');
+    expect(screen.getByLabelText('Log')).toHaveDisplayValue(TOO_LONG_TEXT);
+    expect(screen.getByText(LENGTH_MESSAGE)).toBeOnTheScreen();
+    expect((await fetchSyncedTask()).checklistItems).toMatchObject([{ textValue: null }]);
+    expect(getSubmitButton()).toBeDisabled();
+
+    await fillField('Log', TOO_LONG_TEXT.slice(1));
+
+    expect((await fetchSyncedTask()).checklistItems[0]?.textValue).toHaveLength(10_000);
+  });
+
   it("asks before the first answer starts tomorrow's task", async () => {
     const { app, fetchSyncedTask } = await openAssignedTask({
       recurrence: 'daily',
@@ -196,6 +219,19 @@ describe('actions', () => {
     await pressButton('Submit for review');
 
     expect((await fetchSyncedTask()).submittedNote).toBe('Left tyre is worn');
+  });
+
+  it('refuses a Submit note over the length limit, and keeps its text', async () => {
+    const { fetchSyncedTask } = await openAssignedTask();
+    await pressButton('Start');
+    await pressButton('Submit');
+
+    await fillField('Note', TOO_LONG_TEXT);
+    await pressButton('Submit for review');
+
+    expect(screen.getByText(LENGTH_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue(TOO_LONG_TEXT);
+    expect((await fetchSyncedTask()).status).toBe('in_progress');
   });
 
   it('submits Not done offline, with a reason in place of the required answers', async () => {

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MAX_TEXT_LENGTH } from '../../utils/validation';
+import { getTextLengthError } from '../../utils/validation';
 import TextField from '../common/TextField';
 import type { TextFieldProps } from '../common/TextField';
 import type { ItemInputProps } from './itemInputProps';
@@ -21,6 +21,7 @@ export default function TextAnswerInput({
   label,
   placeholder = 'Type your answer',
 }: TextAnswerInputProps): ReactElement {
+  const value = item[field] ?? '';
   return (
     <TextField
       multiline
@@ -28,8 +29,8 @@ export default function TextAnswerInput({
       isLabelHidden={label === undefined}
       accessibilityLabel={label ? `${label}: ${item.label}` : item.label}
       placeholder={placeholder}
-      maxLength={MAX_TEXT_LENGTH}
-      value={item[field] ?? ''}
+      value={value}
+      error={getTextLengthError(value)}
       onChangeText={(text) => answers.updateDraft(item.id, { [field]: text || null })}
       onBlur={() => void answers.saveDraft(item.id)}
       style={styles.input}

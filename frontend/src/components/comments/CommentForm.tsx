@@ -15,7 +15,7 @@ import {
   insertMention,
 } from '../../utils/mentions';
 import type { CommentDraft } from '../../utils/mentions';
-import { MAX_TEXT_LENGTH } from '../../utils/validation';
+import { getTextLengthError } from '../../utils/validation';
 import Button from '../common/Button';
 import IconButton from '../common/IconButton';
 import Row from '../common/Row';
@@ -55,7 +55,7 @@ export default function CommentForm({ task, parentId, onPosted }: CommentFormPro
     }
   }
 
-  const isTooLong = body.length > MAX_TEXT_LENGTH;
+  const lengthError = getTextLengthError(body);
   return (
     <>
       <MentionPicker
@@ -71,9 +71,7 @@ export default function CommentForm({ task, parentId, onPosted }: CommentFormPro
         label="Comment"
         placeholder="Type @ to mention someone"
         value={draft.text}
-        error={
-          isTooLong ? `Use ${MAX_TEXT_LENGTH.toLocaleString('en')} characters or fewer.` : undefined
-        }
+        error={lengthError}
         onChangeText={(text) => setDraft(applyTextChange(draft, text))}
         style={styles.input}
       />
@@ -87,7 +85,7 @@ export default function CommentForm({ task, parentId, onPosted }: CommentFormPro
         <Button
           label="Post"
           isBusy={isSaving}
-          isDisabled={body === '' || isTooLong}
+          isDisabled={body === '' || lengthError !== undefined}
           onPress={() => void submitComment()}
           style={styles.postButton}
         />

@@ -13,8 +13,6 @@ interface SearchFieldProps {
   autoFocus?: boolean;
 }
 
-const MAX_SEARCH_LENGTH = 100;
-
 export default function SearchField({
   label,
   value,
@@ -29,7 +27,6 @@ export default function SearchField({
       icon="search"
       value={value}
       onChangeText={onChangeText}
-      maxLength={MAX_SEARCH_LENGTH}
       autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}

@@ -8,6 +8,7 @@ import type { ChecklistItem, Task } from '../../api';
 import { useSubmitReadiness } from '../../hooks/useChecklistAnswers';
 import { useHasRefusedUpload } from '../../hooks/useOutbox';
 import { useTaskActions } from '../../hooks/useTaskActions';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { ChecklistAnswers } from '../../sync/ChecklistAnswers';
 import { formatCount } from '../../utils/formatters';
 import { isActionAllowed } from '../../utils/taskRules';
@@ -33,7 +34,11 @@ export default function AssigneeActions({
   const { startTask } = useTaskActions();
   const [isSubmitOpen, setIsSubmitOpen] = useState(false);
   const hasRefusedUpload = useHasRefusedUpload(task.id);
-  const { blockingItems, hasUnsavedAnswer } = useSubmitReadiness(answers, task.checklistItems);
+  const { blockingItems, hasUnsavedAnswer, hasTooLongAnswer } = useSubmitReadiness(
+    answers,
+    task.checklistItems,
+  );
+  useUnsavedChangesGuard(hasTooLongAnswer);
   const [firstBlockingItem] = blockingItems;
   const isSubmittable = isActionAllowed(task, 'submit');
   const hasStart = !isSubmittable || task.startedAt === null;

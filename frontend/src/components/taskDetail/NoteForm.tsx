@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useDraft } from '../../hooks/useDraft';
-import { MAX_TEXT_LENGTH } from '../../utils/validation';
+import { getTextLengthError } from '../../utils/validation';
 import Button from '../common/Button';
 import ChipGroup from '../common/ChipGroup';
 import TextField from '../common/TextField';
@@ -40,11 +40,12 @@ export default function NoteForm({
   const [hasAttempted, setHasAttempted] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const note = text.trim();
-  const error = note === '' ? requiredMessage : undefined;
+  const blankError = note === '' ? requiredMessage : undefined;
+  const lengthError = getTextLengthError(note);
 
   async function submitNote(): Promise<void> {
     setHasAttempted(true);
-    if (error) return;
+    if (blankError ?? lengthError) return;
     setIsSaving(true);
     // After a save the button stays busy, so that a tap during the closing animation does nothing.
     if (await onSubmit(note)) setText('');
@@ -57,9 +58,8 @@ export default function NoteForm({
         multiline
         label={label}
         placeholder={placeholder}
-        maxLength={MAX_TEXT_LENGTH}
         value={text}
-        error={hasAttempted && !isSaving ? error : undefined}
+        error={hasAttempted && !isSaving ? (blankError ?? lengthError) : lengthError}
         onChangeText={setText}
       />
       {suggestions && (note === '' || suggestions.includes(note)) && (

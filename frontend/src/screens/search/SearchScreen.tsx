@@ -15,8 +15,8 @@ import SearchField from '../../components/common/SearchField';
 import TopTabs from '../../components/common/TopTabs';
 import { SEARCH_KINDS } from '../../components/search/searchKinds';
 import SearchResultList from '../../components/search/SearchResultList';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSearch } from '../../hooks/useSearch';
+import { useServerSearchText } from '../../hooks/useServerSearchText';
 
 const KIND_TABS = [{ value: 'all', label: 'All' } as const, ...SEARCH_KINDS];
 
@@ -24,7 +24,7 @@ export default function SearchScreen(): ReactElement {
   const [inputText, setInputText] = useState('');
   const [tab, setTab] = useState<SearchKind | 'all'>('all');
   const selectedKind = tab === 'all' ? undefined : tab;
-  const searchText = useDebouncedValue(inputText.trim());
+  const searchText = useServerSearchText(inputText);
   const searchQuery = useSearch(searchText, selectedKind);
 
   return (

@@ -15,7 +15,7 @@ import TopTabs from '../../components/common/TopTabs';
 import AllTasksFilterBar from '../../components/tasks/AllTasksFilterBar';
 import NoMatchingTasks from '../../components/tasks/NoMatchingTasks';
 import TaskCard from '../../components/tasks/TaskCard';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useServerSearchText } from '../../hooks/useServerSearchText';
 import { useCurrentMember } from '../../hooks/useSession';
 import { useTaskList } from '../../hooks/useTaskLists';
 import type { TaskListFilters } from '../../hooks/useTaskLists';
@@ -40,7 +40,7 @@ export default function AllTasksScreen(): ReactElement {
   const [scope, setScope] = useState<TaskScope>('everyone');
   const [filters, setFilters] = useState<TaskListFilters>({ order: 'desc' });
   const [searchText, setSearchText] = useState('');
-  const text = useDebouncedValue(searchText.trim()) || undefined;
+  const text = useServerSearchText(searchText) || undefined;
   const tasksQuery = useTaskList({ ...filters, scope, text });
 
   function clearFilters(): void {

@@ -6,6 +6,7 @@ import type { Browser, FileChooser, Page, Request, ViewportSize } from 'playwrig
 import { API_URL_STORAGE_KEY, PERMISSIONS_DENIED_STORAGE_KEY } from '../../dev/storageKeys';
 import { SESSION_TOKEN_KEY } from '../../src/sync/session/sessionStorage';
 import type { ApiSession } from '../support/server/apiSession';
+import { preserveMediaQueryEvents, switchColorScheme, type ColorScheme } from './colorScheme';
 import type { DemoRole, DemoSessions } from './demoSessions';
 
 type Name = string | RegExp;
@@ -23,17 +24,36 @@ export const SAMPLE_PHOTO_PATH = join(__dirname, '../../dev/samples/photo.jpg');
 const NOTCHED_INSETS = { top: 47, bottom: 34 };
 const SMALL_PHONE_INSETS = { top: 24, bottom: 16 };
 const ACTION_TIMEOUT_MS = 20_000;
-const SETTLE_DELAY_MS = 350;
-const MAX_SETTLE_COUNT = 15;
+const SETTLE_DELAY_MS = 120;
+const THEME_SETTLE_DELAY_MS = 30;
+const SETTLE_TIMEOUT_MS = 3000;
 
 /** Chromium logs these for a refused or offline request, which the app handles. */
 const HANDLED_REQUEST_ERROR = /net::ERR_INTERNET_DISCONNECTED|responded with a status of 4\d\d/;
+
+/** Runs in the page. */
+async function detectDomChange(delayMs: number) {
+  let hasChanged = false;
+  const observer = new MutationObserver(() => (hasChanged = true));
+  observer.observe(document, {
+    subtree: true,
+    childList: true,
+    attributes: true,
+    characterData: true,
+  });
+  await new Promise((resolve) => setTimeout(resolve, delayMs));
+  // On a loaded machine, a running animation may have had no frame during the delay.
+  await new Promise(requestAnimationFrame);
+  observer.disconnect();
+  return hasChanged;
+}
 
 export class Preview {
   readonly consoleErrors: string[] = [];
   readonly server: DemoSessions;
   private readonly pendingRequests = new Set<Request>();
   private openPage: Page | undefined;
+  private colorScheme: ColorScheme = 'dark';
 
   constructor(private readonly options: PreviewOptions) {
     this.server = options.server;
@@ -59,12 +79,13 @@ export class Preview {
       viewport,
       deviceScaleFactor,
       locale: 'en-GB',
-      colorScheme: 'dark',
+      colorScheme: this.colorScheme,
       reducedMotion: 'reduce',
       permissions: ['clipboard-write'],
       storageState: { cookies: [], origins: [{ origin: siteUrl, localStorage }] },
     });
     this.observePage(this.page);
+    await preserveMediaQueryEvents(this.page);
     const devTools = await this.page.context().newCDPSession(this.page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', {
       insets: viewport.height > 700 ? NOTCHED_INSETS : SMALL_PHONE_INSETS,
@@ -109,17 +130,14 @@ export class Preview {
     return this.page.context().setOffline(!isOnline);
   }
 
-  /** Saves `<name>-dark.png` and `<name>-light.png` once no request is pending. */
+  /** Saves `<name>-dark.png` and `<name>-light.png` once the screen has settled. */
   async saveScreenshots(name: string) {
-    // A colour scheme change during a screen's first renders can be missed.
     await this.waitUntilSettled();
-    for (const colorScheme of ['light', 'dark'] as const) {
-      await this.page.emulateMedia({ colorScheme });
-      await this.waitUntilSettled();
-      await this.page.screenshot({
-        path: join(this.options.outputDirectory, `${name}-${colorScheme}.png`),
-      });
-    }
+    await this.saveScreenshot(name);
+    this.colorScheme = this.colorScheme === 'dark' ? 'light' : 'dark';
+    await switchColorScheme(this.page, this.colorScheme);
+    await this.waitUntilSettled(THEME_SETTLE_DELAY_MS);
+    await this.saveScreenshot(name);
   }
 
   /** Presses a button that shares a PDF, and prints the shared document to `<name>.pdf`. */
@@ -147,11 +165,20 @@ export class Preview {
     this.pendingRequests.clear();
   }
 
-  private async waitUntilSettled() {
-    for (let settleCount = 0; settleCount < MAX_SETTLE_COUNT; settleCount += 1) {
+  private async saveScreenshot(name: string) {
+    await this.page.screenshot({
+      path: join(this.options.outputDirectory, `${name}-${this.colorScheme}.png`),
+      animations: 'disabled',
+    });
+  }
+
+  /** Waits for `delayMs` without a request or a DOM change. A slow upload reaches the timeout. */
+  private async waitUntilSettled(delayMs = SETTLE_DELAY_MS) {
+    const deadline = Date.now() + SETTLE_TIMEOUT_MS;
+    while (Date.now() < deadline) {
       const previousPendingCount = this.pendingRequests.size;
-      await this.page.waitForTimeout(SETTLE_DELAY_MS);
-      if (previousPendingCount + this.pendingRequests.size === 0) return;
+      const hasChanged = await this.page.evaluate(detectDomChange, delayMs);
+      if (!hasChanged && previousPendingCount + this.pendingRequests.size === 0) return;
     }
   }
 

@@ -80,9 +80,13 @@ async function captureAreas(
 
 async function main() {
   const options = parseOptions();
-  if (options.shouldBundle) await bundlePreview();
-  const devServer = await startDevServer({ isSeeded: true });
-  await captureAreas(devServer, options).finally(devServer.stop);
+  const devServer = startDevServer({ isSeeded: true });
+  try {
+    await Promise.all([devServer, options.shouldBundle && bundlePreview()]);
+    await captureAreas(await devServer, options);
+  } finally {
+    await (await devServer).stop();
+  }
 }
 
 main().catch((error: unknown) => {

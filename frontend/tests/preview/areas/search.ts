@@ -1,23 +1,28 @@
 /** The Search screen in each of its states. */
 import type { Preview } from '../Preview';
 
-const FIELD_LABEL = 'Search your workspace';
+const DEBOUNCE_DELAY_MS = 250;
+
+async function enterSearchText(preview: Preview, text: string) {
+  await preview.fillField('Search your workspace', text);
+  await preview.page.waitForTimeout(DEBOUNCE_DELAY_MS);
+}
 
 export default async function captureSearch(preview: Preview) {
   await preview.openApp('manager');
   await preview.pressButton('Search');
   await preview.saveScreenshots('start');
-  await preview.fillField(FIELD_LABEL, 'van');
+  await enterSearchText(preview, 'van');
   await preview.saveScreenshots('results');
-  await preview.fillField(FIELD_LABEL, 'brake');
+  await enterSearchText(preview, 'brake');
   await preview.saveScreenshots('excerpts');
-  await preview.fillField(FIELD_LABEL, 'th');
+  await enterSearchText(preview, 'th');
   await preview.pressControl('tab', 'Comments');
   await preview.saveScreenshots('comments');
-  await preview.fillField(FIELD_LABEL, 'zeppelin');
+  await enterSearchText(preview, 'zeppelin');
   await preview.saveScreenshots('no-results');
   await preview.pressButton('Search everything');
   await preview.setOnline(false);
-  await preview.fillField(FIELD_LABEL, 'van');
+  await enterSearchText(preview, 'van');
   await preview.saveScreenshots('offline');
 }

@@ -1,5 +1,5 @@
 /** Work without a connection, uploads, overwrites and the Sync screen. */
-import type { Task } from '../../../src/api';
+import type { Member, Task } from '../../../src/api';
 import type { Preview } from '../Preview';
 
 const CHECKLIST_ITEMS = [
@@ -10,12 +10,15 @@ const CHECKLIST_ITEMS = [
 
 async function createTask(preview: Preview, title: string) {
   const { api } = await preview.server.getSession('employee');
-  const { data: members } = await api.get<{ items: { id: string }[] }>('/members');
+  const { data: members } = await api.get<{ items: Member[] }>('/members');
   const { data: task } = await api.post<Task>('/tasks', {
     title,
     dueAt: new Date(new Date().setHours(0, 0, 0, 0)),
     checklistItems: CHECKLIST_ITEMS,
-    followerIds: members.items.slice(0, 4).map(({ id }) => id),
+    followerIds: members.items
+      .filter(({ active }) => active)
+      .slice(0, 4)
+      .map(({ id }) => id),
   });
   return task;
 }

@@ -10,7 +10,7 @@ jest.mock('expo-audio', () => ({
   RecordingPresets: {
     HIGH_QUALITY: { ios: { outputFormat: 'aac ' }, android: { outputFormat: 'mpeg4' } },
   },
-  createAudioPlayer: () => mockPlayer,
+  createAudioPlayer: jest.fn(() => mockPlayer),
   requestRecordingPermissionsAsync: jest.fn().mockResolvedValue({ granted: true }),
   setAudioModeAsync: jest.fn(),
 }));
@@ -112,4 +112,10 @@ describe('createPlayer', () => {
     await waitFor(() => expect(mockPlayer.play).toHaveBeenCalled());
     expect(mockPlayer.seekTo).toHaveBeenCalledWith(0);
   });
+});
+
+it('creates a player whose pause leaves the audio session active', () => {
+  createPlayer({ uri: '/cache/note.m4a' }, jest.fn());
+
+  expect(expoAudio.createAudioPlayer.mock.lastCall[1].keepAudioSessionActive).toBe(true);
 });

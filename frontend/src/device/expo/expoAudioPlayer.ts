@@ -1,9 +1,18 @@
 /** Plays a voice note with expo-audio. */
-import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-audio';
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  type AudioPlayerOptions,
+  type AudioStatus,
+} from 'expo-audio';
 
 import type { AudioPlayer, AudioSource, PlaybackStatus } from '../audio';
 
-const STATUS_INTERVAL_MS = 250;
+const PLAYER_OPTIONS: AudioPlayerOptions = {
+  updateInterval: 250,
+  // Otherwise iOS deactivates the session 100 ms after a pause, which stops the next clip or recording.
+  keepAudioSessionActive: true,
+};
 
 function getPlaybackState(status: AudioStatus, hasEnded: boolean): PlaybackStatus['state'] {
   if (status.error) return 'failed';
@@ -20,7 +29,7 @@ export function createPlayer(
   source: AudioSource,
   onStatus: (status: PlaybackStatus) => void,
 ): AudioPlayer {
-  const player = createAudioPlayer(source, { updateInterval: STATUS_INTERVAL_MS });
+  const player = createAudioPlayer(source, PLAYER_OPTIONS);
   let hasEnded = false;
   let isReleased = false;
 

@@ -1,6 +1,9 @@
 /**
  * A modal bottom sheet. Its content is mounted only while `isOpen`, and is rendered in a portal
  * below the app's providers, so it cannot read a context that the screen provides.
+ *
+ * Keep a text input's value in state inside the content. The portal delivers props one render late,
+ * and React Native then writes the previous text back to the input, which moves the caret.
  */
 
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';

@@ -14,14 +14,11 @@ interface DeleteWorkspaceSheetProps {
   onClose: () => void;
 }
 
-export default function DeleteWorkspaceSheet({
-  mutation,
-  onClose,
-}: DeleteWorkspaceSheetProps): ReactElement {
+function ConfirmationForm({ mutation }: { mutation: LeaveMutation }): ReactElement {
   const { name } = useCurrentWorkspace();
   const [typedName, setTypedName] = useState('');
   return (
-    <Sheet isOpen onClose={onClose} title="Delete the workspace?">
+    <>
       <AppText tone="secondary">
         You are its only member, so {name} is deleted with all of its tasks, photos, SOPs and KPIs.
         This cannot be undone.
@@ -41,6 +38,17 @@ export default function DeleteWorkspaceSheet({
         isDisabled={typedName.trim() === ''}
         onPress={() => mutation.mutate(typedName)}
       />
+    </>
+  );
+}
+
+export default function DeleteWorkspaceSheet({
+  mutation,
+  onClose,
+}: DeleteWorkspaceSheetProps): ReactElement {
+  return (
+    <Sheet isOpen onClose={onClose} title="Delete the workspace?">
+      <ConfirmationForm mutation={mutation} />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 /** Edits one step of an SOP. Every change goes straight to the form, so closing loses nothing. */
 
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -22,6 +23,28 @@ interface DraftStepSheetProps {
   onClose: () => void;
 }
 
+/** Holds its own text, as an input in a `Sheet` must. */
+function StepTextField({
+  step,
+  onTextChange,
+}: Pick<DraftStepSheetProps, 'step' | 'onTextChange'>): ReactElement {
+  const [text, setText] = useState(step.text);
+  return (
+    <TextField
+      label="What to do"
+      hint="Paste a numbered or bulleted list to add one step per entry."
+      error={step.text.trim() ? getStepError(step) : undefined}
+      multiline
+      autoFocus={text === ''}
+      value={text}
+      onChangeText={(nextText) => {
+        setText(nextText);
+        onTextChange(nextText);
+      }}
+    />
+  );
+}
+
 export default function DraftStepSheet({
   step,
   stepNumber,
@@ -35,15 +58,7 @@ export default function DraftStepSheet({
   return (
     <Sheet isOpen title={`Step ${stepNumber}`} onClose={onClose}>
       <Column key={step.id} gap="lg">
-        <TextField
-          label="What to do"
-          hint="Paste a numbered or bulleted list to add one step per entry."
-          error={step.text.trim() ? error : undefined}
-          multiline
-          autoFocus={step.text === ''}
-          value={step.text}
-          onChangeText={onTextChange}
-        />
+        <StepTextField step={step} onTextChange={onTextChange} />
         <DraftMediaField media={step.media} stepNumber={stepNumber} onChange={onMediaChange} />
       </Column>
       <Row wrap>

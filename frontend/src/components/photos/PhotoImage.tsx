@@ -35,8 +35,9 @@ function SourceImage({ source, variant }: VariantProps & { source: ImageSource }
 
 function MediaImage({ mediaKey, variant }: VariantProps & { mediaKey: string }): ReactElement {
   const source = useMediaSource(mediaKey, variant);
-  // The key repeats a failed download when the connection returns.
-  return <SourceImage key={String(useIsOnline())} source={source} variant={variant} />;
+  // The key clears a recycled row's photo, and repeats a failed download when the connection returns.
+  const key = `${mediaKey}:${String(useIsOnline())}`;
+  return <SourceImage key={key} source={source} variant={variant} />;
 }
 
 export default function PhotoImage({

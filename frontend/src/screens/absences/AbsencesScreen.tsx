@@ -24,7 +24,7 @@ export default function AbsencesScreen({ navigation }: ScreenProps<'Absences'>):
           <List
             data={absences}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <AbsenceCard absence={item} />}
+            renderItem={({ item }) => <AbsenceCard key={item.id} absence={item} />}
             onRefresh={absencesQuery.refetch}
             hasFloatingButton
             ListEmptyComponent={

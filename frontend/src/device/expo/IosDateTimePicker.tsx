@@ -1,5 +1,7 @@
 /** The iOS date and time picker, in a sheet with Cancel and Done. */
 import NativePicker from '@react-native-community/datetimepicker';
+import { clamp } from 'date-fns/clamp';
+import { maxTime, minTime } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 import { Modal, Pressable, StyleSheet, Text, TouchableOpacity, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +16,13 @@ export default function IosDateTimePicker({
   onCancel,
   ...pickerProps
 }: DateTimePickerProps): ReactElement {
-  const [selectedDate, setSelectedDate] = useState(value);
+  // The native picker shows the nearest allowed date without reporting a change.
+  const [selectedDate, setSelectedDate] = useState(() =>
+    clamp(value, {
+      start: pickerProps.minimumDate ?? minTime,
+      end: pickerProps.maximumDate ?? maxTime,
+    }),
+  );
   const insets = useSafeAreaInsets();
 
   function renderButton(label: string, onPress: () => void): ReactElement {

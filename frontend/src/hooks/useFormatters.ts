@@ -23,9 +23,20 @@ export function useLocale(): DeviceLocale {
   return useMemo(() => getLocale(), [getLocale]);
 }
 
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+/** Cached, because Hermes builds a platform formatter on every call of `toLocaleString`. */
+function getNumberFormat(languageTag: string): Intl.NumberFormat {
+  const numberFormat =
+    numberFormats.get(languageTag) ??
+    new Intl.NumberFormat(languageTag, { maximumFractionDigits: 6 });
+  numberFormats.set(languageTag, numberFormat);
+  return numberFormat;
+}
+
 function createFormatters({ languageTag, uses24HourClock }: DeviceLocale): Formatters {
   const formatNumber: Formatters['formatNumber'] = (value, unit) => {
-    const text = value.toLocaleString(languageTag, { maximumFractionDigits: 6 });
+    const text = getNumberFormat(languageTag).format(value);
     return unit ? `${text} ${unit}` : text;
   };
 

@@ -1,7 +1,7 @@
 /** The Express application factory. */
 import compression from 'compression';
 import cors from 'cors';
-import express, { type Express } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 
 import { handleError, handleUnknownRoute } from './http/errorHandler.js';
@@ -12,6 +12,12 @@ import { createSignInRateLimiter, RATE_LIMITED_PATHS } from './http/signInRateLi
 import { routes } from './routes/index.js';
 import type { Dependencies } from './services/context.js';
 
+/** iOS would write each response to a disk cache that outlives sign-out. A route may override this. */
+const disableCaching: RequestHandler = (_request, response, next) => {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+};
+
 export function createApp(dependencies: Dependencies): Express {
   const { config, logger, metrics } = dependencies;
   const app = express();
@@ -20,6 +26,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createRequestLogger(logger));
   app.use(createRequestMetrics(metrics));
   app.use(helmet());
+  app.use(disableCaching);
   if (config.CORS_ORIGINS) {
     const origin = config.CORS_ORIGINS.includes('*') ? '*' : config.CORS_ORIGINS;
     app.use(

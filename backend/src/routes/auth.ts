@@ -77,8 +77,7 @@ export const authRoutes = [
       query: emailLinkQuerySchema,
       responseContentTypes: ['text/html'],
     },
-    (_context, { query, response }) =>
-      response.set('Cache-Control', 'no-store').type('html').send(renderLinkPage(query)),
+    (_context, { query, response }) => response.type('html').send(renderLinkPage(query)),
   ),
   defineRoute(
     {

@@ -90,3 +90,19 @@ describe('GET /media/:key with Range', () => {
     expect(response.headers['content-range']).toBe(`bytes */${M4A.length}`);
   });
 });
+
+describe('Cache-Control', () => {
+  it('is no-store for a JSON response', async () => {
+    const response = await employee.api.get('/me').expect(200);
+
+    expect(response.get('Cache-Control')).toBe('no-store');
+  });
+
+  it('lets the client cache a media file', async () => {
+    const { body } = await uploadTestFile(employee, M4A).expect(201);
+
+    const response = await employee.api.get(`/media/${body.mediaKey}`).expect(200);
+
+    expect(response.get('Cache-Control')).toBe('private, max-age=31536000, immutable');
+  });
+});

@@ -24,6 +24,61 @@ const DEVELOPMENT_IMPORTS = {
   message: 'Production code must not import dev/ or tests/.',
 };
 
+/** Built-ins that the compiler, Node and Chromium accept, and that Hermes does not guarantee. */
+const UNSUPPORTED_BUILT_INS = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try'],
+  RegExp: ['escape'],
+  crypto: ['getRandomValues', 'randomUUID', 'subtle'],
+};
+
+const HERMES_MESSAGE = 'Hermes, the engine on a phone, may not have it.';
+
+/** Rejects code that works in Jest and the browser preview, and fails on a phone. */
+const NATIVE_RUNTIME_RULES = {
+  'no-restricted-properties': [
+    'error',
+    { property: 'toSorted', message: HERMES_MESSAGE },
+    ...Object.entries(UNSUPPORTED_BUILT_INS).flatMap(([object, properties]) =>
+      properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+    ),
+  ],
+  'no-restricted-globals': [
+    'error',
+    'Buffer',
+    'document',
+    'localStorage',
+    'location',
+    'navigator',
+    'window',
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        'JSXElement[openingElement.name.name="Sheet"] JSXOpeningElement[name.name=/^(Text|Search)Field$/] > JSXAttribute[name.name="value"]',
+      message: 'Move this input and its state into a child component of Sheet; see Sheet.tsx.',
+    },
+    {
+      selector:
+        'JSXExpressionContainer LogicalExpression[operator="&&"] > .left:matches([name=/^count$|Count$/], [property.name=/^(count|length|size)$|Count$/])',
+      message: 'Compare the count with 0. A rendered 0 outside Text is an error on a phone.',
+    },
+  ],
+};
+
 function restrictImports(files, patterns) {
   return { files, rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] } };
 }
@@ -65,6 +120,7 @@ module.exports = defineConfig(
   LAYERS.slice(1).map((directories, index) =>
     restrictLayerImports(directories, LAYERS.slice(0, index + 1).flat()),
   ),
+  { files: ['index.ts', 'App.tsx', 'src/**'], rules: NATIVE_RUNTIME_RULES },
   {
     files: ['tests/**'],
     rules: {

@@ -40,6 +40,7 @@ async function compressPhoto(file: File, source: PhotoSource): Promise<PickedPho
 }
 
 export const browserPhotos: PhotosAdapter = {
+  recoverCameraPhoto: () => Promise.resolve(null),
   pickPhotos: async (source, maxCount = 1) => {
     if (source === 'camera' && (await getPermission()) === 'denied') return { status: 'denied' };
     const files = await chooseFiles('image/*', maxCount);

@@ -19,4 +19,6 @@ export type PhotoPickResult =
 export interface PhotosAdapter {
   /** The camera gives one photo, the library up to `maxCount` (default 1). */
   pickPhotos: (source: PhotoSource, maxCount?: number) => Promise<PhotoPickResult>;
+  /** Returns, once, the photo that the camera took after Android had destroyed the app's activity. */
+  recoverCameraPhoto: () => Promise<PickedPhoto | null>;
 }

@@ -7,6 +7,7 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -84,4 +85,23 @@ it('returns cancelled when the camera is closed', async () => {
   picker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await expoPhotos.pickPhotos('camera')).toEqual({ status: 'cancelled' });
+});
+
+describe('recoverCameraPhoto', () => {
+  it('compresses the pending photo', async () => {
+    picker.getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets: [ASSET] });
+
+    expect(await expoPhotos.recoverCameraPhoto()).toMatchObject({
+      uri: '/cache/1.jpg',
+      source: 'camera',
+    });
+  });
+
+  it('returns null for a photo that was pending before the latest launch', async () => {
+    picker.getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets: [ASSET] });
+
+    await expoPhotos.pickPhotos('camera');
+
+    expect(await expoPhotos.recoverCameraPhoto()).toBeNull();
+  });
 });

@@ -50,7 +50,12 @@ export default function QuerySheet({ task, isOpen, onClose }: QuerySheetProps): 
         {photo ? (
           <PhotoGallery photos={[photo]} subject="Query" onRemove={() => setPhoto(null)} />
         ) : (
-          <AddPhotoButtons subject="Query" maxCount={1} onPick={setPhoto} />
+          <AddPhotoButtons
+            fieldKey={`query:${task.id}`}
+            subject="Query"
+            maxCount={1}
+            onPick={setPhoto}
+          />
         )}
       </NoteForm>
     </Sheet>

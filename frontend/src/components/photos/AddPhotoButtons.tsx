@@ -5,12 +5,15 @@ import { StyleSheet } from 'react-native';
 
 import type { PhotoSource, PickedPhoto } from '../../device/photos';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { usePhotoRecovery } from '../../hooks/usePhotoRecovery';
 import Button from '../common/Button';
 import Row from '../common/Row';
 
 interface AddPhotoButtonsProps {
   /** What the photo is for, as part of the accessibility labels. */
   subject: string;
+  /** Identifies the field across a restart, so that it can recover a photo from the camera. */
+  fieldKey?: string;
   /** How many photos the library may return. */
   maxCount?: number;
   /** Called once for each photo. */
@@ -19,13 +22,18 @@ interface AddPhotoButtonsProps {
 
 export default function AddPhotoButtons({
   subject,
+  fieldKey,
   maxCount,
   onPick,
 }: AddPhotoButtonsProps): ReactElement {
   const pickPhotos = usePhotoPicker();
+  const setCameraOpen = usePhotoRecovery(fieldKey, onPick);
 
   async function addPhotos(source: PhotoSource): Promise<void> {
-    for (const photo of await pickPhotos(source, maxCount)) onPick(photo);
+    setCameraOpen(source === 'camera');
+    const photos = await pickPhotos(source, maxCount);
+    setCameraOpen(false);
+    for (const photo of photos) onPick(photo);
   }
 
   return (

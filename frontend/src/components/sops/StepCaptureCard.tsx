@@ -51,7 +51,11 @@ export default function StepCaptureCard({ task, step }: StepCaptureCardProps): R
         />
         <Column gap="sm">
           {!hasPhoto && (
-            <AddPhotoButtons subject={subject} onPick={(photo) => void saveCapture(photo)} />
+            <AddPhotoButtons
+              fieldKey={`step:${task.id}:${step.id}`}
+              subject={subject}
+              onPick={(photo) => void saveCapture(photo)}
+            />
           )}
           <VoiceRecorder
             label={voiceNote ? 'Record again' : 'Record voice note'}

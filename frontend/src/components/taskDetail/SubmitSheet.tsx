@@ -77,6 +77,7 @@ export default function SubmitSheet({ task, isOpen, onClose }: SubmitSheetProps)
             />
             {remainingPhotoCount > 0 && (
               <AddPhotoButtons
+                fieldKey={`submit:${task.id}`}
                 subject="Submission"
                 maxCount={remainingPhotoCount}
                 onPick={(photo) => void addAttachment(task, photo)}

@@ -67,6 +67,8 @@ export const expoPhotos: PhotosAdapter = {
     if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
       return { status: 'denied' };
     }
+    // Discards an unrecovered result, which could otherwise pass for the result of this launch.
+    await ImagePicker.getPendingResultAsync();
     const result = await launchPicker(source, maxCount).catch(ignorePermissionError);
     if (result === null) return { status: 'denied' };
     if (result.canceled) return { status: 'cancelled' };
@@ -77,5 +79,10 @@ export const expoPhotos: PhotosAdapter = {
       photos.push(await compressPhoto(uri, source));
     }
     return { status: 'picked', photos };
+  },
+  recoverCameraPhoto: async () => {
+    const result = await ImagePicker.getPendingResultAsync();
+    const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+    return asset ? compressPhoto(asset.uri, 'camera') : null;
   },
 };

@@ -28,6 +28,9 @@ export function createFakePhotos(files: FakeFiles) {
 
   return {
     createPhoto,
+    recoverCameraPhoto: createMock<PhotosAdapter['recoverCameraPhoto']>(() =>
+      Promise.resolve(null),
+    ),
     pickPhotos: createMock<PhotosAdapter['pickPhotos']>((source) =>
       Promise.resolve({ status: 'picked', photos: [createPhoto(source)] }),
     ),

@@ -52,12 +52,9 @@ create table skipped_occurrences (
   assignee_id uuid not null,
   is_private boolean not null,
   asset_id uuid,
-  -- The member who deleted the task; null for a paused occurrence.
-  actor_id uuid,
   created_at timestamptz(3) not null,
   primary key (workspace_id, series_id, period_start),
   foreign key (workspace_id, series_id) references task_series on delete cascade,
-  foreign key (workspace_id, actor_id) references members on delete cascade,
   foreign key (workspace_id, assignee_id) references members on delete cascade,
   foreign key (workspace_id, asset_id) references assets initially deferred
 );

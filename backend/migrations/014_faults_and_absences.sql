@@ -2,8 +2,8 @@
 
 create table fault_reports (
   workspace_id uuid not null,
-  -- The follow-up task.
-  task_id uuid not null,
+  -- The follow-up task. Once that is deleted, the report remains for the source task's proof.
+  task_id uuid,
   id uuid not null,
   source_task_id uuid,
   item_id uuid not null,
@@ -16,14 +16,15 @@ create table fault_reports (
   is_withdrawn boolean not null default false,
   reported_by uuid not null,
   reported_at timestamptz(3) not null,
-  primary key (workspace_id, task_id, id),
+  primary key (workspace_id, id),
   unique (workspace_id, source_task_id, item_id, task_id),
-  foreign key (workspace_id, task_id) references tasks on delete cascade,
+  foreign key (workspace_id, task_id) references tasks on delete set null (task_id),
   foreign key (workspace_id, source_task_id) references tasks on delete set null (source_task_id),
   foreign key (workspace_id, reported_by) references members on delete cascade,
   foreign key (workspace_id, photo_key) references media initially deferred
 );
 
+create index fault_reports_task_id_index on fault_reports (workspace_id, task_id);
 create index fault_reports_photo_key_index on fault_reports (workspace_id, photo_key)
   where photo_key is not null;
 

@@ -14,6 +14,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   CHECKLIST_INCOMPLETE: 'The checklist has required items that are not filled in.',
   CODE_EXPIRED: 'This code no longer works. Ask for a new one.',
   CONFIRMATION_REQUIRED: 'That is not the name of this workspace.',
+  FAULT_OPEN: 'This follow-up has an open fault. Submit it once the fault is dealt with.',
   COVER_AWAY: 'That person is away on some of these dates. Choose someone else to cover.',
   CSV_INVALID_ROWS: 'Some rows are no longer valid, so nothing was imported.',
   CSV_NOT_UTF8:

@@ -87,3 +87,13 @@ export async function recordFollowUpEvent(
   await buildEventInsert(write, changedTask, event).execute(db);
   publishTaskUpdate(write, changedTask);
 }
+
+/** Deletes the reports whose follow-up and source task have both been deleted. */
+export async function deleteOrphanedReports({ db, task }: TaskWrite): Promise<void> {
+  await db
+    .deleteFrom('faultReports')
+    .where('workspaceId', '=', task.workspaceId)
+    .where('taskId', 'is', null)
+    .where('sourceTaskId', 'is', null)
+    .execute();
+}

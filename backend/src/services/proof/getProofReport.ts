@@ -1,10 +1,9 @@
 /** The record of an asset or a series over a date range: one row per expected check. */
 import { sql } from 'kysely';
 
-import { ApiError, createNotFoundError } from '../../errors.js';
+import { createNotFoundError } from '../../errors.js';
 import { getInstant, shiftDate } from '../../policies/calendar.js';
 import {
-  MAX_PROOF_ROW_COUNT,
   type ProofReport,
   type ProofReportFilters,
 } from '../../schemas/proof.js';
@@ -12,11 +11,6 @@ import type { MemberContext } from '../context.js';
 import { getSeries } from '../series/readSeries.js';
 import { createExportStamp } from './proofFields.js';
 import { listProofRows } from './proofRows.js';
-
-/** A follow-up is the repair after a check, and not itself an expected check. */
-const IS_FOLLOW_UP = sql`exists (
-  select from fault_reports where workspace_id = tasks.workspace_id and task_id = tasks.id
-)`;
 
 async function getSubjectName(
   context: MemberContext,
@@ -39,18 +33,13 @@ export async function getProofReport(
   const { assetId, seriesId, from, to } = filters;
   const subjectName = await getSubjectName(context, filters);
   const stamp = await createExportStamp(context);
+  // A follow-up is the repair after a check, and not itself an expected check.
   const predicate = sql`
     ${seriesId ? sql`tasks.series_id = ${seriesId}` : sql`tasks.asset_id = ${assetId}`}
-    and not ${IS_FOLLOW_UP}
+    and not is_follow_up
     and tasks.due_at >= ${getInstant(from, '00:00', stamp.timeZone)}
     and tasks.due_at < ${getInstant(shiftDate(to, 1), '00:00', stamp.timeZone)}`;
 
   const rows = await listProofRows(context, predicate, stamp.timeZone);
-  if (rows.length > MAX_PROOF_ROW_COUNT) {
-    throw new ApiError(
-      'LIMIT_EXCEEDED',
-      `the range ${from}..${to} has more than ${MAX_PROOF_ROW_COUNT} checks`,
-    );
-  }
   return { ...stamp, subjectName, from, to, rows };
 }

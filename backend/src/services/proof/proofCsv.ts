@@ -33,6 +33,7 @@ const COLUMNS: Record<string, (row: ProofRow, report: ProofReport) => Cell> = {
   'Flagged items': (row) => row.flaggedItemCount,
   'Readings and faults': formatValues,
   Note: (row) => row.note,
+  'Later changes': (row) => row.amendments.join('; '),
   'Camera photos': (row) => row.photoSources.filter((source) => source === 'camera').length,
   'Library photos': (row) => row.photoSources.filter((source) => source === 'library').length,
   SOP: (row) => row.sopTitle,

@@ -1,6 +1,8 @@
-/** Reads expected checks, which are tasks and skipped occurrences, as the rows of a proof export. */
+/** Reads expected checks, which are tasks, removed checks and paused occurrences, as proof rows. */
 import { sql, type RawBuilder } from 'kysely';
 
+import { ApiError } from '../../errors.js';
+import { getLocalDate } from '../../policies/calendar.js';
 import {
   getProofOutcome,
   PROOF_OUTCOME_LABELS,
@@ -10,9 +12,10 @@ import { MAX_PROOF_ROW_COUNT, MAX_PROOF_VALUE_COUNT, type ProofRow } from '../..
 import { selectValues, VALUE_COUNT } from '../checklists/submittedValues.js';
 import type { MemberContext } from '../context.js';
 import { isVisibleTo } from '../tasks/taskExpressions.js';
+import { describeAmendments, selectAmendmentColumns, type AmendmentColumns } from './proofAmendments.js';
 import { formatLocalTime, selectMemberName } from './proofFields.js';
 
-type StoredRow = Omit<
+export type StoredRow = Omit<
   ProofRow,
   | keyof ExpectedCheck
   | 'receivedAt'
@@ -20,20 +23,38 @@ type StoredRow = Omit<
   | 'outcome'
   | 'outcomeLabel'
   | 'isAwaitingReview'
+  | 'amendments'
 > &
-  ExpectedCheck & { receivedAt: Date | null; approvedAt: Date | null };
+  ExpectedCheck & AmendmentColumns & {
+  seriesId: string | null;
+  /** The same for a task and for the rows that its moves and deletion left. */
+  checkId: string;
+  /** The task's version when it was moved or deleted. */
+  removedVersion: number | null;
+  receivedAt: Date | null; approvedAt: Date | null; storedAmendments: string[] };
 
-/** Has the columns of `tasks` that the shared predicates read. A skipped occurrence has no id. */
+/** Has the columns of `tasks` that the shared predicates read. Only an existing task has an id. */
 const EXPECTED_CHECKS = sql`(
   select workspace_id, id, series_id, asset_id, title, due_at, assignee_id, creator_id, is_private,
     kpi_id, status::text, submitted_at, reviewer_id, reviewed_at, sop_id, sop_version,
-    flagged_item_count, null::uuid as deleted_by
+    flagged_item_count, fault_key is not null as is_follow_up, id as check_id,
+    null::uuid as removed_by, null::integer as removed_version, '{}'::text[] as stored_amendments
   from tasks
+  union all
+  select workspace_id, null, series_id, asset_id, title, due_at, assignee_id, creator_id, is_private,
+    kpi_id, reason::text, null, null, null, null, null, 0, false, task_id,
+    actor_id, version, amendments || description
+  from removed_checks
   union all
   select workspace_id, null, series_id, asset_id, title, due_at, assignee_id,
     (select creator_id from task_series where workspace_id = skipped.workspace_id and id = series_id),
-    is_private, null, reason::text, null, null, null, null, null, 0, actor_id
-  from skipped_occurrences skipped
+    is_private, null, 'paused', null, null, null, null, null, 0, false, series_id, null, null, '{}'
+  from skipped_occurrences skipped where reason = 'paused'
+)`;
+
+const LAPSED_DUE_AT = sql`(
+  select min(due_at) from removed_checks
+  where workspace_id = tasks.workspace_id and task_id = tasks.id and due_at < created_at
 )`;
 
 const PHOTO_SOURCES = sql`array(
@@ -45,7 +66,8 @@ const PHOTO_SOURCES = sql`array(
   where task_attachments.workspace_id = tasks.workspace_id and task_id = tasks.id
 )`;
 
-async function selectRows(
+/** Includes the rows that the caller may not see. */
+export async function selectStoredRows(
   { db, caller }: MemberContext,
   predicate: RawBuilder<unknown>,
 ): Promise<StoredRow[]> {
@@ -55,11 +77,12 @@ async function selectRows(
       submission.type is not distinct from 'not_done' as is_not_done,
       assets.name as asset_name, sop_versions.title as sop_title,
       ${selectMemberName(caller, sql`assignee_id`)} as assignee_name,
-      ${selectMemberName(caller, sql`coalesce(submission.actor_id, deleted_by)`)} as actor_name,
+      ${selectMemberName(caller, sql`coalesce(submission.actor_id, removed_by)`)} as actor_name,
       case when status = 'approved' then ${selectMemberName(caller, sql`reviewer_id`)} end as approver_name,
       case when status = 'approved' then reviewed_at end as approved_at,
       ${selectValues(MAX_PROOF_VALUE_COUNT)} as "values", ${VALUE_COUNT} as value_count,
-      ${PHOTO_SOURCES} as photo_sources
+      ${PHOTO_SOURCES} as photo_sources, ${LAPSED_DUE_AT} as lapsed_due_at,
+      series_id, check_id, removed_version, stored_amendments, ${selectAmendmentColumns(caller)}
     from ${EXPECTED_CHECKS} tasks
     left join assets on (assets.workspace_id, assets.id) = (tasks.workspace_id, asset_id)
     left join sop_versions on (sop_versions.workspace_id, sop_versions.sop_id, sop_versions.version)
@@ -70,26 +93,44 @@ async function selectRows(
         and type in ('submitted', 'not_done')
       order by version desc limit 1
     ) submission on true
-    where ${isVisibleTo(caller)} and ${predicate}
-    order by due_at, tasks.title, tasks.id
+    where tasks.workspace_id = ${caller.workspaceId} and ${predicate}
+    order by due_at, tasks.title, check_id
     limit ${sql.lit(MAX_PROOF_ROW_COUNT + 1)}`.execute(db);
   return rows;
 }
 
-/** `predicate` refers to `tasks`. Returns at most one row more than `MAX_PROOF_ROW_COUNT`. */
+/** A check that was moved within one day keeps one row, the newest, which lists the moves. */
+function removeSupersededRows(rows: StoredRow[], timeZone: string): StoredRow[] {
+  const movedCheckIds = new Set(rows.filter(({ status }) => status === 'moved').map(({ checkId }) => checkId));
+  const getKey = (row: StoredRow): string => `${row.checkId}/${getLocalDate(row.dueAt, timeZone)}`;
+  const getVersion = (row: StoredRow): number => row.removedVersion ?? Number.MAX_SAFE_INTEGER;
+  const newestRows = new Map(
+    rows
+      .filter(({ checkId }) => movedCheckIds.has(checkId))
+      .sort((a, b) => getVersion(a) - getVersion(b))
+      .map((row) => [getKey(row), row]),
+  );
+  return rows.filter((row) => !movedCheckIds.has(row.checkId) || newestRows.get(getKey(row)) === row);
+}
+
+/** `predicate` refers to `tasks`. */
 export async function listProofRows(
   context: MemberContext,
   predicate: RawBuilder<unknown>,
   timeZone: string,
 ): Promise<ProofRow[]> {
   const now = context.clock.now();
-  const rows = await selectRows(context, predicate);
-  return rows.map((row) => {
+  const rows = await selectStoredRows(context, sql`${isVisibleTo(context.caller)} and ${predicate}`);
+  if (rows.length > MAX_PROOF_ROW_COUNT) {
+    throw new ApiError('LIMIT_EXCEEDED', `from..to has more than ${MAX_PROOF_ROW_COUNT} checks`);
+  }
+  return removeSupersededRows(rows, timeZone).map((row) => {
     const outcome = getProofOutcome(row, now);
     return {
       ...row,
       outcome,
       outcomeLabel: PROOF_OUTCOME_LABELS[outcome],
+      amendments: [...row.storedAmendments, ...describeAmendments(row)],
       isAwaitingReview: row.status === 'submitted',
       dueAt: formatLocalTime(row.dueAt, timeZone),
       performedAt: row.performedAt && formatLocalTime(row.performedAt, timeZone),

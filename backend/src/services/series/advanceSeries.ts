@@ -82,7 +82,7 @@ export async function advanceSeries(
       .map((occurrence) => ({ ...series, ...occurrence, seriesId: series.id })),
   );
   await insertGeneratedTasks(context, workspaceId, taskGroups);
-  await insertSkippedOccurrences(context, pausedOccurrences, { reason: 'paused' });
+  await insertSkippedOccurrences(context, pausedOccurrences, 'paused');
   await sql`
     update task_series set next_period_start = "nextPeriodStart", next_run_date = "nextRunDate"
     from jsonb_to_recordset(${toJsonb(plans.map((plan) => plan.cursor))})

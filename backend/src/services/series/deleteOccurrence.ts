@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import type { SeriesScope } from '../../schemas/recurrence.js';
 import { HAS_NO_ACTIVITY } from '../generation/retireTasks.js';
+import { recordRemovedChecks } from '../proof/removedChecks.js';
 import { deleteMatchingTasks } from '../tasks/deleteMatchingTasks.js';
 import type { LockedTaskWrite } from '../tasks/writeTask.js';
 import { insertSkippedOccurrences } from './occurrences.js';
@@ -15,16 +16,13 @@ export async function deleteOccurrence(
   series: LockedSeries | undefined,
   scope: SeriesScope,
 ): Promise<void> {
-  const { caller, task } = write;
-  const cause = { reason: 'deleted', actorId: caller.id } as const;
-  await insertSkippedOccurrences(write, [task], cause);
+  const { task } = write;
+  await insertSkippedOccurrences(write, [task], 'deleted');
   if (!series || scope === 'this') return;
 
   await stopLockedSeries(write, series);
-  const laterTasks = await deleteMatchingTasks(
-    write,
-    task.workspaceId,
-    sql`series_id = ${series.id} and period_start > ${task.periodStart} and ${HAS_NO_ACTIVITY}`,
-  );
-  await insertSkippedOccurrences(write, laterTasks, cause);
+  const isLaterTask = sql<boolean>`series_id = ${series.id} and period_start > ${task.periodStart} and ${HAS_NO_ACTIVITY}`;
+  await recordRemovedChecks(write, isLaterTask, 'deleted');
+  const laterTasks = await deleteMatchingTasks(write, task.workspaceId, isLaterTask);
+  await insertSkippedOccurrences(write, laterTasks, 'deleted');
 }

@@ -30,7 +30,7 @@ const COPIED_COLUMNS = [
 export async function insertSkippedOccurrences(
   { db, clock }: Dependencies,
   occurrences: Pick<Selectable<Tasks>, (typeof COPIED_COLUMNS)[number]>[],
-  { reason, actorId }: { reason: SkipReason; actorId?: string },
+  reason: SkipReason,
 ): Promise<void> {
   if (occurrences.length === 0) return;
   const rows = occurrences.map((occurrence) =>
@@ -39,9 +39,9 @@ export async function insertSkippedOccurrences(
   await sql`
     insert into skipped_occurrences (
       workspace_id, series_id, period_start, due_at, title, assignee_id, is_private, asset_id,
-      reason, actor_id, created_at
+      reason, created_at
     )
-    select *, ${reason}, ${actorId ?? null}, ${clock.now()}
+    select *, ${reason}, ${clock.now()}
     from jsonb_to_recordset(${toJsonb(rows)}) as (
       "workspaceId" uuid, "seriesId" uuid, "periodStart" date, "dueAt" timestamptz, title text,
       "assigneeId" uuid, "isPrivate" boolean, "assetId" uuid

@@ -29,7 +29,7 @@ async function skipPausedTasks(
       and due_at >= ${getInstant(from, '00:00', calendar.timeZone)}
       and due_at < ${getInstant(shiftDate(until, 1), '00:00', calendar.timeZone)}`,
   );
-  await insertSkippedOccurrences(context, tasks, { reason: 'paused' });
+  await insertSkippedOccurrences(context, tasks, 'paused');
 }
 
 /** Recreates the tasks, due today or later, that an earlier pause removed and this one does not cover. */

@@ -5,7 +5,10 @@ import { assertTaskPermission } from '../../policies/taskPermissions.js';
 import { assertStatusAllows } from '../../policies/taskStatus.js';
 import type { SeriesScope } from '../../schemas/recurrence.js';
 import type { MemberContext } from '../context.js';
+import { assertNoOpenFault } from '../faults/assertNoOpenFault.js';
+import { deleteOrphanedReports } from '../faults/followUpTasks.js';
 import { recordKpiTaskDeletion } from '../kpis/retireKpiTasks.js';
+import { recordDeletedCheck } from '../proof/removedChecks.js';
 import { deleteOccurrence } from '../series/deleteOccurrence.js';
 import { writeTaskAndSeries } from '../series/seriesAccess.js';
 import { deleteMatchingTasks } from './deleteMatchingTasks.js';
@@ -19,8 +22,11 @@ export async function deleteTask(
     const { caller, task } = write;
     assertTaskPermission(caller, task, 'canEdit');
     assertStatusAllows(task, 'delete');
+    await assertNoOpenFault(write);
 
+    await recordDeletedCheck(write);
     await deleteMatchingTasks(write, task.workspaceId, sql`id = ${taskId}`);
+    await deleteOrphanedReports(write);
     await recordKpiTaskDeletion(write);
     if (task.seriesId) await deleteOccurrence(write, series, scope);
   });

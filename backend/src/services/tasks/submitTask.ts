@@ -11,6 +11,7 @@ import type { NotDoneInput, SubmitTaskInput } from '../../schemas/taskActions.js
 import type { Task } from '../../schemas/tasks.js';
 import { listChecklistItems } from '../checklists/checklistItems.js';
 import type { MemberContext } from '../context.js';
+import { assertNoOpenFault } from '../faults/assertNoOpenFault.js';
 import { attachSubmissionPhotos } from './attachments.js';
 import { findTask } from './getTask.js';
 import { getStartValues } from './startTask.js';
@@ -59,6 +60,7 @@ export async function recordNotDone(
   await writeTask(context, taskId, input, async (write) => {
     assertTaskPermission(write.caller, write.task, 'canRecordNotDone');
     assertStatusAllows(write.task, 'recordNotDone');
+    await assertNoOpenFault(write);
 
     const values = { ...getSubmissionValues(write), notDoneReason: input.reason };
     await applyTaskChange(write, values, { type: 'not_done', note: input.reason });

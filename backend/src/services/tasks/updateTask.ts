@@ -10,6 +10,8 @@ import type { UpdateTaskInput, UpdateTaskResult } from '../../schemas/tasks.js';
 import { replaceChecklist } from '../checklists/replaceChecklist.js';
 import { replaceFollowers } from '../collaboration/followers.js';
 import type { MemberContext } from '../context.js';
+import { assertNoOpenFault } from '../faults/assertNoOpenFault.js';
+import { recordMovedCheck } from '../proof/removedChecks.js';
 import { editSeries, type RecurrenceColumns } from '../series/editSeries.js';
 import { assignItemIds, listLaterTaskEdits } from '../series/laterTaskEdits.js';
 import { writeTaskAndSeries, type LockedSeries } from '../series/seriesAccess.js';
@@ -31,7 +33,7 @@ const EDITABLE_COLUMNS = [
 
 async function assertValuesAllowed(
   write: LockedTaskWrite,
-  { assigneeId, isPrivate }: Updateable<Tasks>,
+  { assigneeId, isPrivate, assetId }: Updateable<Tasks>,
 ): Promise<void> {
   const { task } = write;
   if (task.kpiId && (assigneeId || isPrivate === false)) {
@@ -40,6 +42,7 @@ async function assertValuesAllowed(
       `assigneeId and isPrivate of KPI task ${task.id} cannot change`,
     );
   }
+  if (assetId !== undefined) await assertNoOpenFault(write);
   if (assigneeId) {
     assertStatusAllows(task, 'changeAssignee');
     await assertCanAssignTo(write, assigneeId);
@@ -69,6 +72,7 @@ async function applyEdit(
   const { task } = write;
   const columnDiff = diffFields(task, input, EDITABLE_COLUMNS);
   await assertValuesAllowed(write, columnDiff.values);
+  await recordMovedCheck(write, columnDiff.values);
   const checklistDiff =
     input.checklistItems && (await replaceChecklist(write, input.checklistItems));
   const followerIds = input.followerIds ?? task.followerIds;

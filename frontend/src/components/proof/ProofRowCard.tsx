@@ -19,18 +19,20 @@ export default function ProofRowCard({ row }: ProofRowCardProps): ReactElement {
   const { taskId, outcomeLabel, flaggedItemCount } = row;
   const dueDate = formatDate(row.dueAt.slice(0, 10));
   const flagLabel = flaggedItemCount > 0 ? `${flaggedItemCount} flagged` : null;
+  const amendmentLabel = taskId && row.amendments.length > 0 ? 'Changed later' : null;
 
   return (
     <ListCard
       title={dueDate}
       subtitle={`${row.title} · ${row.assigneeName}`}
-      accessibilityLabel={[dueDate, row.title, row.assigneeName, outcomeLabel, flagLabel]
+      accessibilityLabel={[dueDate, row.title, row.assigneeName, outcomeLabel, flagLabel, amendmentLabel]
         .filter(Boolean)
         .join(', ')}
       trailing={
         <Column gap="xs" align="flex-end">
           <Badge label={outcomeLabel} tone={OUTCOME_TONES[row.outcome]} />
           {flagLabel ? <Badge icon="flag" label={flagLabel} tone="error" /> : null}
+          {amendmentLabel ? <Badge label={amendmentLabel} tone="warning" /> : null}
         </Column>
       }
       onPress={taskId ? () => navigation.navigate('TaskDetail', { taskId }) : undefined}

@@ -31,6 +31,7 @@ export default function TaskMenu({ task }: TaskMenuProps): ReactElement {
   const deleteTask = useDeleteTask();
   const shareProofMutation = useShareTaskProof(task.id);
   const isSynced = useTaskSyncStatus(task.id) === 'synced';
+  const hasOpenFault = task.faultReports?.some(({ isWithdrawn }) => !isWithdrawn);
   const [openSheet, setOpenSheet] = useState<'menu' | 'notDone' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -64,7 +65,7 @@ export default function TaskMenu({ task }: TaskMenuProps): ReactElement {
     {
       title: 'Mark as not done',
       icon: 'remove-circle-outline',
-      isVisible: isActionAllowed(task, 'reportNotDone'),
+      isVisible: isActionAllowed(task, 'reportNotDone') && !hasOpenFault,
       onPress: () => setOpenSheet('notDone'),
     },
     {
@@ -89,7 +90,7 @@ export default function TaskMenu({ task }: TaskMenuProps): ReactElement {
       title: 'Delete',
       icon: 'trash-outline',
       tone: 'error',
-      isVisible: isActionAllowed(task, 'edit'),
+      isVisible: isActionAllowed(task, 'edit') && !hasOpenFault,
       onPress: () => void handleDeletePress(),
     },
   ];

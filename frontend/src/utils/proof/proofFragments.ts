@@ -12,6 +12,7 @@ import { OUTCOME_TONES } from './proofOutcomes';
 export const PROOF_CSS = `
   table { table-layout: fixed; font-size: 9pt; }
   footer { margin-top: 14pt; font-size: 8pt; break-inside: avoid; }
+  .amendment { margin-top: 3pt; padding-left: 5pt; border-left: 2pt solid; }
   .note { white-space: pre-wrap; }`;
 
 /** Formats the server's `YYYY-MM-DD HH:mm` without passing it through the phone's time zone. */
@@ -33,6 +34,10 @@ export function renderOutcome({
   outcomeLabel,
 }: Pick<ProofRow, 'outcome' | 'outcomeLabel'>): HtmlFragment {
   return html`<span class="badge ${OUTCOME_TONES[outcome]}">${outcomeLabel}</span>`;
+}
+
+export function renderAmendments({ amendments }: ProofRow): HtmlFragment {
+  return html`${amendments.map((text) => html`<p class="amendment">${text}</p>`)}`;
 }
 
 export function renderAnswer(item: ChecklistItem): HtmlFragment {

@@ -11,6 +11,7 @@ export const OUTCOME_TONES: Record<ProofOutcome, Tone> = {
   returned: 'warning',
   upcoming: 'neutral',
   deleted: 'error',
+  moved: 'warning',
   paused: 'neutral',
 };
 

@@ -8,6 +8,7 @@ import { renderReportDocument } from '../reportDocument';
 import {
   formatLocalTime,
   PROOF_CSS,
+  renderAmendments,
   renderAnswer,
   renderFooter,
   renderOutcome,
@@ -50,12 +51,12 @@ function renderCheckCell(row: ProofRow): HtmlFragment {
   return html`<p>${row.title}</p>
     ${row.values.map((item) => html`<div><span class="secondary">${item.label}:</span> ${renderAnswer(item)}</div>`)}
     ${renderSecondaryLine(hiddenValueCount > 0 && formatCount(hiddenValueCount, 'more value'))}
-    ${renderSecondaryLine(row.note && `“${row.note}”`)} ${renderSecondaryLine(describePhotos(row))}`;
+    ${renderSecondaryLine(row.note && `“${row.note}”`)} ${renderSecondaryLine(describePhotos(row))} ${renderAmendments(row)}`;
 }
 
 function renderActorCell(row: ProofRow): HtmlFragment {
   const { actorName, assigneeName, performedAt, receivedAt } = row;
-  return html`${actorName && html`<p>${row.outcome === 'deleted' && 'Deleted by '}${actorName}</p>`}
+  return html`${actorName && html`<p>${row.taskId === null && `${row.outcomeLabel} by `}${actorName}</p>`}
   ${renderSecondaryLine(actorName !== assigneeName && `Assigned to ${assigneeName}`)}
   ${renderSecondaryLine(performedAt && `Performed ${formatRowTime(performedAt, row)}`)}
   ${renderSecondaryLine(receivedAt && `Received ${formatRowTime(receivedAt, row)}`)}`;

@@ -11,6 +11,7 @@ import { formatTaskFieldNames } from '../taskFieldNames';
 import {
   formatLocalTime,
   PROOF_CSS,
+  renderAmendments,
   renderAnswer,
   renderFooter,
   renderOutcome,
@@ -51,7 +52,7 @@ function renderSummary(row: ProofRow): HtmlFragment {
         ${value}
       </div>`,
   );
-  return html`<div class="card">${cells}</div>`;
+  return html`<div class="card">${cells}${renderAmendments(row)}</div>`;
 }
 
 function getActionCells(action: ProofItem['lastAnswer']): (string | null)[] {

@@ -1,0 +1,64 @@
+/** Keeps a proof row for a task that is about to be deleted, or moved to another time or asset. */
+import { sql, type RawBuilder, type Updateable } from 'kysely';
+
+import type { RemovalReason, Tasks } from '../../db/tables.generated.js';
+import { getProofOutcome, PROOF_OUTCOME_LABELS } from '../../policies/proofOutcome.js';
+import type { ExportStamp } from '../../schemas/proof.js';
+import type { MemberContext } from '../context.js';
+import type { LockedTaskWrite } from '../tasks/writeTask.js';
+import { describeAmendments, describeCurrentFailures } from './proofAmendments.js';
+import { createExportStamp, formatLocalTime } from './proofFields.js';
+import { selectStoredRows, type StoredRow } from './proofRows.js';
+
+/** A one-off task that is not yet due and has no submission or failure is only a plan. */
+function isOnRecord(row: StoredRow, now: Date): boolean {
+  return row.seriesId !== null || row.failures.length > 0 || getProofOutcome(row, now) !== 'upcoming';
+}
+
+function describeRemoval(row: StoredRow, reason: RemovalReason, stamp: ExportStamp, now: Date): string {
+  const action = `${PROOF_OUTCOME_LABELS[reason]} by ${stamp.exportedBy} on ${stamp.exportedAt}`;
+  const outcomeLabel = PROOF_OUTCOME_LABELS[getProofOutcome(row, now)];
+  const assetText = row.assetName ? ` on ${row.assetName}` : '';
+  return `${action}. It was “${outcomeLabel}”, due ${formatLocalTime(row.dueAt, stamp.timeZone)}${assetText}`;
+}
+
+/** Call before the change. `predicate` refers to `tasks`. */
+export async function recordRemovedChecks(
+  context: MemberContext,
+  predicate: RawBuilder<unknown>,
+  reason: RemovalReason,
+): Promise<void> {
+  const { db, caller, clock } = context;
+  const now = clock.now();
+  const isRemoved = sql`tasks.id = any(array(
+    select id from tasks
+    where workspace_id = ${caller.workspaceId} and fault_key is null and ${predicate}
+  ))`;
+  const rows = (await selectStoredRows(context, isRemoved)).filter((row) => isOnRecord(row, now));
+  if (rows.length === 0) return;
+
+  const stamp = await createExportStamp(context);
+  for (const row of rows) {
+    const amendments = [...describeCurrentFailures(row), ...describeAmendments(row)];
+    await sql`
+      insert into removed_checks (
+        workspace_id, task_id, version, series_id, asset_id, kpi_id, title, due_at, assignee_id,
+        creator_id, is_private, reason, description, amendments, actor_id, created_at
+      )
+      select workspace_id, id, version, series_id, asset_id, kpi_id, title, due_at, assignee_id,
+        creator_id, is_private, ${reason}, ${describeRemoval(row, reason, stamp, now)},
+        ${amendments}, ${caller.id}, ${now}
+      from tasks where workspace_id = ${caller.workspaceId} and id = ${row.taskId}`.execute(db);
+  }
+}
+
+export async function recordDeletedCheck(write: LockedTaskWrite): Promise<void> {
+  const { id, assetId, seriesId } = write.task;
+  if (assetId || seriesId) await recordRemovedChecks(write, sql`tasks.id = ${id}`, 'deleted');
+}
+
+/** `values` are the changed columns of an edit. */
+export async function recordMovedCheck(write: LockedTaskWrite, { dueAt, assetId }: Updateable<Tasks>): Promise<void> {
+  if (dueAt === undefined && assetId === undefined) return;
+  await recordRemovedChecks(write, sql`tasks.id = ${write.task.id}`, 'moved');
+}

@@ -191,3 +191,13 @@ it('gives the follow-up and an alert to the cover of an absent manager', async (
   expect((await getFollowUp(otherManager)).assigneeId).toBe(otherManager.id);
   expect(await listAlerts(otherManager)).toHaveLength(1);
 });
+
+it('alerts the cover of a manager who returns before the follow-up is due', async () => {
+  const { manager, otherManager, employee, failNewCheck } = await createFleet();
+  const absence = { coverId: otherManager.id, startDate: '2027-03-01', endDate: '2027-03-01' };
+  await manager.api.post('/absences').send(absence).expect(201);
+
+  await failNewCheck(employee);
+
+  expect(await listAlerts(otherManager)).toHaveLength(1);
+});

@@ -1,6 +1,9 @@
 /** The `fault` notifications of a report. Each has the report's id, so a later note can find it. */
+import { sql } from 'kysely';
+
 import { isAnyOf } from '../../db/expressions.js';
 import { describeFault, type ReportedAnswer } from '../../policies/faults.js';
+import { selectRecentAbsences } from '../absences/absenceExpressions.js';
 import { createNotifications } from '../notifications/createNotifications.js';
 import type { ChangedTask } from '../tasks/changedTasks.js';
 import type { TaskWrite } from '../tasks/writeTask.js';
@@ -22,8 +25,20 @@ export async function findResponsibleMemberIds({ db, caller }: TaskWrite): Promi
   return admins.map(({ id }) => id);
 }
 
+/** Returns the covers of those of `memberIds` who are away now. */
+async function findCoverIds({ db, clock }: TaskWrite, memberIds: string[]): Promise<string[]> {
+  const now = clock.now();
+  const { rows } = await sql<{ coverId: string }>`
+    select cover_id from ${selectRecentAbsences(now, memberIds)}
+    where starts_at <= ${now} and ends_at > ${now}`.execute(db);
+  return rows.map(({ coverId }) => coverId);
+}
+
 async function findRecipientIds(write: TaskWrite, followUp: ChangedTask): Promise<string[]> {
-  const memberIds = new Set([...(await findResponsibleMemberIds(write)), followUp.assigneeId]);
+  const responsibleIds = [...(await findResponsibleMemberIds(write)), followUp.assigneeId];
+  // A cover can open a private follow-up only as its assignee.
+  const coverIds = followUp.isPrivate ? [] : await findCoverIds(write, responsibleIds);
+  const memberIds = new Set([...responsibleIds, ...coverIds]);
   memberIds.delete(write.caller.id);
   return [...memberIds];
 }

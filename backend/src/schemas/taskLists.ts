@@ -18,9 +18,9 @@ export const taskListQuerySchema = pageQuerySchema.extend({
     .meta({ id: 'TaskScope' })
     .default('everyone'),
   status: z
-    .enum([...taskStatusSchema.options, 'unfinished'])
+    .enum([...taskStatusSchema.options, 'unfinished', 'takeable'])
     .optional()
-    .meta({ description: '`unfinished` is every status except approved.' }),
+    .meta({ description: "`unfinished` is every status except approved. `takeable` is another member's unstarted, non-private task on an asset." }),
   assigneeId: idSchema.optional(),
   assetId: idSchema.optional(),
   text: createTextSchema(0, 120).optional(),

@@ -1,6 +1,7 @@
 /** Opens and connects everything that belongs to one signed-in member on this phone. */
 import type { ApiClient } from '../services/apiClient';
 import { RealtimeClient } from '../services/RealtimeClient';
+import { indexById } from '../utils/indexById';
 import type { AppDependencies } from './appDependencies';
 import { createFileStorage, type FileStorage } from './cache/fileStorage';
 import { MediaCache } from './cache/MediaCache';
@@ -9,6 +10,7 @@ import { TASK_DERIVED_KEY } from './cache/queryKeys';
 import { QueryPersistence } from './cache/QueryPersistence';
 import { ReferencePrefetcher } from './cache/ReferencePrefetcher';
 import { isRefetchDue, isRefetchDueAtStartup } from './cache/refetchRules';
+import { createTakeableTasksQuery } from './cache/takeableTasks';
 import { TaskCache } from './cache/TaskCache';
 import { getMemberDirectories, type MemberDirectories } from './directories';
 import { DraftStore } from './DraftStore';
@@ -85,14 +87,15 @@ async function refetchAll(
   prefetcher: ReferencePrefetcher,
   isStartup: boolean,
 ): Promise<void> {
-  const { queryClient, refreshSession, taskCache } = context;
+  const { api, queryClient, refreshSession, taskCache } = context;
   void queryClient.invalidateQueries({
     predicate: isStartup ? isRefetchDueAtStartup : isRefetchDue,
   });
   // Started now, so that a prefetcher shares the request of a query that is being refetched.
   prefetcher.startPrefetchers();
   const [workingSet] = await Promise.all([taskCache.refreshWorkingSet(), refreshSession()]);
-  await prefetchTasks(context, workingSet.items);
+  const takeableTasks = await queryClient.query(createTakeableTasksQuery(api));
+  await prefetchTasks(context, [...indexById([...takeableTasks, ...workingSet.items]).values()]);
   await context.persistence.deleteExpiredQueries();
 }
 

@@ -2,7 +2,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
-import { assignTask, fetchTask } from '../support/assignedTasks';
+import { assignTask, completeTask, fetchTask } from '../support/assignedTasks';
 import { fillField, pressButton, pressControl } from '../support/interactions';
 import { fetchNotifications, openNotificationsTab } from '../support/notifications';
 import { restartApp, setOnline, signInAs, waitUntilOutboxEmpty } from '../support/renderApp';
@@ -105,13 +105,38 @@ it('turns a brake check failed offline into one alert, one follow-up and a fault
   expect(screen.getByRole('button', { name: 'View photo: Brakes' })).toBeOnTheScreen();
 
   const colleagueApp = await signInAs(colleague);
-  for (const isOnline of [true, false]) {
-    setOnline(colleagueApp, isOnline);
-    await restartApp(colleagueApp);
-    await pressButton('Scan QR code');
-    await colleagueApp.device.scanner.scanCode(van.qrCode);
-    expect(await screen.findByText('Open fault: Brakes')).toBeOnTheScreen();
-  }
+  await pressButton('Scan QR code');
+  await colleagueApp.device.scanner.scanCode(van.qrCode);
+  expect(await screen.findByText('Open fault: Brakes')).toBeOnTheScreen();
+});
+
+it("shows a van's fault on a first scan offline, where its task is taken and marked not done", async () => {
+  const { admin, manager, employee, colleague } = await createTestWorkspace();
+  const { data: van } = await admin.api.post('/assets', { name: 'Van 3', type: 'vehicle' });
+  const failedCheck = await assignTask(manager, employee, { assetId: van.id, checklistItems: [{ label: 'Brakes', kind: 'pass_fail' }] });
+  await completeTask(employee, failedCheck, [{ result: 'fail', note: 'Pedal is soft' }]);
+  const task = await assignTask(manager, employee, { title: 'Road test', assetId: van.id });
+  const app = await signInAs(colleague);
+  // The prefetch writes its index after the tasks.
+  const cacheFileName = await app.device.createDigest('taskPrefetchIndex');
+  await waitFor(() => expect(app.device.files.listDescendants('members').join()).toContain(cacheFileName));
+  setOnline(app, false);
+  await restartApp(app);
+
+  await pressButton('Scan QR code');
+  await app.device.scanner.scanCode(van.qrCode);
+  expect(await screen.findByText('Open fault: Brakes')).toBeOnTheScreen();
+  await pressButton(/Road test/);
+  await pressButton('Take this task');
+  await screen.findByRole('button', { name: 'Submit' });
+  await pressButton('More actions');
+  await pressButton('Mark as not done');
+  await fillField('Reason', 'In the garage');
+  await pressButton('Submit as not done');
+  setOnline(app, true);
+  await waitUntilOutboxEmpty(app);
+
+  expect(await fetchTask(manager, task.id)).toMatchObject({ assigneeId: colleague.id, notDoneReason: 'In the garage' });
 });
 
 it('leaves a member who is away for a week with no task from that week', async () => {

@@ -22,6 +22,7 @@ test('prefetches only the task whose version changed', async () => {
 
   expect(takeTaskRequests(app)).toEqual([
     'GET /tasks/working-set',
+    expect.stringContaining('GET /tasks?status=takeable'),
     `GET /tasks/batch?ids=${task.id}`,
   ]);
   expect((await app.readTask(task.id)).description).toBe('Bay 2');

@@ -8,7 +8,7 @@ import type { TaskListQuery } from '../../schemas/taskLists.js';
 import type { TaskSummary } from '../../schemas/tasks.js';
 import type { MemberContext } from '../context.js';
 import { buildTaskTextFilter } from '../search/searchTasks.js';
-import { IS_UNFINISHED } from './taskExpressions.js';
+import { IS_UNFINISHED, isTakeableBy } from './taskExpressions.js';
 import { buildScopeFilter } from './taskScopes.js';
 import { addPermissions, selectTaskSummaries } from './taskSummaries.js';
 
@@ -22,6 +22,7 @@ function buildFilter(
   const { status, assigneeId, assetId, dueFrom, dueBefore, cursor, order } = query;
   const conditions = [sql`tasks.workspace_id = ${context.caller.workspaceId}`];
   if (status === 'unfinished') conditions.push(IS_UNFINISHED);
+  else if (status === 'takeable') conditions.push(isTakeableBy(context.caller));
   else if (status) conditions.push(sql`status = ${sql.lit(status)}`);
   if (assigneeId) conditions.push(sql`assignee_id = ${assigneeId}`);
   if (assetId) conditions.push(sql`asset_id = ${assetId}`);

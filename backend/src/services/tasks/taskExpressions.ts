@@ -38,3 +38,8 @@ export function isDelegatedBy(viewer: Viewer): RawBuilder<boolean> {
     )
   ))`;
 }
+
+export function isTakeableBy(viewer: Viewer): RawBuilder<boolean> {
+  return sql<boolean>`(tasks.status in ('open', 'overdue') and tasks.started_at is null
+    and tasks.asset_id is not null and not tasks.is_private and tasks.assignee_id <> ${viewer.id})`;
+}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { Asset } from '../../api';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useTaskList, useWorkingSet } from '../../hooks/useTaskLists';
+import { useAssetTasks } from '../../hooks/useAssetTasks';
 import { isConnectionError } from '../../services/ApiError';
 import { SPACING } from '../../styles/tokens';
 import Banner from '../common/Banner';
@@ -25,16 +25,12 @@ interface AssetOverviewProps {
 
 export default function AssetOverview({ asset }: AssetOverviewProps): ReactElement {
   const navigation = useAppNavigation();
-  const tasksQuery = useTaskList({ assetId: asset.id, status: 'unfinished' });
-  // Until the server answers, and offline, the member's own tasks on the asset stand in.
-  const ownTasks = useWorkingSet().data?.filter(
-    (task) => task.assetId === asset.id && task.status !== 'approved',
-  );
+  const { tasks, tasksQuery } = useAssetTasks(asset.id);
 
   return (
     <>
       <List
-        data={tasksQuery.data ?? ownTasks}
+        data={tasks}
         keyExtractor={(task) => task.id}
         renderItem={({ item }) => <TaskCard task={item} />}
         paging={tasksQuery}

@@ -52,7 +52,7 @@ export default function AssetDetailScreen({
           )
         }
       />
-      <OfflineBanner message="You are offline. Other people's tasks may be missing." />
+      <OfflineBanner message="You are offline. Newer faults and tasks may be missing." />
       {isUnknown ? (
         <EmptyState
           icon="help-circle-outline"

@@ -13,7 +13,7 @@ import { SAMPLE_PHOTO_PATH, type Preview } from '../Preview';
 const DRIVER_PHONE = '+12025550106';
 const ASSET_NAME = 'Chilled van';
 const DAY_COUNT = 31;
-const DAY_INDEXES = { failed: 0, missed: 1, notDone: 2, late: 3 };
+const DAY_INDEXES = { failed: 0, missed: 1, notDone: 2, late: 3, deleted: 4 };
 const FIRST_DUE_AT = addDays(new Date().setHours(7, 0, 0, 0), -DAY_COUNT);
 
 const CHECKLIST_ITEMS = [
@@ -75,7 +75,12 @@ async function createChecks(preview: Preview, driver: ApiSession) {
       checklistItems: CHECKLIST_ITEMS,
     });
     if (dayIndex === DAY_INDEXES.missed || dayIndex === DAY_COUNT) continue;
+    if (dayIndex === DAY_INDEXES.deleted) {
+      await api.delete(`/tasks/${task.id}`);
+      continue;
+    }
     await submitCheck(driver, task, dayIndex);
+    if (dayIndex === DAY_INDEXES.late) await api.patch(`/tasks/${task.id}`, { dueAt: addMinutes(dueAt, 120) });
     await api.post(`/tasks/${task.id}/approve`, {});
   }
 }

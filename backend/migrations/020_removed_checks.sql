@@ -16,10 +16,11 @@ create table removed_checks (
   creator_id uuid not null,
   is_private boolean not null,
   reason removal_reason not null,
-  -- One sentence on the change: who made it, when, and the outcome before it.
+  -- The assignee at due_at, if the task was reassigned later.
+  due_assignee_id uuid,
+  -- The change and the outcome before it. Stored text names no member, because a name can be erased.
   description text not null,
-  -- The task's failures and earlier amendments.
-  amendments text[] not null,
+  failure_descriptions text[] not null,
   actor_id uuid not null,
   created_at timestamptz(3) not null,
   primary key (workspace_id, task_id, created_at, version),

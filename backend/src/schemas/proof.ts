@@ -16,7 +16,17 @@ const localTimeSchema = z
   .meta({ description: "YYYY-MM-DD HH:mm in the workspace's time zone." });
 
 const proofOutcomeSchema = z
-  .enum(['done', 'late', 'missed', 'not_done', 'returned', 'upcoming', 'deleted', 'moved', 'paused'])
+  .enum([
+    'done',
+    'late',
+    'missed',
+    'not_done',
+    'returned',
+    'upcoming',
+    'deleted',
+    'moved',
+    'paused',
+  ])
   .meta({ id: 'ProofOutcome' });
 
 const exportStampSchema = z.object({
@@ -27,7 +37,10 @@ const exportStampSchema = z.object({
 
 const proofRowSchema = z
   .object({
-    taskId: z.string().nullable().meta({ description: 'Null for a deleted, moved or paused check.' }),
+    taskId: z
+      .string()
+      .nullable()
+      .meta({ description: 'Null for a deleted, moved or paused check.' }),
     title: z.string(),
     dueAt: localTimeSchema,
     outcome: proofOutcomeSchema,
@@ -37,7 +50,9 @@ const proofRowSchema = z
     actorName: z
       .string()
       .nullable()
-      .meta({ description: 'Who submitted the task, recorded it as not done, or deleted or moved it.' }),
+      .meta({
+        description: 'Who submitted the task, recorded it as not done, or deleted or moved it.',
+      }),
     performedAt: localTimeSchema.nullable(),
     receivedAt: localTimeSchema.nullable(),
     note: z.string().nullable(),
@@ -51,7 +66,11 @@ const proofRowSchema = z
       description: `Up to ${MAX_PROOF_VALUE_COUNT} numbers and checks that did not pass.`,
     }),
     valueCount: z.int(),
-    amendments: z.array(z.string()).meta({ description: 'Sentences on later changes to its failures, assignee, due time or asset.' }),
+    amendments: z
+      .array(z.string())
+      .meta({
+        description: 'Sentences on later changes to its failures, assignee, due time or asset.',
+      }),
     photoSources: z.array(photoSourceSchema.nullable()),
   })
   .meta({ id: 'ProofRow' });

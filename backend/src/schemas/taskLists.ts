@@ -20,7 +20,10 @@ export const taskListQuerySchema = pageQuerySchema.extend({
   status: z
     .enum([...taskStatusSchema.options, 'unfinished', 'takeable'])
     .optional()
-    .meta({ description: "`unfinished` is every status except approved. `takeable` is another member's unstarted, non-private task on an asset." }),
+    .meta({
+      description:
+        "`unfinished` is every status except approved. `takeable` is another member's unstarted, non-private task on an asset.",
+    }),
   assigneeId: idSchema.optional(),
   assetId: idSchema.optional(),
   text: createTextSchema(0, 120).optional(),

@@ -29,7 +29,8 @@ async function createVanCheck(fields: object = {}) {
     task,
     editTask: (edit: object) => manager.api.patch(`/tasks/${task.id}`).send(edit).expect(200),
     deleteTask: () => manager.api.delete(`/tasks/${task.id}`).expect(204),
-    getFollowUpPath: async () => `/tasks/${(await manager.api.get('/faults')).body.items[0].followUp.taskId}`,
+    getFollowUpPath: async () =>
+      `/tasks/${(await manager.api.get('/faults')).body.items[0].followUp.taskId}`,
     listMarchRows: async (assetId = van.id): Promise<ProofRow[]> => {
       const query = { assetId, from: '2027-03-01', to: '2027-03-31' };
       return (await admin.api.get('/proof-report').query(query).expect(200)).body.rows;
@@ -50,7 +51,9 @@ it.each([
     {
       dueAt: '2027-03-01 17:00',
       outcome: 'moved',
-      amendments: ['Moved by Test Manager on 2027-03-01 20:00. It was “Missed”, due 2027-03-01 17:00 on Van 3'],
+      amendments: [
+        'Test Manager moved it on 2027-03-01 20:00. It was “Missed”, due 2027-03-01 17:00 on Van 3',
+      ],
     },
   ]);
 });
@@ -83,7 +86,9 @@ it('names the original asset of a submitted check that is moved to another', asy
 
   await editTask({ assetId: otherVan.id });
 
-  expect(await listMarchRows(otherVan.id)).toMatchObject([{ amendments: [expect.stringContaining('on Van 3')] }]);
+  expect(await listMarchRows(otherVan.id)).toMatchObject([
+    { amendments: [expect.stringContaining('on Van 3')] },
+  ]);
 });
 
 it('keeps no row for a one-off task that is moved and deleted before it is due', async () => {
@@ -95,16 +100,25 @@ it('keeps no row for a one-off task that is moved and deleted before it is due',
   expect(await listMarchRows()).toEqual([]);
 });
 
-it.each(['none', 'daily'])('keeps the failure of a deleted check with recurrence %s', async (recurrence) => {
-  const { employee, task, deleteTask, listMarchRows } = await createVanCheck({ recurrence });
-  await answerTestItem(employee, task, FAILURE).expect(200);
+it.each(['none', 'daily'])(
+  'keeps the failure of a deleted check with recurrence %s',
+  async (recurrence) => {
+    const { employee, task, deleteTask, listMarchRows } = await createVanCheck({ recurrence });
+    await answerTestItem(employee, task, FAILURE).expect(200);
 
-  await deleteTask();
+    await deleteTask();
 
-  expect(await listMarchRows()).toMatchObject([
-    { outcome: 'deleted', amendments: [FAILURE_TEXT, expect.stringContaining('Deleted by Test Manager')] },
-  ]);
-});
+    expect(await listMarchRows()).toMatchObject([
+      {
+        outcome: 'deleted',
+        amendments: [
+          'The check reported that “Brakes” failed: Pedal is soft',
+          expect.stringContaining('Test Manager deleted it'),
+        ],
+      },
+    ]);
+  },
+);
 
 it('keeps a failure that is changed to a pass, after its follow-up is deleted', async () => {
   const { manager, employee, task, getFollowUpPath, listMarchRows } = await createVanCheck();
@@ -130,7 +144,10 @@ it('names the assignee who missed a check that was delegated afterwards', async 
   const { employee, colleague, task, listMarchRows } = await createVanCheck();
   server.clock.setTime(AFTER_DUE_TIME);
 
-  await employee.api.post(`/tasks/${task.id}/delegate`).send({ toId: colleague.id, reason: 'Busy' }).expect(200);
+  await employee.api
+    .post(`/tasks/${task.id}/delegate`)
+    .send({ toId: colleague.id, reason: 'Busy' })
+    .expect(200);
 
   expect(await listMarchRows()).toMatchObject([
     { outcome: 'missed', amendments: ['Assigned to Test Employee when it was due'] },
@@ -141,11 +158,14 @@ it.each([
   ['deleting', 'delete', '', undefined],
   ['changing the asset of', 'patch', '', { assetId: null }],
   ['recording Not done on', 'post', '/not-done', { reason: 'Off sick' }],
-] as const)('refuses %s the follow-up of an open fault', async (_description, method, suffix, body) => {
-  const { manager, employee, task, getFollowUpPath } = await createVanCheck();
-  await answerTestItem(employee, task, FAILURE).expect(200);
+] as const)(
+  'refuses %s the follow-up of an open fault',
+  async (_description, method, suffix, body) => {
+    const { manager, employee, task, getFollowUpPath } = await createVanCheck();
+    await answerTestItem(employee, task, FAILURE).expect(200);
 
-  const response = await manager.api[method](`${await getFollowUpPath()}${suffix}`).send(body);
+    const response = await manager.api[method](`${await getFollowUpPath()}${suffix}`).send(body);
 
-  expect(response).toMatchObject({ status: 409, body: { error: { code: 'FAULT_OPEN' } } });
-});
+    expect(response).toMatchObject({ status: 409, body: { error: { code: 'FAULT_OPEN' } } });
+  },
+);

@@ -26,11 +26,16 @@ it('delegates a task to a colleague, makes the employee a follower and notifies 
   await pressButton('Delegate task');
   await waitUntilOutboxEmpty(app);
 
-  expect(await fetchTask(manager, task.id)).toMatchObject({ assigneeId: colleague.id, followerIds: [employee.id] });
+  expect(await fetchTask(manager, task.id)).toMatchObject({
+    assigneeId: colleague.id,
+    followerIds: [employee.id],
+  });
   await pressButton('Back');
   await openNotificationsTab();
   expect(await screen.findByText('You delegated this task: On a delivery')).toBeOnTheScreen();
-  expect(await fetchNotifications(colleague)).toMatchObject([{ type: 'new_task', taskId: task.id }]);
+  expect(await fetchNotifications(colleague)).toMatchObject([
+    { type: 'new_task', taskId: task.id },
+  ]);
 });
 
 it('notifies a mentioned member, whose notification opens the task', async () => {
@@ -83,7 +88,11 @@ it('shows a query as resolved and notifies its raiser once the creator answers',
 it('turns a brake check failed offline into one alert, one follow-up and a fault on the van', async () => {
   const { admin, manager, employee, colleague } = await createTestWorkspace();
   const { data: van } = await admin.api.post('/assets', { name: 'Van 3', type: 'vehicle' });
-  await assignTask(manager, employee, { title: 'Walk-round', assetId: van.id, checklistItems: [{ label: 'Brakes', kind: 'pass_fail', required: true }] });
+  await assignTask(manager, employee, {
+    title: 'Walk-round',
+    assetId: van.id,
+    checklistItems: [{ label: 'Brakes', kind: 'pass_fail', required: true }],
+  });
   const driverApp = await signInAs(employee);
   await pressButton(/Walk-round/);
   await screen.findByRole('radio', { name: 'Fail: Brakes' });
@@ -113,13 +122,18 @@ it('turns a brake check failed offline into one alert, one follow-up and a fault
 it("shows a van's fault on a first scan offline, where its task is taken and marked not done", async () => {
   const { admin, manager, employee, colleague } = await createTestWorkspace();
   const { data: van } = await admin.api.post('/assets', { name: 'Van 3', type: 'vehicle' });
-  const failedCheck = await assignTask(manager, employee, { assetId: van.id, checklistItems: [{ label: 'Brakes', kind: 'pass_fail' }] });
+  const failedCheck = await assignTask(manager, employee, {
+    assetId: van.id,
+    checklistItems: [{ label: 'Brakes', kind: 'pass_fail' }],
+  });
   await completeTask(employee, failedCheck, [{ result: 'fail', note: 'Pedal is soft' }]);
   const task = await assignTask(manager, employee, { title: 'Road test', assetId: van.id });
   const app = await signInAs(colleague);
   // The prefetch writes its index after the tasks.
   const cacheFileName = await app.device.createDigest('taskPrefetchIndex');
-  await waitFor(() => expect(app.device.files.listDescendants('members').join()).toContain(cacheFileName));
+  await waitFor(() =>
+    expect(app.device.files.listDescendants('members').join()).toContain(cacheFileName),
+  );
   setOnline(app, false);
   await restartApp(app);
 
@@ -136,7 +150,10 @@ it("shows a van's fault on a first scan offline, where its task is taken and mar
   setOnline(app, true);
   await waitUntilOutboxEmpty(app);
 
-  expect(await fetchTask(manager, task.id)).toMatchObject({ assigneeId: colleague.id, notDoneReason: 'In the garage' });
+  expect(await fetchTask(manager, task.id)).toMatchObject({
+    assigneeId: colleague.id,
+    notDoneReason: 'In the garage',
+  });
 });
 
 it('leaves a member who is away for a week with no task from that week', async () => {
@@ -144,7 +161,10 @@ it('leaves a member who is away for a week with no task from that week', async (
   const [firstDay, lastDay] = [addDays(new Date(), -1), addDays(new Date(), 5)];
   await assignTask(manager, employee, { title: 'Past due', dueAt: firstDay.toISOString() });
   await assignTask(manager, employee, { title: 'Last day', dueAt: lastDay.toISOString() });
-  await assignTask(manager, employee, { title: 'Back at work', dueAt: addDays(lastDay, 1).toISOString() });
+  await assignTask(manager, employee, {
+    title: 'Back at work',
+    dueAt: addDays(lastDay, 1).toISOString(),
+  });
   await signInAs(employee);
   await screen.findByText('Past due');
 
@@ -160,6 +180,8 @@ it('leaves a member who is away for a week with no task from that week', async (
   expect(await screen.findByText('Covered by Cal Colleague')).toBeOnTheScreen();
   await pressButton('Back');
   await waitFor(() => expect(screen.queryByText('Past due')).not.toBeOnTheScreen());
-  expect((await employee.api.get('/tasks?scope=assigned')).data.items).toMatchObject([{ title: 'Back at work' }]);
+  expect((await employee.api.get('/tasks?scope=assigned')).data.items).toMatchObject([
+    { title: 'Back at work' },
+  ]);
   expect((await colleague.api.get('/tasks?scope=assigned')).data.items).toHaveLength(2);
 });

@@ -10,6 +10,9 @@ export async function assertNoOpenFault({ db, task }: LockedTaskWrite): Promise<
     .where((eb) => eb.and({ workspaceId: task.workspaceId, taskId: task.id, isWithdrawn: false }))
     .executeTakeFirst();
   if (report) {
-    throw new ApiError('FAULT_OPEN', `task ${task.id} is the follow-up of open fault report ${report.id}`);
+    throw new ApiError(
+      'FAULT_OPEN',
+      `task ${task.id} is the follow-up of open fault report ${report.id}`,
+    );
   }
 }

@@ -3,10 +3,7 @@ import { sql } from 'kysely';
 
 import { createNotFoundError } from '../../errors.js';
 import { getInstant, shiftDate } from '../../policies/calendar.js';
-import {
-  type ProofReport,
-  type ProofReportFilters,
-} from '../../schemas/proof.js';
+import { type ProofReport, type ProofReportFilters } from '../../schemas/proof.js';
 import type { MemberContext } from '../context.js';
 import { getSeries } from '../series/readSeries.js';
 import { createExportStamp } from './proofFields.js';

@@ -16,12 +16,14 @@ interface ReportedFailure extends ReportedAnswer {
 
 export interface AmendmentColumns {
   failures: ReportedFailure[];
-  moveDescriptions: string[];
+  /** The failures of a task at the time of its move or deletion. */
+  failureDescriptions: string[];
+  removalDescriptions: string[];
   /** The assignee at `dueAt`, if the task was reassigned later. */
   dueAssigneeName: string | null;
 }
 
-const DUE_ASSIGNEE_ID = sql`(
+export const DUE_ASSIGNEE_ID = sql`(
   select (change ->> 'oldValue')::uuid from task_events, jsonb_array_elements(changes) change
   where workspace_id = tasks.workspace_id and task_id = tasks.id and performed_at > tasks.due_at
     and change ->> 'field' = 'assigneeId'
@@ -41,29 +43,27 @@ export function selectAmendmentColumns(viewer: Viewer): RawBuilder<unknown> {
       order by reported_at, id
     ) failure) as failures,
     array(
-      select description from removed_checks
-      where workspace_id = tasks.workspace_id and task_id = tasks.id order by created_at, version
-    ) as move_descriptions,
-    ${selectMemberName(viewer, DUE_ASSIGNEE_ID)} as due_assignee_name`;
+      select ${selectMemberName(viewer, sql`actor_id`)} || ' ' || description from removed_checks
+      where workspace_id = tasks.workspace_id and task_id = check_id
+        and version <= coalesce(removed_version, version)
+      order by created_at, version
+    ) as removal_descriptions,
+    failure_descriptions,
+    ${selectMemberName(viewer, sql`coalesce(due_assignee_id, ${DUE_ASSIGNEE_ID})`)} as due_assignee_name`;
 }
 
 function isStillFlagged({ item }: ReportedFailure): boolean {
   return item !== null && isItemFlagged(item);
 }
 
-function describeFailure(failure: ReportedFailure): string {
-  return describeFault(failure.reporterName, failure);
-}
-
-export function describeCurrentFailures({ failures }: AmendmentColumns): string[] {
-  return failures.filter(isStillFlagged).map(describeFailure);
-}
-
 export function describeAmendments(row: AmendmentColumns): string[] {
   const changedFailures = row.failures.filter((failure) => !isStillFlagged(failure));
   return [
-    ...changedFailures.map((failure) => `Changed after ${describeFailure(failure)}`),
+    ...row.failureDescriptions,
+    ...changedFailures.map(
+      (failure) => `Changed after ${failure.reporterName} ${describeFault(failure)}`,
+    ),
     ...(row.dueAssigneeName ? [`Assigned to ${row.dueAssigneeName} when it was due`] : []),
-    ...row.moveDescriptions,
+    ...row.removalDescriptions,
   ];
 }

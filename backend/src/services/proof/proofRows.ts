@@ -12,7 +12,11 @@ import { MAX_PROOF_ROW_COUNT, MAX_PROOF_VALUE_COUNT, type ProofRow } from '../..
 import { selectValues, VALUE_COUNT } from '../checklists/submittedValues.js';
 import type { MemberContext } from '../context.js';
 import { isVisibleTo } from '../tasks/taskExpressions.js';
-import { describeAmendments, selectAmendmentColumns, type AmendmentColumns } from './proofAmendments.js';
+import {
+  describeAmendments,
+  selectAmendmentColumns,
+  type AmendmentColumns,
+} from './proofAmendments.js';
 import { formatLocalTime, selectMemberName } from './proofFields.js';
 
 export type StoredRow = Omit<
@@ -25,30 +29,35 @@ export type StoredRow = Omit<
   | 'isAwaitingReview'
   | 'amendments'
 > &
-  ExpectedCheck & AmendmentColumns & {
-  seriesId: string | null;
-  /** The same for a task and for the rows that its moves and deletion left. */
-  checkId: string;
-  /** The task's version when it was moved or deleted. */
-  removedVersion: number | null;
-  receivedAt: Date | null; approvedAt: Date | null; storedAmendments: string[] };
+  ExpectedCheck &
+  AmendmentColumns & {
+    seriesId: string | null;
+    /** The same for a task and for the rows that its moves and deletion left. */
+    checkId: string;
+    /** The task's version when it was moved or deleted. */
+    removedVersion: number | null;
+    receivedAt: Date | null;
+    approvedAt: Date | null;
+  };
 
 /** Has the columns of `tasks` that the shared predicates read. Only an existing task has an id. */
 const EXPECTED_CHECKS = sql`(
   select workspace_id, id, series_id, asset_id, title, due_at, assignee_id, creator_id, is_private,
     kpi_id, status::text, submitted_at, reviewer_id, reviewed_at, sop_id, sop_version,
     flagged_item_count, fault_key is not null as is_follow_up, id as check_id,
-    null::uuid as removed_by, null::integer as removed_version, '{}'::text[] as stored_amendments
+    null::uuid as removed_by, null::integer as removed_version, null::uuid as due_assignee_id,
+    '{}'::text[] as failure_descriptions
   from tasks
   union all
   select workspace_id, null, series_id, asset_id, title, due_at, assignee_id, creator_id, is_private,
     kpi_id, reason::text, null, null, null, null, null, 0, false, task_id,
-    actor_id, version, amendments || description
+    actor_id, version, due_assignee_id, failure_descriptions
   from removed_checks
   union all
   select workspace_id, null, series_id, asset_id, title, due_at, assignee_id,
     (select creator_id from task_series where workspace_id = skipped.workspace_id and id = series_id),
-    is_private, null, 'paused', null, null, null, null, null, 0, false, series_id, null, null, '{}'
+    is_private, null, 'paused', null, null, null, null, null, 0, false, series_id,
+    null, null, null, '{}'
   from skipped_occurrences skipped where reason = 'paused'
 )`;
 
@@ -82,7 +91,7 @@ export async function selectStoredRows(
       case when status = 'approved' then reviewed_at end as approved_at,
       ${selectValues(MAX_PROOF_VALUE_COUNT)} as "values", ${VALUE_COUNT} as value_count,
       ${PHOTO_SOURCES} as photo_sources, ${LAPSED_DUE_AT} as lapsed_due_at,
-      series_id, check_id, removed_version, stored_amendments, ${selectAmendmentColumns(caller)}
+      series_id, check_id, removed_version, ${selectAmendmentColumns(caller)}
     from ${EXPECTED_CHECKS} tasks
     left join assets on (assets.workspace_id, assets.id) = (tasks.workspace_id, asset_id)
     left join sop_versions on (sop_versions.workspace_id, sop_versions.sop_id, sop_versions.version)
@@ -101,7 +110,9 @@ export async function selectStoredRows(
 
 /** A check that was moved within one day keeps one row, the newest, which lists the moves. */
 function removeSupersededRows(rows: StoredRow[], timeZone: string): StoredRow[] {
-  const movedCheckIds = new Set(rows.filter(({ status }) => status === 'moved').map(({ checkId }) => checkId));
+  const movedCheckIds = new Set(
+    rows.filter(({ status }) => status === 'moved').map(({ checkId }) => checkId),
+  );
   const getKey = (row: StoredRow): string => `${row.checkId}/${getLocalDate(row.dueAt, timeZone)}`;
   const getVersion = (row: StoredRow): number => row.removedVersion ?? Number.MAX_SAFE_INTEGER;
   const newestRows = new Map(
@@ -110,7 +121,9 @@ function removeSupersededRows(rows: StoredRow[], timeZone: string): StoredRow[] 
       .sort((a, b) => getVersion(a) - getVersion(b))
       .map((row) => [getKey(row), row]),
   );
-  return rows.filter((row) => !movedCheckIds.has(row.checkId) || newestRows.get(getKey(row)) === row);
+  return rows.filter(
+    (row) => !movedCheckIds.has(row.checkId) || newestRows.get(getKey(row)) === row,
+  );
 }
 
 /** `predicate` refers to `tasks`. */
@@ -120,7 +133,10 @@ export async function listProofRows(
   timeZone: string,
 ): Promise<ProofRow[]> {
   const now = context.clock.now();
-  const rows = await selectStoredRows(context, sql`${isVisibleTo(context.caller)} and ${predicate}`);
+  const rows = await selectStoredRows(
+    context,
+    sql`${isVisibleTo(context.caller)} and ${predicate}`,
+  );
   if (rows.length > MAX_PROOF_ROW_COUNT) {
     throw new ApiError('LIMIT_EXCEEDED', `from..to has more than ${MAX_PROOF_ROW_COUNT} checks`);
   }
@@ -130,7 +146,7 @@ export async function listProofRows(
       ...row,
       outcome,
       outcomeLabel: PROOF_OUTCOME_LABELS[outcome],
-      amendments: [...row.storedAmendments, ...describeAmendments(row)],
+      amendments: describeAmendments(row),
       isAwaitingReview: row.status === 'submitted',
       dueAt: formatLocalTime(row.dueAt, timeZone),
       performedAt: row.performedAt && formatLocalTime(row.performedAt, timeZone),

@@ -2,21 +2,29 @@
 import { sql, type RawBuilder, type Updateable } from 'kysely';
 
 import type { RemovalReason, Tasks } from '../../db/tables.generated.js';
+import { describeFault } from '../../policies/faults.js';
 import { getProofOutcome, PROOF_OUTCOME_LABELS } from '../../policies/proofOutcome.js';
 import type { ExportStamp } from '../../schemas/proof.js';
 import type { MemberContext } from '../context.js';
 import type { LockedTaskWrite } from '../tasks/writeTask.js';
-import { describeAmendments, describeCurrentFailures } from './proofAmendments.js';
+import { DUE_ASSIGNEE_ID } from './proofAmendments.js';
 import { createExportStamp, formatLocalTime } from './proofFields.js';
 import { selectStoredRows, type StoredRow } from './proofRows.js';
 
 /** A one-off task that is not yet due and has no submission or failure is only a plan. */
 function isOnRecord(row: StoredRow, now: Date): boolean {
-  return row.seriesId !== null || row.failures.length > 0 || getProofOutcome(row, now) !== 'upcoming';
+  return (
+    row.seriesId !== null || row.failures.length > 0 || getProofOutcome(row, now) !== 'upcoming'
+  );
 }
 
-function describeRemoval(row: StoredRow, reason: RemovalReason, stamp: ExportStamp, now: Date): string {
-  const action = `${PROOF_OUTCOME_LABELS[reason]} by ${stamp.exportedBy} on ${stamp.exportedAt}`;
+function describeRemoval(
+  row: StoredRow,
+  reason: RemovalReason,
+  stamp: ExportStamp,
+  now: Date,
+): string {
+  const action = `${reason} it on ${stamp.exportedAt}`;
   const outcomeLabel = PROOF_OUTCOME_LABELS[getProofOutcome(row, now)];
   const assetText = row.assetName ? ` on ${row.assetName}` : '';
   return `${action}. It was “${outcomeLabel}”, due ${formatLocalTime(row.dueAt, stamp.timeZone)}${assetText}`;
@@ -39,15 +47,18 @@ export async function recordRemovedChecks(
 
   const stamp = await createExportStamp(context);
   for (const row of rows) {
-    const amendments = [...describeCurrentFailures(row), ...describeAmendments(row)];
+    const failureDescriptions = row.failures.map(
+      (failure) => `The check ${describeFault(failure)}`,
+    );
     await sql`
       insert into removed_checks (
         workspace_id, task_id, version, series_id, asset_id, kpi_id, title, due_at, assignee_id,
-        creator_id, is_private, reason, description, amendments, actor_id, created_at
+        creator_id, is_private, reason, description, failure_descriptions, due_assignee_id,
+        actor_id, created_at
       )
       select workspace_id, id, version, series_id, asset_id, kpi_id, title, due_at, assignee_id,
         creator_id, is_private, ${reason}, ${describeRemoval(row, reason, stamp, now)},
-        ${amendments}, ${caller.id}, ${now}
+        ${failureDescriptions}, ${DUE_ASSIGNEE_ID}, ${caller.id}, ${now}
       from tasks where workspace_id = ${caller.workspaceId} and id = ${row.taskId}`.execute(db);
   }
 }
@@ -58,7 +69,10 @@ export async function recordDeletedCheck(write: LockedTaskWrite): Promise<void> 
 }
 
 /** `values` are the changed columns of an edit. */
-export async function recordMovedCheck(write: LockedTaskWrite, { dueAt, assetId }: Updateable<Tasks>): Promise<void> {
+export async function recordMovedCheck(
+  write: LockedTaskWrite,
+  { dueAt, assetId }: Updateable<Tasks>,
+): Promise<void> {
   if (dueAt === undefined && assetId === undefined) return;
   await recordRemovedChecks(write, sql`tasks.id = ${write.task.id}`, 'moved');
 }

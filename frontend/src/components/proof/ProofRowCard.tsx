@@ -25,7 +25,14 @@ export default function ProofRowCard({ row }: ProofRowCardProps): ReactElement {
     <ListCard
       title={dueDate}
       subtitle={`${row.title} · ${row.assigneeName}`}
-      accessibilityLabel={[dueDate, row.title, row.assigneeName, outcomeLabel, flagLabel, amendmentLabel]
+      accessibilityLabel={[
+        dueDate,
+        row.title,
+        row.assigneeName,
+        outcomeLabel,
+        flagLabel,
+        amendmentLabel,
+      ]
         .filter(Boolean)
         .join(', ')}
       trailing={

@@ -51,7 +51,8 @@ function renderCheckCell(row: ProofRow): HtmlFragment {
   return html`<p>${row.title}</p>
     ${row.values.map((item) => html`<div><span class="secondary">${item.label}:</span> ${renderAnswer(item)}</div>`)}
     ${renderSecondaryLine(hiddenValueCount > 0 && formatCount(hiddenValueCount, 'more value'))}
-    ${renderSecondaryLine(row.note && `“${row.note}”`)} ${renderSecondaryLine(describePhotos(row))} ${renderAmendments(row)}`;
+    ${renderSecondaryLine(row.note && `“${row.note}”`)} ${renderSecondaryLine(describePhotos(row))}
+    ${renderAmendments(row)}`;
 }
 
 function renderActorCell(row: ProofRow): HtmlFragment {

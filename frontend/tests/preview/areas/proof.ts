@@ -80,7 +80,8 @@ async function createChecks(preview: Preview, driver: ApiSession) {
       continue;
     }
     await submitCheck(driver, task, dayIndex);
-    if (dayIndex === DAY_INDEXES.late) await api.patch(`/tasks/${task.id}`, { dueAt: addMinutes(dueAt, 120) });
+    if (dayIndex === DAY_INDEXES.late)
+      await api.patch(`/tasks/${task.id}`, { dueAt: addMinutes(dueAt, 120) });
     await api.post(`/tasks/${task.id}/approve`, {});
   }
 }

@@ -17,6 +17,7 @@ import { runTransaction, type TransactionHooks } from '../transaction.js';
 import { createTaskNotFoundError, findTask } from './getTask.js';
 import { recordTaskEvent, type NewTaskEvent } from './recordTaskEvent.js';
 import { FOLLOWER_IDS, isVisibleTo } from './taskExpressions.js';
+import { IS_SNAPSHOT_CURRENT } from './taskSnapshot.js';
 
 export type TaskKey = Pick<LockedTask, 'workspaceId' | 'id'>;
 
@@ -73,8 +74,19 @@ export function selectWritableTask(
 
 export const selectTaskWithoutLock = compilePerAppRole(selectWritableTask);
 const selectTaskWithLock = compilePerAppRole((context, bind: Bind<{ taskId: string }>) =>
-  selectWritableTask(context, bind).selectAll().forNoKeyUpdate(),
+  selectWritableTask(context, bind)
+    .selectAll()
+    .select(IS_SNAPSHOT_CURRENT.as('isSnapshotCurrent'))
+    .forNoKeyUpdate(),
 );
+
+/** After a lock wait, the followers and the visibility that depends on them are read again. */
+async function lockTask(context: MemberContext, taskId: string): Promise<LockedTask> {
+  let [task] = await selectTaskWithLock(context, { taskId });
+  if (!task?.isSnapshotCurrent) [task] = await selectTaskWithLock(context, { taskId });
+  if (!task) throw createTaskNotFoundError(taskId);
+  return task;
+}
 
 function createTaskWrite<Row extends WritableTask>(
   context: MemberContext & TransactionHooks,
@@ -95,8 +107,7 @@ export function writeTask<Result>(
 ): Promise<Result | undefined> {
   return runTransaction(context, async (transaction) => {
     if (!(await claimIdempotencyKey(transaction))) return undefined;
-    const [task] = await selectTaskWithLock(transaction, { taskId });
-    if (!task) throw createTaskNotFoundError(taskId);
+    const task = await lockTask(transaction, taskId);
     return apply(createTaskWrite(transaction, task, input));
   });
 }

@@ -39,7 +39,7 @@ create table tasks (
   checklist_item_count integer not null default 0,
   filled_item_count integer not null default 0,
   flagged_item_count integer not null default 0,
-  -- Incremented by every task_events row.
+  -- Incremented by every change to the task or its parts. Optimistic writes and caches rely on it.
   version integer not null default 1,
   created_at timestamptz(3) not null,
   updated_at timestamptz(3) not null,

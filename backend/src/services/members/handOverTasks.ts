@@ -4,6 +4,11 @@ import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions.js';
 import type { Caller } from '../../policies/members.js';
 import type { MemberContext } from '../context.js';
+import {
+  CHANGED_TASK_COLUMNS,
+  publishTaskUpdate,
+  type ChangedTask,
+} from '../tasks/changedTasks.js';
 import { FOLLOWER_IDS, IS_UNFINISHED } from '../tasks/taskExpressions.js';
 import { applyTaskChange, type LockedTask } from '../tasks/writeTask.js';
 import type { TransactionHooks } from '../transaction.js';
@@ -71,20 +76,20 @@ export async function handOverTasks(
  * manager. Call it after the manager chains that include `member` have changed.
  */
 export async function updateKpiTaskCreators(
-  transaction: MemberContext,
+  transaction: MemberContext & TransactionHooks,
   member: Caller,
 ): Promise<void> {
   const tasks = await lockMemberTasks(transaction, member, { isKpiTask: true });
   const taskIds = tasks.map(({ id }) => id);
-  await transaction.db
-    .updateTable('tasks')
-    .set({
-      creatorId: sql`(
-        select ${DIRECT_MANAGER_OR_ADMIN_ID} from members
-        where members.workspace_id = tasks.workspace_id and members.id = tasks.assignee_id
-      )`,
-    })
-    .where('workspaceId', '=', member.workspaceId)
-    .where(isAnyOf('id', taskIds))
-    .execute();
+  const creatorId = sql`(
+    select ${DIRECT_MANAGER_OR_ADMIN_ID} from members
+    where members.workspace_id = tasks.workspace_id and members.id = tasks.assignee_id
+  )`;
+  const { rows: changedTasks } = await sql<ChangedTask>`
+    update tasks
+    set creator_id = ${creatorId}, version = version + 1, updated_at = ${transaction.clock.now()}
+    where workspace_id = ${member.workspaceId} and ${isAnyOf('id', taskIds)}
+      and creator_id <> ${creatorId}
+    returning ${CHANGED_TASK_COLUMNS}`.execute(transaction.db);
+  for (const task of changedTasks) publishTaskUpdate(transaction, task);
 }

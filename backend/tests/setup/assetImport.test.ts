@@ -45,6 +45,7 @@ describe('asset import preview', () => {
     ],
     ['empty rows', CLEAN_CSV.replaceAll('\n', '\n\n,,\n')],
     ['a title above the header', `Asset\nFleet, by site; March\n\n${CLEAN_CSV}`],
+    ['a space before a quoted value', CLEAN_CSV.replace('vehicle', ' "vehicle"')],
     ['a ruled line', `${CLEAN_CSV}-----,-----`],
     ['a period after a value', CLEAN_CSV.replace('vehicle', 'Vehicle.')],
     ['a repeated header', `${CLEAN_CSV}Name,Type,Location\n`],
@@ -54,6 +55,14 @@ describe('asset import preview', () => {
     ],
   ])('reads the same rows from %s', async (_, content) => {
     expect((await previewCsv(content)).body).toMatchObject({ newRows: EXPECTED_ROWS, errors: [] });
+  });
+
+  it.each([
+    ['Bus', 'Vehicle'],
+    ['Forklifts', 'Machine'],
+  ])('reads the type %s as %s', async (type, expectedLabel) => {
+    const { body } = await previewCsv(`Name,Type\nUnit 1,${type}`);
+    expect(body.newRows).toMatchObject([{ details: [expectedLabel] }]);
   });
 
   it('inserts nothing', async () => {

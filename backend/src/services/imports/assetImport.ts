@@ -44,12 +44,12 @@ const ASSET_TYPES: { type: Asset['type']; label: string; words: string[] }[] = [
   {
     type: 'machine',
     label: 'Machine',
-    words: ['machine', 'machinery', 'equipment', 'tool', 'appliance'],
+    words: ['machine', 'machinery', 'equipment', 'tool', 'appliance', 'forklift'],
   },
   {
     type: 'vehicle',
     label: 'Vehicle',
-    words: ['vehicle', 'van', 'truck', 'lorry', 'car', 'trailer'],
+    words: ['vehicle', 'van', 'truck', 'lorry', 'bus', 'car', 'trailer'],
   },
   {
     type: 'place',
@@ -65,8 +65,10 @@ function parseAssetCells({
 }: CsvRow<AssetColumn>['cells']): RowResult<AssetInput> {
   const textError = findTextError(name, location);
   if (textError) return textError;
-  const singularWord = getNameKey(type).replace(/s$/, '');
-  const match = ASSET_TYPES.find(({ words }) => words.includes(singularWord));
+  const typeKey = getNameKey(type);
+  const match = ASSET_TYPES.find(({ words }) =>
+    words.some((word) => typeKey === word || typeKey === `${word}s`),
+  );
   if (!match) return { code: type ? 'UNKNOWN_TYPE' : 'TYPE_MISSING', value: type };
   return {
     name,

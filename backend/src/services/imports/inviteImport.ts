@@ -44,6 +44,7 @@ const APP_ROLES_BY_WORD = new Map<string, AppRole>([
   ['staff', 'employee'],
   ['manager', 'manager'],
   ['admin', 'admin'],
+  ['administrator', 'admin'],
 ]);
 
 /** What people type into an optional cell that has no value. */

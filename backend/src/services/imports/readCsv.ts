@@ -41,6 +41,7 @@ function decodeText(file: Buffer): string {
 export function cleanCell(cell = ''): string {
   return cell
     .normalize()
+    .replace(/^ +"([^"]*)" *$/, '$1') // The parser keeps quotes that follow a space.
     .replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()

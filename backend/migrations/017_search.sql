@@ -211,9 +211,10 @@ alter table playbook_pages add column search_vector tsvector not null generated 
 create index playbook_pages_search_index on playbook_pages using gin (search_vector)
   with (fastupdate = off);
 
--- Assets.
+-- Assets. The name is also indexed without separators, so that "ab12cde" finds "AB12 CDE".
 
-alter table assets add column search_vector tsvector not null
-  generated always as (to_search_vector(workspace_id, name || ' ' || location)) stored;
+alter table assets add column search_vector tsvector not null generated always as (
+  to_search_vector(workspace_id, name || ' ' || translate(name, ' -./', '') || ' ' || location)
+) stored;
 
 create index assets_search_index on assets using gin (search_vector) with (fastupdate = off);

@@ -218,6 +218,13 @@ describe('SOPs, playbook pages and assets', () => {
     expect((await searchAs(admin, 'catalogue')).playbookPages.items).toHaveLength(1);
   });
 
+  it('finds an asset by its name typed without separators', async () => {
+    const { admin, employee } = await createTestWorkspace(server);
+    const asset = await createTestAsset(admin, { name: 'AB-12 CDE' });
+
+    expect(getIds((await searchAs(employee, 'ab12c')).assets.items)).toEqual([asset.id]);
+  });
+
   it('finds an asset by name and location, until it is archived', async () => {
     const { admin, employee } = await createTestWorkspace(server);
     const asset = await createTestAsset(admin, { location: 'North yard' });

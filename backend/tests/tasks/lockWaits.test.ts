@@ -7,6 +7,7 @@ import { expect, it } from 'vitest';
 
 import type { Database } from '../../src/db/database.js';
 import { waitForBlockedStatement } from '../support/locks.js';
+import { createTestSeries } from '../support/series.js';
 import { answerTestItem, createTestTask, getTestTask } from '../support/tasks.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace } from '../support/workspaces.js';
@@ -80,6 +81,19 @@ it('refuses a tick from the assignee of a task that is being delegated', async (
   ]);
 
   expect((await getTestTask(manager, task.id)).checklistItems[0].checked).toBe(false);
+});
+
+it('keeps a task that receives a comment while its series is being paused', async () => {
+  const series = await createTestSeries(server);
+  const taskId = series.task.id;
+  const pause = { from: '2027-03-01', until: '2027-03-31' };
+
+  await queueOnTaskLock(taskId, [
+    series.employee.api.post(`/tasks/${taskId}/comments`).send({ body: 'Oil leak' }).expect(201),
+    series.manager.api.put(`${series.seriesPath}/pause`).send(pause).expect(200),
+  ]);
+
+  expect((await getTestTask(series.manager, taskId)).comments).toHaveLength(1);
 });
 
 it('answers a deadlock with a 503 that leaves the Idempotency-Key unused', async () => {

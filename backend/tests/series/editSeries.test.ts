@@ -127,6 +127,22 @@ describe('PATCH /tasks/:id of a series', () => {
     expect(await listTasks()).toMatchObject([{ recurrence: 'none', recurrenceRule: null }]);
   });
 
+  it('duplicates no later task when a task of a stopped series repeats again', async () => {
+    const { task, manager } = await createTestSeries(server);
+    await runSeriesJob(server, '2027-03-02T00:00:00Z');
+    for (const recurrence of ['none', 'daily']) {
+      await manager.api.patch(`/tasks/${task.id}`).send({ recurrence }).expect(200);
+    }
+    await runSeriesJob(server, '2027-03-03T00:00:00Z');
+
+    const { body } = await manager.api.get('/tasks').expect(200);
+    expect(body.items).toMatchObject([
+      { periodStart: '2027-03-01' },
+      { periodStart: '2027-03-02' },
+      { periodStart: '2027-03-03' },
+    ]);
+  });
+
   it('returns 403 for scope future to a manager of only the delegate', async () => {
     const { task, admin, colleague, otherManager } = await createTestSeries(server);
     await admin.api

@@ -37,6 +37,14 @@ describe('/task-series/:id/pause', () => {
     expect(await listSkippedOccurrences()).toEqual([]);
   });
 
+  it('restores a task at the time that was set during the pause', async () => {
+    const { manager, seriesPath, listDueTimes } = await createTestSeries(server);
+    await manager.api.put(`${seriesPath}/pause`).send(MARCH).expect(200);
+    await manager.api.patch(seriesPath).send({ dueAt: '2027-03-02T20:00:00Z' }).expect(204);
+    await manager.api.delete(`${seriesPath}/pause`).expect(200);
+    expect(await listDueTimes()).toEqual(['2027-03-01T20:00']);
+  });
+
   it("creates today's task on an early resume", async () => {
     const { manager, seriesPath, listDueDates } = await createTestSeries(server);
     await manager.api.put(`${seriesPath}/pause`).send(MARCH).expect(200);

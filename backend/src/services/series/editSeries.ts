@@ -20,6 +20,22 @@ export type RecurrenceColumns = Pick<
   'recurrence' | 'recurrenceRule' | 'seriesId' | 'periodStart'
 >;
 
+/** A task of a stopped series repeats after that series' other tasks, so that none is duplicated. */
+async function getAnchorDueAt({ db, task }: LockedTaskWrite, editedDueAt: Date): Promise<Date> {
+  if (!task.seriesId) return editedDueAt;
+  const latestTask = await db
+    .selectFrom('tasks')
+    .select('dueAt')
+    .where('workspaceId', '=', task.workspaceId)
+    .where('seriesId', '=', task.seriesId)
+    .where('id', '<>', task.id)
+    .where('dueAt', '>', editedDueAt)
+    .orderBy('dueAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return latestTask?.dueAt ?? editedDueAt;
+}
+
 async function makeTaskRecurring(
   write: LockedTaskWrite,
   input: UpdateTaskInput,
@@ -27,12 +43,13 @@ async function makeTaskRecurring(
 ): Promise<RecurrenceColumns> {
   const editedTask = { ...write.task, ...input };
   await assertCanAssignTo(write, editedTask.assigneeId);
-  return startSeries(write, {
+  const firstTask = {
     ...editedTask,
     recurrence,
     recurrenceRule: input.recurrenceRule ?? {},
     checklistItems: input.checklistItems ?? (await listChecklistItems(write.db, write.task)),
-  });
+  };
+  return startSeries(write, firstTask, await getAnchorDueAt(write, editedTask.dueAt));
 }
 
 /**

@@ -46,9 +46,13 @@ async function restoreUnpausedTasks(
     .where('reason', '=', 'paused')
     .where('dueAt', '>=', getInstant(today, '00:00', timeZone))
     .execute();
-  const occurrences = pausedOccurrences.filter(
-    ({ dueAt }) => !isDatePaused(series, getLocalDate(dueAt, timeZone)),
-  );
+  const occurrences = pausedOccurrences
+    .map(({ periodStart, dueAt }) => ({ periodStart, dueDate: getLocalDate(dueAt, timeZone) }))
+    .filter(({ dueDate }) => !isDatePaused(series, dueDate))
+    .map(({ periodStart, dueDate }) => ({
+      periodStart,
+      dueAt: getInstant(dueDate, series.dueTime, timeZone),
+    }));
   const periodStarts = occurrences.map(({ periodStart }) => periodStart);
   await context.db
     .deleteFrom('skippedOccurrences')

@@ -22,10 +22,14 @@ type FirstTask = Schedule & { dueAt: Date } & Pick<
     | 'checklistItems'
   >;
 
-/** Inserts the series, and returns the columns that link `task` to it. */
+/**
+ * Inserts the series, and returns the columns that link `task` to it. The next occurrence is the
+ * first after `anchorDueAt`.
+ */
 export async function startSeries(
   context: MemberContext,
   task: FirstTask,
+  anchorDueAt = task.dueAt,
 ): Promise<Schedule & { seriesId: string; periodStart: string }> {
   const { workspaceId, timeZone, today } = await getCalendar(context, context.caller.workspaceId);
   const dueDate = getLocalDate(task.dueAt, timeZone);
@@ -49,7 +53,7 @@ export async function startSeries(
       dueTime: getLocalTime(task.dueAt, timeZone),
       createdAt: context.clock.now(),
       ...schedule,
-      ...createCursor(schedule, dueDate, today),
+      ...createCursor(schedule, getLocalDate(anchorDueAt, timeZone), today),
     })
     .execute();
   return { ...schedule, seriesId, periodStart: getPeriodStart(dueDate, task.recurrence) };

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import QRCode from 'react-native-qrcode-svg';
 
 import { createFakeDevice } from '../support/device/fakeDevice';
 import { fillField, pressButton, pressControl } from '../support/interactions';
@@ -28,6 +29,7 @@ it('opens a new asset with its open tasks when its generated QR code is scanned'
   await fillField('Name', 'Van 3');
   await pressButton('Save asset');
   await screen.findByLabelText('QR code of Van 3');
+  const displayedCode: string = screen.UNSAFE_getByType(QRCode).props.value;
   const [van] = (await admin.api.get('/assets')).data.items;
   await colleague.api.post('/tasks', {
     title: 'Replace wiper',
@@ -37,7 +39,7 @@ it('opens a new asset with its open tasks when its generated QR code is scanned'
 
   const app = await signInAs(employee);
   await pressButton('Scan QR code');
-  await app.device.scanner.scanCode(van.qrCode);
+  await app.device.scanner.scanCode(displayedCode);
 
   expect(await screen.findByRole('header', { name: 'Van 3' })).toBeOnTheScreen();
   expect(await screen.findByText('Replace wiper')).toBeOnTheScreen();

@@ -90,6 +90,7 @@ export function BrowserHtmlEditor({
       });
       runCommand('insertHTML', link.outerHTML);
     },
+    blur: () => editorRef.current?.blur(),
     getSelectedText: () => selectedRangeRef.current?.toString() ?? '',
   }));
 

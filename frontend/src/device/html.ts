@@ -14,6 +14,8 @@ export interface HtmlEditorHandle {
   toggleFormat: (format: RichTextFormat) => void;
   /** Replaces the selected text. */
   insertLink: (text: string, url: string) => void;
+  /** Hides the keyboard. `Keyboard.dismiss` does not reach a web view. */
+  blur: () => void;
   getSelectedText: () => string;
 }
 

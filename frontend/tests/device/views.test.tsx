@@ -85,6 +85,14 @@ describe('date and time picker', () => {
     expect(open).toHaveBeenCalledTimes(1);
   });
 
+  it('confirms minimumDate on iOS when value is earlier', () => {
+    render(<IosDateTimePicker {...props} minimumDate={pickedDate} />);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+    expect(props.onConfirm).toHaveBeenCalledWith(pickedDate);
+  });
+
   it('confirms the iOS selection only when Done is pressed', () => {
     render(<IosDateTimePicker {...props} />);
 
@@ -159,6 +167,12 @@ describe('HTML editor', () => {
     emitMessage('pastedHtml', '<span style="color:black;font-weight:700">Gloves</span>');
 
     expect(injectJavaScript.mock.lastCall[0]).toContain(`'insertHTML', false, "<b>Gloves</b>"`);
+  });
+
+  it('blurs the content of the web view', () => {
+    props.ref.current!.blur();
+
+    expect(JSON.parse(postMessage.mock.lastCall[0])).toEqual({ type: 'content', name: 'blur' });
   });
 
   it('turns an active heading back into a paragraph', () => {

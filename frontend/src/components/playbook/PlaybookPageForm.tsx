@@ -1,16 +1,13 @@
 /** The title, section and rich text of a playbook page, with Save. */
 
 import { useSelector } from '@tanstack/react-form';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardController,
-  useKeyboardState,
-} from 'react-native-keyboard-controller';
+import { Keyboard, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { PlaybookPage } from '../../api';
+import type { HtmlEditorHandle } from '../../device/html';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCloseEditor } from '../../hooks/useCloseEditor';
 import { useSavePlaybookPage } from '../../hooks/usePlaybook';
@@ -31,6 +28,7 @@ interface PlaybookPageFormProps {
 
 export default function PlaybookPageForm({ page }: PlaybookPageFormProps): ReactElement {
   const navigation = useAppNavigation();
+  const editorRef = useRef<HtmlEditorHandle>(null);
   const saveMutation = useSavePlaybookPage(page?.id);
   const form = useAppForm({
     defaultValues: createPlaybookPageValues(page),
@@ -50,6 +48,11 @@ export default function PlaybookPageForm({ page }: PlaybookPageFormProps): React
     onFocus: () => setIsFieldFocused(true),
     onBlur: () => setIsFieldFocused(false),
   };
+
+  function hideKeyboard(): void {
+    editorRef.current?.blur();
+    Keyboard.dismiss();
+  }
 
   const actions = hasConflict ? (
     <VersionConflictFooter
@@ -92,7 +95,12 @@ export default function PlaybookPageForm({ page }: PlaybookPageFormProps): React
         {({ state, handleChange }) => (
           <>
             {/* The key loads the body again when a refetch replaces an untouched, cached page. */}
-            <RichTextEditor key={baseVersion} initialHtml={state.value} onChange={handleChange} />
+            <RichTextEditor
+              key={baseVersion}
+              editorRef={editorRef}
+              initialHtml={state.value}
+              onChange={handleChange}
+            />
             {state.meta.errors[0] && (
               <Banner variant="bar" tone="error" message={state.meta.errors[0].message} />
             )}
@@ -105,7 +113,7 @@ export default function PlaybookPageForm({ page }: PlaybookPageFormProps): React
           size="small"
           icon="chevron-down"
           label="Done typing"
-          onPress={() => void KeyboardController.dismiss()}
+          onPress={hideKeyboard}
         />
       ) : (
         <ScreenFooter>{actions}</ScreenFooter>

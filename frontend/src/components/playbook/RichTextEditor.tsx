@@ -1,7 +1,7 @@
 /** The formatting toolbar and the editable body of a playbook page. */
 
-import { useRef, useState } from 'react';
-import type { ReactElement } from 'react';
+import { useState } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { View } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext';
@@ -15,6 +15,7 @@ import type { FormatSymbol } from './FormatButton';
 import LinkSheet from './LinkSheet';
 
 interface RichTextEditorProps {
+  editorRef: RefObject<HtmlEditorHandle | null>;
   /** Read once, at mount. */
   initialHtml: string;
   onChange: (html: string) => void;
@@ -30,13 +31,13 @@ const FORMAT_BUTTONS: { format: RichTextFormat; label: string; symbol: FormatSym
 ];
 
 export default function RichTextEditor({
+  editorRef,
   initialHtml,
   onChange,
 }: RichTextEditorProps): ReactElement {
   const { HtmlEditor } = useDevice();
   const { colors, tones } = useTheme();
   const styles = useStyles();
-  const editorRef = useRef<HtmlEditorHandle>(null);
   const [activeFormats, setActiveFormats] = useState<RichTextFormat[]>([]);
   // Null while the link sheet is closed.
   const [linkText, setLinkText] = useState<string | null>(null);
@@ -61,7 +62,10 @@ export default function RichTextEditor({
         <FormatButton
           label="Link"
           symbol={{ icon: 'link' }}
-          onPress={() => setLinkText(editorRef.current?.getSelectedText() ?? '')}
+          onPress={() => {
+            setLinkText(editorRef.current?.getSelectedText() ?? '');
+            editorRef.current?.blur();
+          }}
         />
       </Row>
       <HtmlEditor

@@ -72,6 +72,7 @@ export default function NativeHtmlEditor({
     toggleFormat: (format) =>
       editorRef.current?.sendAction(getToggleAction(format, activeFormatsRef.current), 'result'),
     insertLink: (text, url) => editorRef.current?.insertLink(text, url),
+    blur: () => editorRef.current?.blurContentEditor(),
     getSelectedText: () => selectedTextRef.current,
   }));
 

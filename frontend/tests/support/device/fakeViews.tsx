@@ -40,6 +40,7 @@ export function createFakeHtmlEditor() {
   const htmlEditorHandle = {
     toggleFormat: jest.fn(),
     insertLink: jest.fn(),
+    blur: jest.fn(),
     getSelectedText: jest.fn(() => ''),
   };
 

@@ -52,7 +52,7 @@ it.each([
       dueAt: '2027-03-01 17:00',
       outcome: 'moved',
       amendments: [
-        'Test Manager moved it on 2027-03-01 20:00. It was “Missed”, due 2027-03-01 17:00 on Van 3',
+        'Test Manager moved it on 1 Mar 2027, 20:00. It was “Missed”, due 1 Mar 2027, 17:00 on Van 3',
       ],
     },
   ]);

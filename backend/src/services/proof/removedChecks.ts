@@ -1,4 +1,6 @@
 /** Keeps a proof row for a task that is about to be deleted, or moved to another time or asset. */
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns/format';
 import { sql, type RawBuilder, type Updateable } from 'kysely';
 
 import type { RemovalReason, Tasks } from '../../db/tables.generated.js';
@@ -8,7 +10,7 @@ import type { ExportStamp } from '../../schemas/proof.js';
 import type { MemberContext } from '../context.js';
 import type { LockedTaskWrite } from '../tasks/writeTask.js';
 import { DUE_ASSIGNEE_ID } from './proofAmendments.js';
-import { createExportStamp, formatLocalTime } from './proofFields.js';
+import { createExportStamp } from './proofFields.js';
 import { selectStoredRows, type StoredRow } from './proofRows.js';
 
 /** A one-off task that is not yet due and has no submission or failure is only a plan. */
@@ -18,16 +20,20 @@ function isOnRecord(row: StoredRow, now: Date): boolean {
   );
 }
 
+function formatSentenceTime(instant: Date, timeZone: string): string {
+  return format(new TZDate(instant, timeZone), 'd MMM yyyy, HH:mm');
+}
+
 function describeRemoval(
   row: StoredRow,
   reason: RemovalReason,
   stamp: ExportStamp,
   now: Date,
 ): string {
-  const action = `${reason} it on ${stamp.exportedAt}`;
+  const action = `${reason} it on ${formatSentenceTime(now, stamp.timeZone)}`;
   const outcomeLabel = PROOF_OUTCOME_LABELS[getProofOutcome(row, now)];
   const assetText = row.assetName ? ` on ${row.assetName}` : '';
-  return `${action}. It was “${outcomeLabel}”, due ${formatLocalTime(row.dueAt, stamp.timeZone)}${assetText}`;
+  return `${action}. It was “${outcomeLabel}”, due ${formatSentenceTime(row.dueAt, stamp.timeZone)}${assetText}`;
 }
 
 /** Call before the change. `predicate` refers to `tasks`. */

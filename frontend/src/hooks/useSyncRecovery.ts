@@ -49,13 +49,13 @@ async function chooseOperationsToDiscard(
 }
 
 export function useSyncRecovery(taskId: string): SyncRecovery {
-  const { dialogs } = useDevice();
+  const device = useDevice();
   const { writer } = useMemberRuntime();
   const member = useCurrentMember();
   const operations = useTaskOperations(taskId);
   const handleStorageError = useStorageErrorHandler();
   const copyMutation = useMutation({
-    mutationFn: () => copyToNewTask(writer, member, taskId),
+    mutationFn: () => copyToNewTask(device, writer, member, taskId),
     onSuccess: () => showToast('success', 'Copied to a new task', 'You can find it in Tasks.'),
     onError: handleStorageError,
   });
@@ -66,7 +66,7 @@ export function useSyncRecovery(taskId: string): SyncRecovery {
     copyChanges: () => copyMutation.mutate(),
     retryChanges: () => void writer.retryTask(taskId).catch(handleStorageError),
     discardChanges: () => {
-      chooseOperationsToDiscard(dialogs, operations)
+      chooseOperationsToDiscard(device.dialogs, operations)
         .then((selection) => writer.discardOperations(taskId, selection))
         .catch(handleStorageError);
     },

@@ -9,6 +9,7 @@ interface ApiErrorDetails {
 }
 
 const NO_CONNECTION_CODE = 'NO_CONNECTION';
+const RETRIED_CLIENT_STATUSES = [408, 429];
 
 export class ApiError extends Error {
   override readonly name = 'ApiError';
@@ -48,4 +49,11 @@ export function isNotFoundError(error: unknown): boolean {
 /** True for the only two answers that end a session. */
 export function isSessionError(error: ApiError): boolean {
   return error.status === 401 || error.code === 'MEMBER_REMOVED';
+}
+
+/** A 4xx answer that a retry would only repeat. */
+export function isRefusal(error: unknown): error is ApiError {
+  if (!(error instanceof ApiError) || isSessionError(error)) return false;
+  const { status } = error;
+  return status >= 400 && status < 500 && !RETRIED_CLIENT_STATUSES.includes(status);
 }

@@ -55,7 +55,8 @@ export class RealtimeClient {
       };
       const timer = setTimeout(release, CONNECT_WAIT_MS);
       this.connectWaiters.add(release);
-      this.socket.disconnect().connect();
+      // Concurrent calls share one attempt.
+      if (this.connectWaiters.size === 1) this.socket.disconnect().connect();
     });
   }
 

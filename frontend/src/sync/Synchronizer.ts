@@ -60,24 +60,30 @@ export class Synchronizer {
 
   /** Never rejects. Calls made before the refetch of the current run begins share that run. */
   readonly synchronize = (): Promise<void> => {
+    const { realtime, sender } = this.dependencies;
     this.isRequested = true;
-    this.dependencies.sender.sendAll();
+    // The current run may be past its own connection attempt.
+    if (this.canRun()) void realtime.connect();
+    sender.sendAll();
     if (!this.isRunning) this.currentRun = this.runWhileRequested();
     return this.currentRun;
   };
 
+  private canRun(): boolean {
+    return !this.isStopped && this.dependencies.connection.hasNetwork();
+  }
+
   private async runWhileRequested(): Promise<void> {
-    const { connection, realtime, sender, refetchAll, reportError } = this.dependencies;
-    const canRun = (): boolean => !this.isStopped && connection.hasNetwork();
+    const { realtime, sender, refetchAll, reportError } = this.dependencies;
     this.isRunning = true;
-    while (this.isRequested && canRun()) {
+    while (this.isRequested && this.canRun()) {
       clearTimeout(this.retryTimer);
       // Connect first, so that no change falls between the refetch and the first event.
       await realtime.connect();
       await sender.waitUntilIdle();
       this.isRequested = false;
       try {
-        if (canRun()) await refetchAll();
+        if (this.canRun()) await refetchAll();
       } catch (error) {
         reportError(error);
         this.scheduleRetry();

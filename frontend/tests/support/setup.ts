@@ -1,4 +1,5 @@
 /** Mocks the native UI libraries, and fails any test during which `console.error` is called. */
+import { setMaxListeners } from 'node:events';
 import { clearInterval, clearTimeout, setInterval, setTimeout } from 'node:timers';
 import { format } from 'node:util';
 
@@ -31,6 +32,9 @@ jest.mock(
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// Each request in progress listens to its session's AbortSignal, and a start exceeds Node's default of 10.
+setMaxListeners(40);
 
 // TanStack's garbage collection timers outlive the app, and would keep Jest from exiting.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({

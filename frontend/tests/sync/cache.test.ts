@@ -44,6 +44,15 @@ test('undoes no confirmed write when older responses arrive after it', async () 
   expect((await app.readTask(task.id)).checklistItems[1]!.numberValue).toBe(42);
 });
 
+test('does not restore a deleted task from a response that arrives after the deletion', async () => {
+  const { app, task } = await setUpAssignedTask();
+  const { taskCache } = app.runtime;
+
+  await Promise.all([taskCache.fetchTask(task.id), taskCache.storeDeletion(task.id)]);
+
+  expect(app.listTasks()).toEqual([]);
+});
+
 test('keeps a confirmed write across an offline restart', async () => {
   const { app, task } = await setUpAssignedTask();
   await enterNumber(app, task, 41);

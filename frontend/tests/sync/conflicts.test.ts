@@ -3,7 +3,7 @@ import Toast from 'react-native-toast-message';
 
 import { copyToNewTask } from '../../src/sync/outbox/copyToNewTask';
 import { fetchTask } from '../support/assignedTasks';
-import { startHeadlessApp } from '../support/HeadlessApp';
+import { startHeadlessApp, type HeadlessApp } from '../support/HeadlessApp';
 import { enterNumber, listFailureCodes, setUpAssignedTask, submitWithNumber, takeItemPhoto, waitUntilSent } from '../support/syncScenario';
 
 async function setUpWorkOnDeletedTask() {
@@ -17,6 +17,10 @@ async function setUpWorkOnDeletedTask() {
   await manager.api.delete(`/tasks/${task.id}`);
   await app.reconnect();
   return scenario;
+}
+
+function copyWork(app: HeadlessApp, taskId: string) {
+  return copyToNewTask(app.device, app.runtime.writer, app.member, taskId);
 }
 
 test('lets the later edit win per field and reports the overwrite', async () => {
@@ -98,7 +102,7 @@ test('does not apply a queued approval to a submission that its author has not s
 test('copies synced and unsent work of a deleted task to a new task', async () => {
   const { app, manager, task } = await setUpWorkOnDeletedTask();
 
-  const copyId = await copyToNewTask(app.runtime.writer, app.member, task.id);
+  const copyId = await copyWork(app, task.id);
 
   await waitUntilSent(app);
   expect(await fetchTask(manager, copyId)).toMatchObject({
@@ -115,11 +119,30 @@ test('copies unsent answers when the cache no longer has their task', async () =
   await app.device.files.deleteDirectory(app.runtime.directories.cache);
   await app.restart();
 
-  const copyId = await copyToNewTask(app.runtime.writer, app.member, task.id);
+  const copyId = await copyWork(app, task.id);
 
   await waitUntilSent(app);
   expect((await fetchTask(manager, copyId)).checklistItems).toMatchObject([
     { label: 'Forks', photoKey: expect.any(String) },
     { label: 'Tyre pressure', numberValue: 42 },
   ]);
+});
+
+test.each([
+  ['has been sent', true],
+  ['is still queued', false],
+])('creates one task when a copy is repeated, and the interrupted one %s', async (_name, isSent) => {
+  const { app, employee, task } = await setUpWorkOnDeletedTask();
+  app.setOnline(false);
+  jest.spyOn(app.device.files, 'deleteFile').mockRejectedValueOnce(new Error('Interrupted'));
+  await expect(copyWork(app, task.id)).rejects.toThrow('Interrupted');
+  await app.restart();
+  if (isSent) await app.reconnect();
+
+  const copyId = await copyWork(app, task.id);
+  await app.reconnect();
+
+  expect(app.listOperations()).toEqual([]);
+  const { data } = await employee.api.get('/tasks?scope=assigned');
+  expect(data.items).toMatchObject([{ id: copyId, status: 'submitted', filledItemCount: 3 }]);
 });

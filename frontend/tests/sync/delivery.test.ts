@@ -80,12 +80,12 @@ test('submits once with its number after the server hangs and the app is killed'
   expect((await fetchTask(employee, task.id)).checklistItems[1]!.numberValue).toBe(42);
 });
 
-test('opens offline three days later with its tasks and the queued submission', async () => {
+test.each([3, 365, -365])('opens offline with its tasks and submission after the clock moves %d days', async (dayCount) => {
   const { app, task } = await setUpAssignedTask();
   app.setOnline(false);
   await submitWithNumber(app, task, 42);
 
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 3 * millisecondsInDay);
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + dayCount * millisecondsInDay);
   await app.restart();
   const reopenedTask = await app.readTask(task.id);
   clock.mockRestore();
@@ -189,4 +189,29 @@ test('reports a write that the phone cannot store, and does not show it', async 
 
   expect(await enterNumber(app, task, 42)).toBe(false);
   expect((await app.readTask(task.id)).checklistItems[1]!.numberValue).toBeNull();
+});
+
+test('sends queued work from a phone whose disk has filled up', async () => {
+  const { app, manager, task } = await setUpAssignedTask();
+  app.setOnline(false);
+  await submitWithNumber(app, task, 42);
+  app.device.crashReporter.reportError.mockImplementation(() => {});
+  app.device.files.writeText = () => Promise.reject(new Error('No space left on device'));
+
+  await app.reconnect();
+
+  expect(app.listOperations()).toEqual([]);
+  expect((await fetchTask(manager, task.id)).status).toBe('submitted');
+});
+
+test('reconnects the socket when the network returns during a delivery', async () => {
+  const { app, task } = await setUpAssignedTask();
+  app.proxy.injectFaults(({ method }) => (method === 'PATCH' ? 'hang' : undefined));
+  await enterNumber(app, task, 42);
+  void app.runtime.synchronize();
+
+  app.device.network.setConnected(false);
+  app.device.network.setConnected(true);
+
+  await waitUntil(() => expect(app.runtime.realtime.socket.connected).toBe(true));
 });

@@ -1,4 +1,5 @@
 /** Sign-out, expiry and removal on a shared phone, against the real server. */
+import { SESSION_TOKEN_KEY } from '../../src/sync/session/sessionStorage';
 import { assignTask, fetchTask } from '../support/assignedTasks';
 import { waitUntil, type HeadlessApp } from '../support/HeadlessApp';
 import { listServerLines, waitForServerLine } from '../support/server/testServer';
@@ -69,6 +70,17 @@ test('keeps an outbox through sign-out and sends it only as its own member', asy
   expect((await app.readTask(task.id)).status).toBe('submitted');
 });
 
+test('erases the cache at the next start when the app is killed during sign-out', async () => {
+  const { app } = await setUpAssignedTask({ title: 'Private check' });
+  app.session.dependencies.device.files.deleteDirectory = () => new Promise(() => {});
+  void app.session.signOut();
+  await waitUntil(async () => expect(await app.device.secureStorage.getItem(SESSION_TOKEN_KEY)).toBeNull());
+
+  await app.restart();
+
+  expect(await readAllFiles(app)).toBe('');
+});
+
 test('signs out on a 401 and sends the outbox after the next sign-in', async () => {
   const { app, employee, manager, task } = await setUpAssignedTask();
   app.setOnline(false);
@@ -90,4 +102,16 @@ test('signs a removed member out at once and erases their data', async () => {
 
   await waitUntil(() => expect(app.sessionState.signOutReason).toBe('memberRemoved'));
   await waitUntil(async () => expect(await readAllFiles(app)).toBe(''));
+});
+
+test('tells a member who was removed while offline that unsent work is deleted', async () => {
+  const { app, admin, employee, task } = await setUpAssignedTask();
+  app.setOnline(false);
+  await submitWithNumber(app, task, 42);
+  await admin.api.delete(`/members/${employee.id}`);
+
+  app.setOnline(true);
+
+  await waitUntil(() => expect(app.sessionState.status).toBe('signedOut'));
+  expect(app.sessionState.signOutReason).toBe('memberRemovedWithUnsentWork');
 });

@@ -6,7 +6,7 @@ import type { Me } from '../../api';
 export type SessionStatus = 'restoring' | 'signedOut' | 'noWorkspace' | 'member';
 
 /** Why the server ended the session. */
-export type SignOutReason = 'sessionExpired' | 'memberRemoved';
+export type SignOutReason = 'sessionExpired' | 'memberRemoved' | 'memberRemovedWithUnsentWork';
 
 interface SessionState {
   status: SessionStatus;

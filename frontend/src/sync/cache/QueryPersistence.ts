@@ -10,6 +10,7 @@ import { experimental_createQueryPersister } from '@tanstack/react-query-persist
 import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 
 import { isNotFoundError } from '../../services/ApiError';
+import { isWithinLast } from '../../utils/isWithinLast';
 import type { FileStorage } from './fileStorage';
 import { DEFAULT_OPTIONS } from './queryClient';
 
@@ -32,7 +33,8 @@ export class QueryPersistence {
     private readonly storage: FileStorage,
     private readonly reportError: (error: unknown) => void,
   ) {
-    this.persister = experimental_createQueryPersister({ storage, maxAge: CACHE_MAX_AGE_MS });
+    // Reading expires nothing: a wrong clock must not erase data that cannot be fetched again offline.
+    this.persister = experimental_createQueryPersister({ storage, maxAge: Infinity });
     this.unsubscribe = queryClient.getQueryCache().subscribe(this.handleCacheEvent);
     queryClient.setDefaultOptions({
       ...DEFAULT_OPTIONS,
@@ -61,16 +63,18 @@ export class QueryPersistence {
     return !this.isClosed;
   }
 
-  /** Rejects if a write that is in progress fails. */
-  async waitForWrites(): Promise<void> {
-    await Promise.all(this.pendingWrites);
+  /** Resolves to false if a write that is in progress fails. */
+  async waitForWrites(): Promise<boolean> {
+    const results = await Promise.allSettled(this.pendingWrites);
+    return results.every(({ status }) => status === 'fulfilled');
   }
 
-  /** Reads every file, so it runs at most once a week. */
+  /** Call after a successful refetch. Reads every file, so it runs at most once a week. */
   async deleteExpiredQueries(): Promise<void> {
     const lastCleanupAt = Number(await this.storage.getItem(LAST_CLEANUP_KEY));
-    if (Date.now() - lastCleanupAt < millisecondsInWeek) return;
-    await this.persister.persisterGc();
+    if (isWithinLast(lastCleanupAt, millisecondsInWeek)) return;
+    const options = { storage: this.storage, maxAge: CACHE_MAX_AGE_MS };
+    await experimental_createQueryPersister(options).persisterGc();
     await this.storage.setItem(LAST_CLEANUP_KEY, String(Date.now()));
   }
 

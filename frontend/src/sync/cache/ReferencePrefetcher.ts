@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { ApiClient } from '../../services/apiClient';
+import { isWithinLast } from '../../utils/isWithinLast';
 import type { MediaCache } from './MediaCache';
 
 export interface PrefetchContext {
@@ -27,7 +28,7 @@ export class ReferencePrefetcher {
   /** Starts each prefetcher whose last run failed or began at least `PREFETCH_INTERVAL_MS` ago. */
   startPrefetchers(): void {
     for (const prefetch of this.prefetchers) {
-      if (Date.now() - (this.startTimes.get(prefetch) ?? 0) < PREFETCH_INTERVAL_MS) continue;
+      if (isWithinLast(this.startTimes.get(prefetch), PREFETCH_INTERVAL_MS)) continue;
       this.startTimes.set(prefetch, Date.now());
       prefetch(this.context).catch((error: unknown) => {
         this.startTimes.delete(prefetch);

@@ -16,7 +16,7 @@ import {
   WORKING_SET_KEY,
 } from './queryKeys';
 import type { QueryPersistence } from './QueryPersistence';
-import { addTaskUpdate, NO_TASK_UPDATES, pruneTaskUpdates, type TaskUpdates } from './taskUpdates';
+import { addTaskUpdate, isDeletedAfter, NO_TASK_UPDATES, pruneTaskUpdates, type TaskUpdates } from './taskUpdates';
 
 export interface WorkingSet {
   /** `TaskUpdates.revision` when the first page was requested. */
@@ -71,8 +71,10 @@ export class TaskCache {
 
   /** Requests the task and stores the answer. Resolves to the cached task. */
   async fetchTask(taskId: string): Promise<Task | null> {
+    const { revision } = this.getUpdates();
     try {
-      await this.storeTask(await getTask(this.api, taskId));
+      const task = await getTask(this.api, taskId);
+      if (!isDeletedAfter(this.getUpdates(), taskId, revision)) await this.storeTask(task);
     } catch (error) {
       if (!isNotFoundError(error)) throw error;
       await this.storeDeletion(taskId);
@@ -136,8 +138,10 @@ export class TaskCache {
       queryKey: WORKING_SET_KEY,
       queryFn: this.fetchWorkingSet,
     });
-    await this.persistence.waitForWrites();
-    this.writeData(TASK_UPDATES_KEY, pruneTaskUpdates(this.getUpdates(), workingSet.revision));
+    const isStored = await this.persistence.waitForWrites();
+    if (isStored) {
+      this.writeData(TASK_UPDATES_KEY, pruneTaskUpdates(this.getUpdates(), workingSet.revision));
+    }
     return workingSet;
   }
 

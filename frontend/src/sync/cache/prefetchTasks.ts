@@ -2,6 +2,7 @@
 import type { TaskSummary } from '../../api';
 import type { ApiClient } from '../../services/apiClient';
 import { getTaskBatch } from '../../services/taskService';
+import { isWithinLast } from '../../utils/isWithinLast';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import type { FileStorage } from './fileStorage';
 import { CACHE_MAX_AGE_MS, type QueryPersistence } from './QueryPersistence';
@@ -69,7 +70,7 @@ export async function prefetchTasks(
   for (const task of selectTasks(summaries, memberId, now)) {
     const entry = storedIndex[task.id];
     // An unchanged task is downloaded again well before its file expires.
-    const isCurrent = entry?.version === task.version && now - entry.savedAt < CACHE_MAX_AGE_MS / 4;
+    const isCurrent = entry?.version === task.version && isWithinLast(entry.savedAt, CACHE_MAX_AGE_MS / 4);
     if (isCurrent) index[task.id] = entry;
     else staleTasks.push(task);
   }
@@ -77,7 +78,8 @@ export async function prefetchTasks(
   for (const ids of splitIntoBatches(staleTasks)) {
     for (const task of await getTaskBatch(api, ids)) {
       taskCache.storeDetail(task);
-      await persistence.waitForWrites();
+      const isStored = await persistence.waitForWrites();
+      if (!isStored) return;
       index[task.id] = { version: task.version, savedAt: now };
       await yieldToEventLoop();
     }

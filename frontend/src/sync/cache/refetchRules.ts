@@ -2,6 +2,7 @@
 import type { Query } from '@tanstack/react-query';
 
 import { MAX_PAGE_SIZE } from '../../services/pagination';
+import { isWithinLast } from '../../utils/isWithinLast';
 import {
   NOTIFICATIONS_KEY,
   TASK_COMMENTS_KEY,
@@ -23,7 +24,7 @@ const STARTUP_MAX_AGE_MS = 10_000;
 export function isRefetchDue({ queryKey, state }: Query): boolean {
   if (queryKey[0] === WORKING_SET_KEY[0]) return false;
   const isMultiPageList = Array.isArray(state.data) && state.data.length > MAX_PAGE_SIZE;
-  return !isMultiPageList || Date.now() - state.dataUpdatedAt >= PREFETCH_INTERVAL_MS;
+  return !isMultiPageList || !isWithinLast(state.dataUpdatedAt, PREFETCH_INTERVAL_MS);
 }
 
 /**
@@ -32,7 +33,7 @@ export function isRefetchDue({ queryKey, state }: Query): boolean {
  */
 export function isRefetchDueAtStartup(query: Query): boolean {
   const { fetchStatus, dataUpdatedAt } = query.state;
-  const isRecent = fetchStatus === 'fetching' || Date.now() - dataUpdatedAt < STARTUP_MAX_AGE_MS;
+  const isRecent = fetchStatus === 'fetching' || isWithinLast(dataUpdatedAt, STARTUP_MAX_AGE_MS);
   const isSocketUpdated = SOCKET_UPDATED_KEYS.some(([prefix]) => prefix === query.queryKey[0]);
   return isRefetchDue(query) && (isSocketUpdated || !isRecent);
 }

@@ -5,9 +5,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Task, WorkingSetTask } from '../../api';
+import { isWithinLast } from '../../utils/isWithinLast';
 
 interface TaskUpdate {
   revision: number;
+  savedAt: number;
   /** Null when the task was deleted or is no longer visible. */
   task: WorkingSetTask | null;
 }
@@ -32,14 +34,19 @@ export function addTaskUpdate(
   task: Task | null,
 ): TaskUpdates {
   const revision = Math.max(Date.now(), updates.revision + 1);
-  const update = { revision, task: task && convertToSummary(task) };
+  const update = { revision, savedAt: Date.now(), task: task && convertToSummary(task) };
   return { revision, entries: { ...updates.entries, [taskId]: update } };
 }
 
-/** Updates are kept for a day past `listRevision`, for lists that are refetched less often. */
+export function isDeletedAfter(updates: TaskUpdates, taskId: string, revision: number): boolean {
+  const update = updates.entries[taskId];
+  return update?.task === null && update.revision > revision;
+}
+
+/** An update that the list includes is kept for a day, for lists that are refetched less often. */
 export function pruneTaskUpdates(updates: TaskUpdates, listRevision: number): TaskUpdates {
   const entries = Object.entries(updates.entries).filter(
-    ([, update]) => update.revision > listRevision - millisecondsInDay,
+    ([, update]) => update.revision > listRevision || isWithinLast(update.savedAt, millisecondsInDay),
   );
   return { ...updates, entries: Object.fromEntries(entries) };
 }

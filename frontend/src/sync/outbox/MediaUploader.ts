@@ -2,9 +2,9 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { FilesAdapter } from '../../device/files';
-import { ApiError } from '../../services/ApiError';
 import type { ApiClient } from '../../services/apiClient';
 import { uploadMedia } from '../../services/mediaService';
+import { isWithinLast } from '../../utils/isWithinLast';
 import { Observable } from '../../utils/Observable';
 import type { OutboxUpload } from './operation';
 import type { Outbox } from './Outbox';
@@ -30,13 +30,12 @@ export class MediaUploader extends Observable {
   }
 
   async ensureUploaded({ mediaKey, source }: OutboxUpload): Promise<void> {
-    if (Date.now() - (this.uploadTimes.get(mediaKey) ?? 0) < UPLOAD_VALIDITY_MS) return;
+    if (isWithinLast(this.uploadTimes.get(mediaKey), UPLOAD_VALIDITY_MS)) return;
 
     const file = this.outbox.findUploadFile(mediaKey);
-    if (file === null) {
-      const message = `The local file of mediaKey ${mediaKey} does not exist`;
-      throw new ApiError({ code: 'MEDIA_NOT_FOUND', status: 422, message });
-    }
+    // An earlier attempt may have uploaded it. If not, the server refuses the write.
+    if (file === null) return;
+
     const onProgress = (progress: number): void => this.setProgress(mediaKey, progress);
     try {
       await uploadMedia(this.api, this.files, { file, mediaKey, source, onProgress });

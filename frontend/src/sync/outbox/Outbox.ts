@@ -78,9 +78,10 @@ export class Outbox extends Observable {
     return { uri: this.files.resolveUri(this.getUploadName(upload)), mimeType: upload.mimeType };
   }
 
-  /** Resolves when the operation and its media are on disk. */
+  /** Resolves when the operation and its media are on disk. An `id` that is queued adds nothing. */
   addOperation({ uploads, ...fields }: NewOperation): Promise<void> {
     return this.runSerially(async () => {
+      if (this.getTaskOperations(fields.taskId).some(({ id }) => id === fields.id)) return;
       for (const upload of uploads) {
         if (upload.sourceUri)
           await this.files.copyFile(upload.sourceUri, this.getUploadName(upload));

@@ -7,7 +7,7 @@ import type { TaskCache } from '../cache/TaskCache';
 import { applyToChecklist } from '../overlay/detailOverlay';
 import type { Author } from '../overlay/summaryOverlay';
 import { overlayTask } from '../overlay/taskOverlay';
-import type { NewUpload, OutboxOperation, TaskChange } from './operation';
+import type { NewOperation, NewUpload, OutboxOperation, TaskChange } from './operation';
 import type { Outbox } from './Outbox';
 
 /** The task as the member saw it when they made the change. */
@@ -35,10 +35,11 @@ export class TaskWriter {
     reference: TaskReference,
     change: TaskChange,
     uploads: NewUpload[] = [],
+    id = this.generateUuid(),
   ): Promise<void> {
     return this.runSerially(async () => {
       const task = await this.readTask(reference.id, author);
-      await this.addOperation(reference, task, change, uploads);
+      await this.addOperation(reference, task, { id, change, uploads });
     });
   }
 
@@ -52,7 +53,8 @@ export class TaskWriter {
     return this.runSerially(async () => {
       const task = await this.readTask(taskId, author);
       if (task === null) throw new Error(`Task ${taskId} is not in the cache`);
-      await this.addOperation(task, task, createChange(task), uploads);
+      const change = createChange(task);
+      await this.addOperation(task, task, { id: this.generateUuid(), change, uploads });
     });
   }
 
@@ -81,13 +83,12 @@ export class TaskWriter {
   private async addOperation(
     reference: TaskReference,
     task: Task | null,
-    change: TaskChange,
-    uploads: NewUpload[],
+    { id, change, uploads }: Pick<NewOperation, 'id' | 'change' | 'uploads'>,
   ): Promise<void> {
     const previousItems = task?.checklistItems ?? [];
     const items = applyToChecklist(previousItems, change);
     return this.outbox.addOperation({
-      id: this.generateUuid(),
+      id,
       taskId: reference.id,
       taskTitle: reference.title,
       baseVersion: reference.version,

@@ -1,5 +1,6 @@
 /** Moves unsent work to a new task of the author's own, when its task was deleted or reassigned. */
 import type { ChecklistItem, Task } from '../../api';
+import type { DeviceAdapters } from '../../device/DeviceAdapters';
 import { getItemDefinition } from '../../utils/checklistRules';
 import { createLocalTask } from '../overlay/localTask';
 import type { Author } from '../overlay/summaryOverlay';
@@ -51,19 +52,15 @@ function copyAnswer(item: ChecklistItem): TaskChange[] {
     : [{ type: 'answerItem', item: getItemDefinition(item), answer }];
 }
 
-function copyMessage(change: TaskChange, id: string): TaskChange[] {
-  if (change.type === 'raiseQuery') return [{ ...change, queryId: id }];
+function copyMessage(change: TaskChange): TaskChange[] {
+  if (change.type === 'raiseQuery') return [change];
   if (change.type !== 'comment') return [];
-  return [{ ...change, comment: { ...change.comment, id, parentId: null, mentionIds: [] } }];
+  return [{ ...change, comment: { ...change.comment, parentId: null, mentionIds: [] } }];
 }
 
-function createCopyChanges(
-  task: Task,
-  changes: TaskChange[],
-  generateUuid: () => string,
-): TaskChange[] {
-  const { title, description, dueAt, isPrivate, sopId, assetId } = task;
-  const items = task.checklistItems.map((item) => ({ ...item, id: generateUuid() }));
+/** Items, attachments, comments and queries keep their ids, which are unique only within a task. */
+function createCopyChanges(task: Task, changes: TaskChange[]): TaskChange[] {
+  const { title, description, dueAt, isPrivate, sopId, assetId, checklistItems: items } = task;
   const checklistItems = items.map(getItemDefinition);
   const submission = changes.findLast(({ type }) => type === 'submit' || type === 'reportNotDone');
   return [
@@ -74,9 +71,9 @@ function createCopyChanges(
     { type: 'start', sopVersion: task.sopVersion ?? undefined },
     ...items.flatMap(copyAnswer),
     ...task.attachments.map(({ id, stepId, createdBy, createdAt, ...media }): TaskChange => {
-      return { type: 'addAttachment', attachmentId: generateUuid(), media, stepId };
+      return { type: 'addAttachment', attachmentId: id, media, stepId };
     }),
-    ...changes.flatMap((change) => copyMessage(change, generateUuid())),
+    ...changes.flatMap(copyMessage),
     ...(submission ? [submission] : []),
   ];
 }
@@ -87,22 +84,42 @@ function getMediaKey(change: TaskChange): string | null | undefined {
   return change.type === 'raiseQuery' ? change.photoKey : null;
 }
 
-/** Resolves to the new task's id. The originals are discarded last, so a crash loses nothing. */
+/** Identifies `change` among the changes of one copy. */
+function getChangeKey(change: TaskChange): string {
+  if (change.type === 'answerItem') return change.item.id;
+  if (change.type === 'addAttachment') return change.attachmentId;
+  if (change.type === 'comment') return change.comment.id;
+  return change.type === 'raiseQuery' ? change.queryId : change.type;
+}
+
+/** A version 8 UUID from the SHA-256 digest of `name`. */
+async function deriveUuid(device: DeviceAdapters, name: string): Promise<string> {
+  const digest = await device.createDigest(name);
+  return digest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+}
+
+/**
+ * Resolves to the new task's id. The originals are discarded last, so a crash loses nothing. Every
+ * id derives from the first of them, so repeating an interrupted copy completes the same task.
+ */
 export async function copyToNewTask(
+  device: DeviceAdapters,
   writer: TaskWriter,
   author: Author,
   taskId: string,
 ): Promise<string> {
   const operations = writer.outbox.getTaskOperations(taskId);
+  const [first] = operations;
   const task = (await writer.readTask(taskId, author)) ?? reconstructTask(operations, author);
-  if (task === null) throw new Error(`Task ${taskId} has no operations to copy`);
+  if (!first || task === null) throw new Error(`Task ${taskId} has no operations to copy`);
 
-  const copy = { id: writer.generateUuid(), title: task.title, version: 0 };
+  const copy = { id: await deriveUuid(device, first.id), title: task.title, version: 0 };
   const changes = operations.map(({ change }) => change);
   const uploads = operations.flatMap((operation) => operation.uploads);
-  for (const change of createCopyChanges(task, changes, writer.generateUuid)) {
+  for (const change of createCopyChanges(task, changes)) {
+    const id = await deriveUuid(device, `${copy.id}/${getChangeKey(change)}`);
     const upload = uploads.find(({ mediaKey }) => mediaKey === getMediaKey(change));
-    await writer.enqueueChange(author, copy, change, upload && [{ ...upload, sourceUri: null }]);
+    await writer.enqueueChange(author, copy, change, upload && [{ ...upload, sourceUri: null }], id);
   }
   await writer.discardOperations(taskId, operations);
   return copy.id;

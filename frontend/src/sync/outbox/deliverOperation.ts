@@ -1,5 +1,5 @@
 /** Sends one operation, and removes it from the outbox once its result is in the persisted cache. */
-import { ApiError, isNotFoundError, isSessionError } from '../../services/ApiError';
+import { isNotFoundError, isRefusal } from '../../services/ApiError';
 import type { ApiClient } from '../../services/apiClient';
 import { sendTaskWrite, type TaskWriteResult } from '../../services/taskWriteService';
 import type { QueryPersistence } from '../cache/QueryPersistence';
@@ -20,15 +20,6 @@ interface DeliveryContext {
 }
 
 type Outcome = { result: TaskWriteResult } | { failure: OperationFailure };
-
-const RETRIED_CLIENT_STATUSES = [408, 429];
-
-/** A 4xx answer that a retry would only repeat. */
-function isRefusal(error: unknown): error is ApiError {
-  if (!(error instanceof ApiError) || isSessionError(error)) return false;
-  const { status } = error;
-  return status >= 400 && status < 500 && !RETRIED_CLIENT_STATUSES.includes(status);
-}
 
 function isRemoval({ change }: OutboxOperation): boolean {
   return ['delete', 'removeAttachment', 'unfollow'].includes(change.type);
@@ -70,6 +61,7 @@ export async function deliverOperation(
     showOverwriteToast(operation, result.overwrittenFields);
   }
   await storeWriteResult(taskCache, operation, result);
+  // The server has the result, so a cache write that fails on a full disk holds no later operation.
   await persistence.waitForWrites();
   await outbox.removeOperations(operation.taskId, [operation.id]);
 }

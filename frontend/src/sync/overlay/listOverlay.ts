@@ -1,7 +1,7 @@
 /** Brings a cached list of task summaries up to date with newer server data and the outbox. */
 import type { TaskSummary, WorkingSetTask } from '../../api';
 import type { WorkingSet } from '../cache/TaskCache';
-import type { TaskUpdates } from '../cache/taskUpdates';
+import { isDeletedAfter, type TaskUpdates } from '../cache/taskUpdates';
 import type { OperationsByTaskId } from '../outbox/Outbox';
 import type { Author } from './summaryOverlay';
 import { overlaySummary } from './taskOverlay';
@@ -19,9 +19,9 @@ export function overlayRows<Row extends TaskSummary>(
   { updates, operationsByTaskId, author }: ListOverlay,
 ): Row[] {
   return rows.flatMap((row) => {
-    const update = updates.entries[row.id];
-    if (update?.task === null && update.revision > listRevision) return [];
+    if (isDeletedAfter(updates, row.id, listRevision)) return [];
 
+    const update = updates.entries[row.id];
     const newest = update?.task && update.task.version > row.version ? update.task : row;
     const summary = overlaySummary(newest, operationsByTaskId.get(row.id) ?? [], author);
     if (summary === null) return [];

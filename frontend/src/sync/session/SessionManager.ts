@@ -16,7 +16,7 @@ import { createSerialQueue } from '../../utils/serialQueue';
 import type { AppDependencies } from '../appDependencies';
 import { openMemberRuntime, type MemberRuntime } from '../memberRuntime';
 import { SessionRevoker } from './SessionRevoker';
-import { deleteSession, loadSession, saveSession } from './sessionStorage';
+import { deleteSessionFiles, deleteSessionToken, loadSession, saveSession } from './sessionStorage';
 
 export class SessionManager {
   /** The client for the current token. */
@@ -101,6 +101,7 @@ export class SessionManager {
     const { device, store } = this.dependencies;
     const [session] = await Promise.all([loadSession(device), store.dispatch(restoreSettings())]);
     if (session === null) {
+      await deleteSessionFiles(device);
       store.dispatch(sessionEnded(null));
       return;
     }
@@ -138,10 +139,11 @@ export class SessionManager {
     reason: SignOutReason | null,
     directoryToErase: 'cache' | 'root',
   ): Promise<void> {
-    await deleteSession(this.dependencies.device);
+    await deleteSessionToken(this.dependencies.device);
     this.setToken(null);
     this.dependencies.store.dispatch(sessionEnded(reason));
     await this.closeMemberRuntime(directoryToErase);
+    await deleteSessionFiles(this.dependencies.device);
   }
 
   private async closeMemberRuntime(directoryToErase?: 'cache' | 'root'): Promise<void> {
@@ -166,8 +168,10 @@ export class SessionManager {
       this.runTransition(async () => {
         // A late answer to an earlier session must not end the current one.
         if (token === null || token !== this.token) return;
-        if (error.status === 401) await this.endSession('sessionExpired', 'cache');
-        else await this.endSession('memberRemoved', 'root');
+        if (error.status === 401) return this.endSession('sessionExpired', 'cache');
+        const hasUnsentWork = this.memberRuntime?.outbox.hasOperations();
+        const reason = hasUnsentWork ? 'memberRemovedWithUnsentWork' : 'memberRemoved';
+        await this.endSession(reason, 'root');
       }).catch(reportError);
     };
     return createApiClient({ apiUrl, token, connection, signal, onSessionError });

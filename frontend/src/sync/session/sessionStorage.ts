@@ -1,6 +1,7 @@
 /** Keeps the session on the phone: tokens in secure storage, the latest `/me` answer in a file. */
 import type { Me } from '../../api';
 import type { DeviceAdapters } from '../../device/DeviceAdapters';
+import { getMemberDirectories } from '../directories';
 import { readJsonFile } from '../jsonFiles';
 
 export const SESSION_TOKEN_KEY = 'session.token';
@@ -25,9 +26,20 @@ export async function saveSession(device: DeviceAdapters, token: string, me: Me)
   await device.secureStorage.setItem(SESSION_TOKEN_KEY, token);
 }
 
-export async function deleteSession(device: DeviceAdapters): Promise<void> {
-  await device.secureStorage.removeItem(SESSION_TOKEN_KEY);
-  await device.files.deleteDirectory(SESSION_DIRECTORY);
+export function deleteSessionToken(device: DeviceAdapters): Promise<void> {
+  return device.secureStorage.removeItem(SESSION_TOKEN_KEY);
+}
+
+/**
+ * Erases the cache of each member that a session file names, and then those files. Repeating it
+ * completes a sign-out that a crash interrupted.
+ */
+export async function deleteSessionFiles({ files }: DeviceAdapters): Promise<void> {
+  for (const fileName of await files.listFiles(SESSION_DIRECTORY)) {
+    const member = (await readJsonFile<Me>(files, fileName))?.member;
+    if (member) await files.deleteDirectory(getMemberDirectories(member.id).cache);
+  }
+  await files.deleteDirectory(SESSION_DIRECTORY);
 }
 
 /** Tokens of sessions that were signed out on this phone and that the server may still accept. */

@@ -3,6 +3,7 @@ import { defineRoute } from '../http/defineRoute.js';
 import { createPageSchema, idParamsSchema } from '../schemas/common.js';
 import {
   markAllReadQuerySchema,
+  markReadQuerySchema,
   notificationListQuerySchema,
   notificationSchema,
   pushTokenSchema,
@@ -11,8 +12,8 @@ import {
 import {
   countUnreadNotifications,
   listNotifications,
-  markAllNotificationsRead,
   markNotificationRead,
+  markNotificationsRead,
 } from '../services/notifications/notificationList.js';
 import { setPushToken } from '../services/notifications/pushTokens.js';
 
@@ -46,7 +47,7 @@ export const notificationRoutes = [
       summary: 'Mark every notification, or those of one task, as read',
       query: markAllReadQuerySchema,
     },
-    (context, { query }) => markAllNotificationsRead(context, query.taskId),
+    (context, { query }) => markNotificationsRead(context, query),
   ),
   defineRoute(
     {
@@ -55,8 +56,9 @@ export const notificationRoutes = [
       operationId: 'markNotificationRead',
       summary: 'Mark a notification as read',
       params: idParamsSchema,
+      query: markReadQuerySchema,
     },
-    (context, { params }) => markNotificationRead(context, params.id),
+    (context, { params, query }) => markNotificationRead(context, params.id, query),
   ),
   defineRoute(
     {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { formattedPhoneSchema, passwordSchema } from './auth.js';
 import { nameSchema } from './common.js';
 import { memberSchema } from './members.js';
+import { unreadCountsSchema } from './notifications.js';
 import { workspaceSchema } from './workspaces.js';
 
 const MIN_PASSWORD_LENGTH = 8;
@@ -27,6 +28,7 @@ export const meSchema = z
     account: accountSchema,
     member: memberSchema.nullable(),
     workspace: currentWorkspaceSchema.nullable(),
+    unreadCounts: unreadCountsSchema.nullable(),
   })
   .meta({ id: 'Me' });
 

@@ -1,7 +1,13 @@
 /** Schemas of a member's notifications and of a device's push token. */
 import { z } from 'zod';
 
-import { createTextSchema, idSchema, pageQuerySchema, timestampSchema } from './common.js';
+import {
+  createTextSchema,
+  idSchema,
+  pageQuerySchema,
+  timestampInputSchema,
+  timestampSchema,
+} from './common.js';
 
 export const MAX_UNREAD_COUNT = 100;
 
@@ -27,7 +33,14 @@ export const notificationListQuerySchema = pageQuerySchema.extend({
   type: notificationTypeSchema.optional(),
 });
 
-export const markAllReadQuerySchema = z.object({ taskId: idSchema.optional() });
+export const markReadQuerySchema = z.object({
+  createdUntil: timestampInputSchema.optional().meta({
+    description:
+      'Leaves notifications with a later createdAt unread, for a request that is sent late.',
+  }),
+});
+
+export const markAllReadQuerySchema = markReadQuerySchema.extend({ taskId: idSchema.optional() });
 
 export const unreadCountsSchema = z.record(notificationTypeSchema, z.int()).meta({
   id: 'UnreadCounts',
@@ -41,5 +54,7 @@ export const pushTokenSchema = z
 export type NotificationType = z.output<typeof notificationTypeSchema>;
 export type Notification = z.output<typeof notificationSchema>;
 export type NotificationListQuery = z.output<typeof notificationListQuerySchema>;
+export type MarkReadQuery = z.output<typeof markReadQuerySchema>;
+export type MarkAllReadQuery = z.output<typeof markAllReadQuerySchema>;
 export type UnreadCounts = z.output<typeof unreadCountsSchema>;
 export type PushToken = z.output<typeof pushTokenSchema>;

@@ -40,6 +40,32 @@ it('counts the unread notifications of each type', async () => {
   expect(counts.body).toMatchObject({ new_task: 1, update: 1, mention: 0 });
 });
 
+it('includes the unread counts in /me', async () => {
+  const { employee } = await createThreeNotifications();
+
+  const me = await employee.api.get('/me').expect(200);
+
+  expect(me.body.unreadCounts).toMatchObject({ new_task: 2, update: 1, mention: 0 });
+});
+
+it.each([':id/read', 'read-all'])(
+  'leaves an update after createdUntil unread on %s',
+  async (path) => {
+    const { manager, employee } = await createTestWorkspace(server);
+    const task = await createTestTask(manager, { followerIds: [employee.id] });
+    const [opened] = await listTestNotifications(employee);
+    server.clock.advanceTime(1000);
+    await manager.api.post(`/tasks/${task.id}/comments`).send({ body: 'Bay 2' }).expect(201);
+
+    await employee.api
+      .post(`/notifications/${path.replace(':id', String(opened?.id))}`)
+      .query({ createdUntil: opened?.createdAt })
+      .expect(204);
+
+    expect(await listTestNotifications(employee)).toMatchObject([{ id: opened?.id, read: false }]);
+  },
+);
+
 it("never marks another member's notification", async () => {
   const { employee, colleague } = await createThreeNotifications();
   const [notification] = await listTestNotifications(colleague);

@@ -1,58 +1,85 @@
-/** The member's notifications and their unread counts. */
+/** The member's notifications and their unread counts. Marking them as read works offline. */
 import {
   useInfiniteQuery,
-  useMutation,
   useQuery,
   useQueryClient,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
 } from '@tanstack/react-query';
+import { addMinutes } from 'date-fns/addMinutes';
+import { useSyncExternalStore } from 'react';
 
 import type { Notification, NotificationType, UnreadCounts } from '../api';
+import { useSessionManager } from '../context/SessionContext';
 import {
   countUnreadNotifications,
   listNotifications,
-  markAllNotificationsRead,
-  markNotificationRead,
+  type ReadMark,
 } from '../services/notificationService';
 import { CURSOR_PAGINATION, flattenPages } from '../services/pagination';
-import { NOTIFICATIONS_KEY } from '../sync/cache/queryKeys';
+import { NOTIFICATIONS_KEY, UNREAD_COUNTS_KEY } from '../sync/cache/queryKeys';
+import { applyReadMarks } from '../sync/ReadMarkQueue';
 import { useApi } from './useApi';
+import { useMemberRuntime } from './useMemberRuntime';
 
-/** One notification, those of one task, or with neither field all of them. */
-interface NotificationSelection {
-  id?: string;
-  taskId?: string;
+interface ReadActions {
+  markRead: (notification: Notification) => void;
+  markAllRead: (newestNotification: Notification) => void;
+  markTaskRead: (taskId: string) => void;
 }
+
+/** A push carries no server time, so its mark allows for a phone clock that is slow. */
+const CLOCK_TOLERANCE_MINUTES = 5;
 
 export function useNotifications(
   type: NotificationType | undefined,
 ): UseInfiniteQueryResult<Notification[]> {
   const api = useApi();
+  const { readMarks } = useMemberRuntime();
+  const marks = useSyncExternalStore(readMarks.subscribe, readMarks.getMarks);
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
     queryKey: [...NOTIFICATIONS_KEY, 'list', type ?? 'all'],
     queryFn: ({ pageParam }) => listNotifications(api, { type, cursor: pageParam }),
-    select: flattenPages,
+    select: (data) => flattenPages(data).map((notification) => applyReadMarks(notification, marks)),
   });
 }
 
 export function useUnreadCounts(): Partial<UnreadCounts> & { total: number } {
   const api = useApi();
-  const { data: counts } = useQuery({
-    queryKey: [...NOTIFICATIONS_KEY, 'unreadCounts'],
+  const { data: counts } = useQuery<Partial<UnreadCounts>>({
+    queryKey: UNREAD_COUNTS_KEY,
     queryFn: () => countUnreadNotifications(api),
+    // Socket events and `refreshMe` keep it current.
+    staleTime: Infinity,
   });
   const total = counts ? Object.values(counts).reduce((sum, count) => sum + count, 0) : 0;
   return { ...counts, total };
 }
 
-export function useMarkNotificationsRead(): UseMutationResult<void, Error, NotificationSelection> {
-  const api = useApi();
+export function useReadActions(): ReadActions {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: ({ id, taskId }) =>
-      id ? markNotificationRead(api, id) : markAllNotificationsRead(api, { taskId }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY }),
-  });
+  const { readMarks } = useMemberRuntime();
+  const { reportError } = useSessionManager().dependencies;
+
+  function addMark(mark: ReadMark): void {
+    readMarks.addMark(mark).catch(reportError);
+  }
+
+  return {
+    markRead: ({ id, type, createdAt }) => {
+      queryClient.setQueryData<Partial<UnreadCounts>>(UNREAD_COUNTS_KEY, (counts) => ({
+        ...counts,
+        [type]: Math.max((counts?.[type] ?? 0) - 1, 0),
+      }));
+      addMark({ id, createdUntil: createdAt });
+    },
+    markAllRead: ({ createdAt }) => {
+      queryClient.setQueryData(UNREAD_COUNTS_KEY, {});
+      addMark({ createdUntil: createdAt });
+    },
+    markTaskRead: (taskId) => {
+      const createdUntil = addMinutes(Date.now(), CLOCK_TOLERANCE_MINUTES).toISOString();
+      addMark({ taskId, createdUntil });
+    },
+  };
 }

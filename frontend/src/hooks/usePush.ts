@@ -8,7 +8,8 @@ import type { PushTap } from '../device/push';
 import { setPushToken } from '../services/notificationService';
 import { useApi } from './useApi';
 import { useAppNavigation } from './useAppNavigation';
-import { useMarkNotificationsRead } from './useNotifications';
+import { useMemberRuntime } from './useMemberRuntime';
+import { useReadActions } from './useNotifications';
 
 interface PushPermission {
   status: PermissionStatus | undefined;
@@ -16,6 +17,8 @@ interface PushPermission {
 }
 
 const PERMISSION_KEY = ['pushPermission'];
+/** In the member's cache, which ends with the session, as the registration does. */
+const REGISTERED_TOKEN_KEY = 'registeredPushToken';
 
 export function usePushPermission(): PushPermission {
   const { push } = useDevice();
@@ -36,11 +39,15 @@ export function usePushPermission(): PushPermission {
 function usePushRegistration(): void {
   const api = useApi();
   const { push } = useDevice();
+  const { storage } = useMemberRuntime();
   useQuery({
     queryKey: ['pushRegistration'],
     queryFn: async () => {
       const deviceToken = await push.getDeviceToken();
-      if (deviceToken) await setPushToken(api, deviceToken);
+      if (deviceToken && deviceToken.token !== (await storage.getItem(REGISTERED_TOKEN_KEY))) {
+        await setPushToken(api, deviceToken);
+        await storage.setItem(REGISTERED_TOKEN_KEY, deviceToken.token);
+      }
       return deviceToken;
     },
     enabled: usePushPermission().status === 'granted',
@@ -52,13 +59,13 @@ function usePushRegistration(): void {
 export function usePushNotifications(): void {
   const { push } = useDevice();
   const navigation = useAppNavigation();
-  const markRead = useMarkNotificationsRead();
+  const { markTaskRead } = useReadActions();
   usePushRegistration();
 
   const handleTap = useEffectEvent(({ taskId }: PushTap) => {
     if (taskId) {
       navigation.navigate('TaskDetail', { taskId });
-      markRead.mutate({ taskId });
+      markTaskRead(taskId);
     } else {
       navigation.navigate(
         'Main',

@@ -18,7 +18,8 @@ type SessionActions = Pick<SessionManager, 'completeSignIn' | 'refreshSession' |
 const SIGN_OUT_NOTICES: Record<SignOutReason, string> = {
   sessionExpired: 'You were signed out. Sign in again to continue.',
   memberRemoved: 'No access to this workspace',
-  memberRemovedWithUnsentWork: 'No access to this workspace. Work that had not been sent was deleted from this phone.',
+  memberRemovedWithUnsentWork:
+    'No access to this workspace. Work that had not been sent was deleted from this phone.',
 };
 
 export function useSessionStatus(): SessionStatus {

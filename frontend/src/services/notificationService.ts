@@ -3,6 +3,14 @@ import type { Notification, NotificationType, PushTokenInput, UnreadCounts } fro
 import type { ApiClient } from './apiClient';
 import type { Page, PageQuery } from './pagination';
 
+/** Selects one notification, those of one task, or with neither field all of them. */
+export interface ReadMark {
+  id?: string;
+  taskId?: string;
+  /** Later notifications stay unread, however late the mark is sent. */
+  createdUntil: string;
+}
+
 export async function listNotifications(
   api: ApiClient,
   params: PageQuery & { type?: NotificationType },
@@ -14,15 +22,12 @@ export async function countUnreadNotifications(api: ApiClient): Promise<UnreadCo
   return (await api.get<UnreadCounts>('/notifications/unread-counts')).data;
 }
 
-export async function markNotificationRead(api: ApiClient, id: string): Promise<void> {
-  await api.post(`/notifications/${id}/read`);
-}
-
-export async function markAllNotificationsRead(
+export async function markNotificationsRead(
   api: ApiClient,
-  params: { taskId?: string },
+  { id, ...params }: ReadMark,
 ): Promise<void> {
-  await api.post('/notifications/read-all', undefined, { params });
+  const url = id ? `/notifications/${id}/read` : '/notifications/read-all';
+  await api.post(url, undefined, { params });
 }
 
 export async function setPushToken(api: ApiClient, input: PushTokenInput): Promise<void> {

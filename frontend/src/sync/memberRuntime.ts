@@ -6,10 +6,11 @@ import type { AppDependencies } from './appDependencies';
 import { createFileStorage, type FileStorage } from './cache/fileStorage';
 import { MediaCache } from './cache/MediaCache';
 import { prefetchTasks } from './cache/prefetchTasks';
-import { TASK_DERIVED_KEY } from './cache/queryKeys';
+import { TASK_DERIVED_KEY, UNREAD_COUNTS_KEY } from './cache/queryKeys';
 import { QueryPersistence } from './cache/QueryPersistence';
 import { ReferencePrefetcher } from './cache/ReferencePrefetcher';
 import { isRefetchDue, isRefetchDueAtStartup } from './cache/refetchRules';
+import { refreshMe } from './cache/refreshMe';
 import { createTakeableTasksQuery } from './cache/takeableTasks';
 import { TaskCache } from './cache/TaskCache';
 import { getMemberDirectories, type MemberDirectories } from './directories';
@@ -19,6 +20,7 @@ import { MediaUploader } from './outbox/MediaUploader';
 import { Outbox } from './outbox/Outbox';
 import { OutboxSender } from './outbox/OutboxSender';
 import { TaskWriter } from './outbox/TaskWriter';
+import { ReadMarkQueue } from './ReadMarkQueue';
 import { handleRealtimeEvents } from './realtimeEvents';
 import { Synchronizer } from './Synchronizer';
 
@@ -36,6 +38,7 @@ interface MemberStores {
   taskCache: TaskCache;
   mediaCache: MediaCache;
   drafts: DraftStore;
+  readMarks: ReadMarkQueue;
   outbox: Outbox;
   uploader: MediaUploader;
   writer: TaskWriter;
@@ -61,13 +64,15 @@ async function openStores(context: SessionContext): Promise<MemberStores> {
   const directories = getMemberDirectories(memberId);
   const outbox = new Outbox(device.files, directories);
   const drafts = new DraftStore(device.files, directories.drafts);
-  await Promise.all([outbox.loadOperations(), drafts.loadDrafts()]);
+  const readMarks = new ReadMarkQueue(api, queryClient, device.files, directories.root);
+  await Promise.all([outbox.loadOperations(), drafts.loadDrafts(), readMarks.loadMarks()]);
 
   queryClient.clear();
   const storage = createFileStorage(device, directories.queries);
   const persistence = new QueryPersistence(queryClient, storage, reportError);
   const taskCache = new TaskCache(api, queryClient, persistence, outbox);
   await taskCache.restoreLists();
+  await persistence.restoreQuery(UNREAD_COUNTS_KEY);
 
   return {
     directories,
@@ -75,6 +80,7 @@ async function openStores(context: SessionContext): Promise<MemberStores> {
     persistence,
     taskCache,
     drafts,
+    readMarks,
     outbox,
     mediaCache: new MediaCache(device.files, directories.downloads, context),
     uploader: new MediaUploader(api, device.files, outbox),
@@ -87,13 +93,14 @@ async function refetchAll(
   prefetcher: ReferencePrefetcher,
   isStartup: boolean,
 ): Promise<void> {
-  const { api, queryClient, refreshSession, taskCache } = context;
+  const { api, queryClient, readMarks, reportError, taskCache } = context;
+  readMarks.sendMarks().catch(reportError);
   void queryClient.invalidateQueries({
     predicate: isStartup ? isRefetchDueAtStartup : isRefetchDue,
   });
   // Started now, so that a prefetcher shares the request of a query that is being refetched.
   prefetcher.startPrefetchers();
-  const [workingSet] = await Promise.all([taskCache.refreshWorkingSet(), refreshSession()]);
+  const [workingSet] = await Promise.all([taskCache.refreshWorkingSet(), refreshMe(context)]);
   const takeableTasks = await queryClient.query(createTakeableTasksQuery(api));
   await prefetchTasks(context, [...indexById([...takeableTasks, ...workingSet.items]).values()]);
   await context.persistence.deleteExpiredQueries();

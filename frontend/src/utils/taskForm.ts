@@ -14,7 +14,7 @@ import { copyItemDefinition } from './checklistRules';
 import { createOptionalTextSchema, MAX_NAME_LENGTH } from './validation';
 
 const MIN_TITLE_LENGTH = 3;
-const MAX_FOLLOWER_COUNT = 200;
+export const MAX_FOLLOWER_COUNT = 200;
 const MAX_ASSET_COUNT = 200;
 
 export const TASK_FORM_SCHEMA = v.pipe(

@@ -4,7 +4,14 @@ import Toast from 'react-native-toast-message';
 import { copyToNewTask } from '../../src/sync/outbox/copyToNewTask';
 import { fetchTask } from '../support/assignedTasks';
 import { startHeadlessApp, type HeadlessApp } from '../support/HeadlessApp';
-import { enterNumber, listFailureCodes, setUpAssignedTask, submitWithNumber, takeItemPhoto, waitUntilSent } from '../support/syncScenario';
+import {
+  enterNumber,
+  listFailureCodes,
+  setUpAssignedTask,
+  submitWithNumber,
+  takeItemPhoto,
+  waitUntilSent,
+} from '../support/syncScenario';
 
 async function setUpWorkOnDeletedTask() {
   const scenario = await setUpAssignedTask();
@@ -131,18 +138,21 @@ test('copies unsent answers when the cache no longer has their task', async () =
 test.each([
   ['has been sent', true],
   ['is still queued', false],
-])('creates one task when a copy is repeated, and the interrupted one %s', async (_name, isSent) => {
-  const { app, employee, task } = await setUpWorkOnDeletedTask();
-  app.setOnline(false);
-  jest.spyOn(app.device.files, 'deleteFile').mockRejectedValueOnce(new Error('Interrupted'));
-  await expect(copyWork(app, task.id)).rejects.toThrow('Interrupted');
-  await app.restart();
-  if (isSent) await app.reconnect();
+])(
+  'creates one task when a copy is repeated, and the interrupted one %s',
+  async (_name, isSent) => {
+    const { app, employee, task } = await setUpWorkOnDeletedTask();
+    app.setOnline(false);
+    jest.spyOn(app.device.files, 'deleteFile').mockRejectedValueOnce(new Error('Interrupted'));
+    await expect(copyWork(app, task.id)).rejects.toThrow('Interrupted');
+    await app.restart();
+    if (isSent) await app.reconnect();
 
-  const copyId = await copyWork(app, task.id);
-  await app.reconnect();
+    const copyId = await copyWork(app, task.id);
+    await app.reconnect();
 
-  expect(app.listOperations()).toEqual([]);
-  const { data } = await employee.api.get('/tasks?scope=assigned');
-  expect(data.items).toMatchObject([{ id: copyId, status: 'submitted', filledItemCount: 3 }]);
-});
+    expect(app.listOperations()).toEqual([]);
+    const { data } = await employee.api.get('/tasks?scope=assigned');
+    expect(data.items).toMatchObject([{ id: copyId, status: 'submitted', filledItemCount: 3 }]);
+  },
+);

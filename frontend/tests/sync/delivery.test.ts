@@ -80,19 +80,26 @@ test('submits once with its number after the server hangs and the app is killed'
   expect((await fetchTask(employee, task.id)).checklistItems[1]!.numberValue).toBe(42);
 });
 
-test.each([3, 365, -365])('opens offline with its tasks and submission after the clock moves %d days', async (dayCount) => {
-  const { app, task } = await setUpAssignedTask();
-  app.setOnline(false);
-  await submitWithNumber(app, task, 42);
+test.each([3, 365, -365])(
+  'opens offline with its tasks and submission after the clock moves %d days',
+  async (dayCount) => {
+    const { app, task } = await setUpAssignedTask();
+    app.setOnline(false);
+    await submitWithNumber(app, task, 42);
 
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + dayCount * millisecondsInDay);
-  await app.restart();
-  const reopenedTask = await app.readTask(task.id);
-  clock.mockRestore();
+    const clock = jest
+      .spyOn(Date, 'now')
+      .mockReturnValue(Date.now() + dayCount * millisecondsInDay);
+    await app.restart();
+    const reopenedTask = await app.readTask(task.id);
+    clock.mockRestore();
 
-  expect(app.listTasks()).toMatchObject([{ id: task.id, status: 'submitted', filledItemCount: 1 }]);
-  expect(reopenedTask.checklistItems[1]!.numberValue).toBe(42);
-});
+    expect(app.listTasks()).toMatchObject([
+      { id: task.id, status: 'submitted', filledItemCount: 1 },
+    ]);
+    expect(reopenedTask.checklistItems[1]!.numberValue).toBe(42);
+  },
+);
 
 test('keeps 3 MB of tasks and a queued submission on storage that refuses values over 2 MB', async () => {
   const { app, employee, manager, task } = await setUpAssignedTask();

@@ -74,7 +74,9 @@ test('erases the cache at the next start when the app is killed during sign-out'
   const { app } = await setUpAssignedTask({ title: 'Private check' });
   app.session.dependencies.device.files.deleteDirectory = () => new Promise(() => {});
   void app.session.signOut();
-  await waitUntil(async () => expect(await app.device.secureStorage.getItem(SESSION_TOKEN_KEY)).toBeNull());
+  await waitUntil(async () =>
+    expect(await app.device.secureStorage.getItem(SESSION_TOKEN_KEY)).toBeNull(),
+  );
 
   await app.restart();
 

@@ -4,6 +4,7 @@ import type { Me } from '../../schemas/account.js';
 import type { AccountContext, MemberContext } from '../context.js';
 import { getMember } from '../members/directory.js';
 import { renameMember } from '../members/renameMember.js';
+import { countUnreadNotifications } from '../notifications/notificationList.js';
 import { getWorkspace } from '../workspaces/workspaces.js';
 import { getAccount } from './accounts.js';
 
@@ -19,6 +20,7 @@ export async function getMe(context: AccountContext): Promise<Me> {
       ...workspace,
       formattedContactPhone: formatPhone(workspace.contactPhone),
     },
+    unreadCounts: caller && (await countUnreadNotifications({ ...context, caller })),
   };
 }
 

@@ -6,6 +6,8 @@ import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
 import { createNotFoundError } from '../../errors.js';
 import {
   MAX_UNREAD_COUNT,
+  type MarkAllReadQuery,
+  type MarkReadQuery,
   type Notification,
   type NotificationListQuery,
   type UnreadCounts,
@@ -50,29 +52,30 @@ export async function countUnreadNotifications({
   return counts;
 }
 
-// A notification that has been read needs no push.
-const READ_VALUES = { read: true, pushDueAt: null };
-
-export async function markNotificationRead(
+export async function markNotificationsRead(
   { db, caller }: MemberContext,
-  id: string,
+  { id, taskId, createdUntil }: MarkAllReadQuery & { id?: string },
 ): Promise<void> {
-  await db
+  let query = db
     .updateTable('notifications')
-    .set(READ_VALUES)
-    .where((eb) => eb.and({ workspaceId: caller.workspaceId, memberId: caller.id, id }))
-    .returning('id')
-    .executeTakeFirstOrThrow(() => createNotFoundError('notification', id));
+    // A notification that has been read needs no push.
+    .set({ read: true, pushDueAt: null })
+    .where((eb) => eb.and({ workspaceId: caller.workspaceId, memberId: caller.id, id, taskId }))
+    .where(sql<boolean>`not read`);
+  if (createdUntil) query = query.where('createdAt', '<=', createdUntil);
+  await query.execute();
 }
 
-export async function markAllNotificationsRead(
-  { db, caller }: MemberContext,
-  taskId?: string,
+export async function markNotificationRead(
+  context: MemberContext,
+  id: string,
+  query: MarkReadQuery,
 ): Promise<void> {
+  const { db, caller } = context;
   await db
-    .updateTable('notifications')
-    .set(READ_VALUES)
-    .where((eb) => eb.and({ workspaceId: caller.workspaceId, memberId: caller.id, taskId }))
-    .where(sql<boolean>`not read`)
-    .execute();
+    .selectFrom('notifications')
+    .select('id')
+    .where((eb) => eb.and({ workspaceId: caller.workspaceId, memberId: caller.id, id }))
+    .executeTakeFirstOrThrow(() => createNotFoundError('notification', id));
+  await markNotificationsRead(context, { ...query, id });
 }

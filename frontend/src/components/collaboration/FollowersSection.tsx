@@ -7,6 +7,8 @@ import { useDevice } from '../../context/DeviceContext';
 import { useMemberLookup } from '../../hooks/useMembers';
 import { useCurrentMember } from '../../hooks/useSession';
 import { useTaskActions } from '../../hooks/useTaskActions';
+import { MAX_FOLLOWER_COUNT } from '../../utils/taskForm';
+import { showToast } from '../../utils/toast';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Row from '../common/Row';
@@ -33,6 +35,16 @@ export default function FollowersSection({ task }: FollowersSectionProps): React
     member.id === task.assigneeId || (member.id === task.creatorId && !task.kpiId);
   if (isAlwaysNotified && followerIds.length === 0) return null;
 
+  function handleFollowPress(): void {
+    if (followerIds.length < MAX_FOLLOWER_COUNT) void followTask(task);
+    else
+      showToast(
+        'error',
+        'Could not follow',
+        `A task can have up to ${MAX_FOLLOWER_COUNT} followers.`,
+      );
+  }
+
   async function confirmUnfollow(): Promise<void> {
     const losesAccess = task.isPrivate && !permissions.canEdit && !permissions.canPerform;
     if (!losesAccess || (await dialogs.confirm(LOSE_ACCESS_DIALOG))) await unfollowTask(task);
@@ -40,7 +52,7 @@ export default function FollowersSection({ task }: FollowersSectionProps): React
 
   const followAction = isAlwaysNotified
     ? undefined
-    : { label: 'Follow', onPress: (): void => void followTask(task) };
+    : { label: 'Follow', onPress: handleFollowPress };
   const unfollowAction = { label: 'Unfollow', onPress: (): void => void confirmUnfollow() };
   return (
     <Section

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import type { Notification, NotificationType } from '../../api';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useMarkNotificationsRead, useNotifications } from '../../hooks/useNotifications';
+import { useNotifications, useReadActions } from '../../hooks/useNotifications';
 import { useSynchronize } from '../../hooks/useSynchronize';
 import EmptyState from '../common/EmptyState';
 import List from '../common/List';
@@ -21,11 +21,12 @@ export default function NotificationList({ type }: NotificationListProps): React
   const navigation = useAppNavigation();
   const now = useCurrentTime();
   const notificationsQuery = useNotifications(type);
-  const markRead = useMarkNotificationsRead();
+  const { markRead } = useReadActions();
   const synchronize = useSynchronize();
 
-  function openNotification({ id, read, taskId, sopId }: Notification): void {
-    if (!read) markRead.mutate({ id });
+  function openNotification(notification: Notification): void {
+    const { read, taskId, sopId } = notification;
+    if (!read) markRead(notification);
     if (taskId) navigation.navigate('TaskDetail', { taskId });
     else if (sopId) navigation.navigate('SopViewer', { sopId });
   }

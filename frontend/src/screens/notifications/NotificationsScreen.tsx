@@ -17,24 +17,22 @@ import NotificationList from '../../components/notifications/NotificationList';
 import { NOTIFICATION_TYPES } from '../../components/notifications/notificationTypes';
 import PushPermissionBanner from '../../components/notifications/PushPermissionBanner';
 import { useTheme } from '../../context/WorkspaceThemeContext';
-import { useMarkNotificationsRead, useUnreadCounts } from '../../hooks/useNotifications';
-import { getErrorMessage } from '../../services/errorMessages';
+import { useNotifications, useReadActions, useUnreadCounts } from '../../hooks/useNotifications';
 import { MIN_TARGET_SIZE, SPACING } from '../../styles/tokens';
 import { formatBadgeCount } from '../../utils/formatters';
-import { showToast } from '../../utils/toast';
 
 const FILTER_TYPES = [undefined, ...(Object.keys(NOTIFICATION_TYPES) as NotificationType[])];
 
-function MarkAllReadButton(): ReactElement {
+function MarkAllReadButton(): ReactElement | null {
   const { header } = useTheme();
-  const markRead = useMarkNotificationsRead();
-  const onError = (error: Error): void =>
-    showToast('error', 'Could not mark as read', getErrorMessage(error));
+  const { markAllRead } = useReadActions();
+  const newestNotification = useNotifications(undefined).data?.[0];
+  if (!newestNotification) return null;
+
   return (
     <PressableScale
       accessibilityLabel="Mark all read"
-      disabled={markRead.isPending}
-      onPress={() => markRead.mutate({}, { onError })}
+      onPress={() => markAllRead(newestNotification)}
       style={styles.markAllButton}
     >
       <AppText weight="600" color={header.foreground} maxFontSizeMultiplier={1.2}>

@@ -16,7 +16,13 @@ import {
   WORKING_SET_KEY,
 } from './queryKeys';
 import type { QueryPersistence } from './QueryPersistence';
-import { addTaskUpdate, isDeletedAfter, NO_TASK_UPDATES, pruneTaskUpdates, type TaskUpdates } from './taskUpdates';
+import {
+  addTaskUpdate,
+  isDeletedAfter,
+  NO_TASK_UPDATES,
+  pruneTaskUpdates,
+  type TaskUpdates,
+} from './taskUpdates';
 
 export interface WorkingSet {
   /** `TaskUpdates.revision` when the first page was requested. */

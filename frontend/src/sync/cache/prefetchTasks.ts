@@ -70,7 +70,8 @@ export async function prefetchTasks(
   for (const task of selectTasks(summaries, memberId, now)) {
     const entry = storedIndex[task.id];
     // An unchanged task is downloaded again well before its file expires.
-    const isCurrent = entry?.version === task.version && isWithinLast(entry.savedAt, CACHE_MAX_AGE_MS / 4);
+    const isCurrent =
+      entry?.version === task.version && isWithinLast(entry.savedAt, CACHE_MAX_AGE_MS / 4);
     if (isCurrent) index[task.id] = entry;
     else staleTasks.push(task);
   }

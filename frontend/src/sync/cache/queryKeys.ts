@@ -12,6 +12,7 @@ export const SOP_KEY = ['sops'] as const;
 
 /** Prefix of the queries that a `notification:new` event refetches. */
 export const NOTIFICATIONS_KEY = ['notifications'] as const;
+export const UNREAD_COUNTS_KEY = [...NOTIFICATIONS_KEY, 'unreadCounts'] as const;
 
 /**
  * Prefix of the queries that the server calculates from tasks. They are refetched after this

@@ -1,5 +1,5 @@
 /** Decides which queries a synchronization refetches. */
-import type { Query } from '@tanstack/react-query';
+import { partialMatchKey, type Query } from '@tanstack/react-query';
 
 import { MAX_PAGE_SIZE } from '../../services/pagination';
 import { isWithinLast } from '../../utils/isWithinLast';
@@ -8,6 +8,7 @@ import {
   TASK_COMMENTS_KEY,
   TASK_DERIVED_KEY,
   TASK_DETAIL_KEY,
+  UNREAD_COUNTS_KEY,
   WORKING_SET_KEY,
 } from './queryKeys';
 import { PREFETCH_INTERVAL_MS } from './ReferencePrefetcher';
@@ -18,11 +19,13 @@ const SOCKET_UPDATED_KEYS = [
   TASK_DERIVED_KEY,
   NOTIFICATIONS_KEY,
 ];
+/** A synchronization stores these itself. */
+const SYNCHRONIZED_KEYS = [WORKING_SET_KEY, UNREAD_COUNTS_KEY];
 const STARTUP_MAX_AGE_MS = 10_000;
 
-/** The working set has its own request. A list that takes many requests is refetched less often. */
+/** A list that takes many requests is refetched less often. */
 export function isRefetchDue({ queryKey, state }: Query): boolean {
-  if (queryKey[0] === WORKING_SET_KEY[0]) return false;
+  if (SYNCHRONIZED_KEYS.some((key) => partialMatchKey(queryKey, key))) return false;
   const isMultiPageList = Array.isArray(state.data) && state.data.length > MAX_PAGE_SIZE;
   return !isMultiPageList || !isWithinLast(state.dataUpdatedAt, PREFETCH_INTERVAL_MS);
 }

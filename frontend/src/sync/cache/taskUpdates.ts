@@ -46,7 +46,8 @@ export function isDeletedAfter(updates: TaskUpdates, taskId: string, revision: n
 /** An update that the list includes is kept for a day, for lists that are refetched less often. */
 export function pruneTaskUpdates(updates: TaskUpdates, listRevision: number): TaskUpdates {
   const entries = Object.entries(updates.entries).filter(
-    ([, update]) => update.revision > listRevision || isWithinLast(update.savedAt, millisecondsInDay),
+    ([, update]) =>
+      update.revision > listRevision || isWithinLast(update.savedAt, millisecondsInDay),
   );
   return { ...updates, entries: Object.fromEntries(entries) };
 }

@@ -81,7 +81,7 @@ export class Outbox extends Observable {
   /** Resolves when the operation and its media are on disk. An `id` that is queued adds nothing. */
   addOperation({ uploads, ...fields }: NewOperation): Promise<void> {
     return this.runSerially(async () => {
-      if (this.getTaskOperations(fields.taskId).some(({ id }) => id === fields.id)) return;
+      if (this.files.hasFile(this.getFileName(fields))) return;
       for (const upload of uploads) {
         if (upload.sourceUri)
           await this.files.copyFile(upload.sourceUri, this.getUploadName(upload));
@@ -172,7 +172,7 @@ export class Outbox extends Observable {
     return this.files.writeText(this.getFileName(operation), JSON.stringify(operation));
   }
 
-  private getFileName(operation: OutboxOperation): string {
+  private getFileName(operation: Pick<OutboxOperation, 'id'>): string {
     return `${this.directories.outbox}/${operation.id}.json`;
   }
 

@@ -119,7 +119,13 @@ export async function copyToNewTask(
   for (const change of createCopyChanges(task, changes)) {
     const id = await deriveUuid(device, `${copy.id}/${getChangeKey(change)}`);
     const upload = uploads.find(({ mediaKey }) => mediaKey === getMediaKey(change));
-    await writer.enqueueChange(author, copy, change, upload && [{ ...upload, sourceUri: null }], id);
+    await writer.enqueueChange(
+      author,
+      copy,
+      change,
+      upload && [{ ...upload, sourceUri: null }],
+      id,
+    );
   }
   await writer.discardOperations(taskId, operations);
   return copy.id;

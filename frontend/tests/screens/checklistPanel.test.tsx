@@ -10,6 +10,7 @@ import {
   PRESSURE_ITEM,
   TOO_LONG_TEXT,
 } from '../support/openAssignedTask';
+import { restartApp } from '../support/renderApp';
 
 function getSubmitButton() {
   return screen.getByRole('button', { name: 'Submit' });
@@ -151,6 +152,21 @@ describe('photos', () => {
 
     expect(await screen.findByText('Photo too large')).toBeOnTheScreen();
     expect((await fetchSyncedTask()).filledItemCount).toBe(0);
+  });
+
+  it('recovers the photo of an item when the app restarts behind the camera', async () => {
+    const { app, fetchSyncedTask } = await openAssignedTask({ checklistItems });
+    const { photos } = app.device;
+    photos.pickPhotos.mockReturnValueOnce(new Promise(jest.fn()));
+    photos.recoverCameraPhoto.mockResolvedValueOnce(photos.createPhoto('camera'));
+    await pressButton('Take photo: Forks');
+
+    await restartApp(app);
+    await pressControl('tab', /This week/);
+    await pressButton(/Forklift check/);
+    await screen.findByRole('button', { name: /View photo.*Forks/ });
+
+    expect((await fetchSyncedTask()).filledItemCount).toBe(1);
   });
 
   it('disables Submit from a refused upload until its retry succeeds', async () => {

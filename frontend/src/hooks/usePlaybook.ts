@@ -38,12 +38,15 @@ function createPageListQuery(api: ApiClient): QueryDefinition<PlaybookPageSummar
   };
 }
 
-/** The list only. A page is stored when it is first viewed. */
-export function prefetchPlaybookPages({
+/** The list only, unless it is stored. Viewing a page stores that page and refetches the list. */
+export async function prefetchPlaybookPages({
   api,
   queryClient,
-}: PrefetchContext): Promise<PlaybookPageSummary[]> {
-  return queryClient.query(createPageListQuery(api));
+  persistence,
+}: PrefetchContext): Promise<void> {
+  const query = createPageListQuery(api);
+  await persistence.restoreQuery(query.queryKey);
+  if (queryClient.getQueryData(query.queryKey) === undefined) await queryClient.query(query);
 }
 
 export function usePlaybookPages(): UseQueryResult<PlaybookPageSummary[]> {
@@ -52,6 +55,8 @@ export function usePlaybookPages(): UseQueryResult<PlaybookPageSummary[]> {
 
 export function usePlaybookPage(pageId: string): UseQueryResult<PlaybookPage> {
   const api = useApi();
+  // Keeps a page that was opened from a search in the list, so that it can be found offline.
+  useQuery({ ...createPageListQuery(api), notifyOnChangeProps: [] });
   return useQuery({ queryKey: [...PAGE_KEY, pageId], queryFn: () => getPlaybookPage(api, pageId) });
 }
 

@@ -89,11 +89,8 @@ async function prefetchSops(
 
 /** Runs when the set of SOP versions changes, as with a new task, and on every synchronization. */
 export function useSopPrefetch(): void {
-  const context = {
-    api: useApi(),
-    queryClient: useQueryClient(),
-    mediaCache: useMemberRuntime().mediaCache,
-  };
+  const { mediaCache, persistence } = useMemberRuntime();
+  const context = { api: useApi(), queryClient: useQueryClient(), mediaCache, persistence };
   const { data: myRole } = useMyRole();
   const { data: tasks } = useWorkingSet();
   const { data: sops } = useSops();

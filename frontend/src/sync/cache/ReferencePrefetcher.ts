@@ -5,11 +5,13 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { ApiClient } from '../../services/apiClient';
 import { isWithinLast } from '../../utils/isWithinLast';
 import type { MediaCache } from './MediaCache';
+import type { QueryPersistence } from './QueryPersistence';
 
 export interface PrefetchContext {
   api: ApiClient;
   queryClient: QueryClient;
   mediaCache: MediaCache;
+  persistence: QueryPersistence;
 }
 
 export type Prefetcher = (context: PrefetchContext) => Promise<unknown>;

@@ -1,5 +1,5 @@
 /** The workspace's open faults, held whole so that a scan without a connection shows them. */
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Fault } from '../api';
 import type { ApiClient } from '../services/apiClient';
@@ -21,6 +21,6 @@ export function prefetchFaults({ api, queryClient }: PrefetchContext): Promise<F
   return queryClient.query(createFaultsQuery(api));
 }
 
-export function useOpenFaults(): Fault[] {
-  return useQuery(createFaultsQuery(useApi())).data ?? [];
+export function useOpenFaults(): UseQueryResult<Fault[]> {
+  return useQuery(createFaultsQuery(useApi()));
 }

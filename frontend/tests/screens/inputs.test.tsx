@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import ChecklistEditor from '../../src/components/checklists/ChecklistEditor';
 import DecimalField from '../../src/components/common/DecimalField';
 import MultiSelectField from '../../src/components/common/MultiSelectField';
+import SelectField from '../../src/components/common/SelectField';
 import { DeviceProvider } from '../../src/context/DeviceContext';
 import { NEW_CHECKLIST_ITEM } from '../../src/utils/checklistItemForm';
 import { createFakeDevice } from '../support/device/fakeDevice';
@@ -73,6 +74,48 @@ describe('MultiSelectField', () => {
     await pressButton('Select all');
 
     expect(onChange).toHaveBeenCalledWith([1, 9999]);
+  });
+});
+
+describe('SelectField whose optionsQuery has no data', () => {
+  function renderSelectField(error: Error | null, value: string | null = null) {
+    const refetch = jest.fn();
+    renderInput(
+      <SelectField
+        label="Job role"
+        emptyText="No job roles yet."
+        options={[]}
+        optionsQuery={{ data: undefined, error, refetch }}
+        value={value}
+        onChange={jest.fn()}
+      />,
+    );
+    return { refetch };
+  }
+
+  test('shows a skeleton instead of emptyText while the query loads', async () => {
+    renderSelectField(null);
+
+    await pressButton('Job role');
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    expect(screen.queryByText('No job roles yet.')).toBeNull();
+  });
+
+  test('offers a retry instead of emptyText after the query fails', async () => {
+    const { refetch } = renderSelectField(new Error('Request failed'));
+
+    await pressButton('Job role');
+    await pressButton('Try again');
+
+    expect(refetch).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText('No job roles yet.')).toBeNull();
+  });
+
+  test('does not show the placeholder for a selected value', () => {
+    renderSelectField(null, 'job-role-id');
+
+    expect(screen.getByText('Name not loaded yet')).toBeOnTheScreen();
   });
 });
 

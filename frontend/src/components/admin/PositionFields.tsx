@@ -4,6 +4,7 @@ import { useJobRoles } from '../../hooks/useJobRoles';
 import { useMembers } from '../../hooks/useMembers';
 import { APP_ROLE_LABELS } from '../../utils/appRoles';
 import { DEFAULT_POSITION, POSITION_SCHEMA } from '../../utils/memberForm';
+import { NONE_OPTION } from '../common/selectOption';
 import { withFieldGroup } from '../forms/useAppForm';
 import { createMemberOption } from '../tasks/taskOptions';
 
@@ -25,14 +26,14 @@ const APP_ROLE_HINTS: Record<AppRole, string> = {
   admin: 'Also manages members, roles, KPIs and settings.',
 };
 
-const NONE_OPTION = { value: null, label: 'None' };
-
 export default withFieldGroup({
   defaultValues: DEFAULT_POSITION,
   props: DEFAULT_PROPS,
   render: function PositionFields({ group, memberId }) {
-    const jobRoles = useJobRoles().data ?? [];
-    const managers = (useMembers().data ?? []).filter(
+    const jobRolesQuery = useJobRoles();
+    const membersQuery = useMembers();
+    const jobRoles = jobRolesQuery.data ?? [];
+    const managers = (membersQuery.data ?? []).filter(
       ({ id, appRole }) => appRole !== 'employee' && id !== memberId,
     );
     return (
@@ -56,6 +57,7 @@ export default withFieldGroup({
                 NONE_OPTION,
                 ...jobRoles.map(({ id, name }) => ({ value: id, label: name })),
               ]}
+              optionsQuery={jobRolesQuery}
             />
           )}
         </group.AppField>
@@ -66,6 +68,7 @@ export default withFieldGroup({
               icon="git-network-outline"
               hint="The Manager or Admin who reviews their work."
               options={[NONE_OPTION, ...managers.map(createMemberOption)]}
+              optionsQuery={membersQuery}
             />
           )}
         </group.AppField>

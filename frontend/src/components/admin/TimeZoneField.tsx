@@ -12,13 +12,15 @@ interface TimeZoneFieldProps {
 export default function TimeZoneField({
   suggestedTimeZones = [],
 }: TimeZoneFieldProps): ReactElement {
-  const timeZones = new Set([...suggestedTimeZones, ...(useTimeZones().data ?? [])]);
+  const timeZonesQuery = useTimeZones();
+  const timeZones = new Set([...suggestedTimeZones, ...(timeZonesQuery.data ?? [])]);
   return (
     <BoundSelectField
       label="Time zone"
       icon="globe-outline"
       hint="Recurring tasks and KPI periods follow it. Existing tasks keep their times."
       options={[...timeZones].map((value) => ({ value, label: value.replace(/_/g, ' ') }))}
+      optionsQuery={timeZonesQuery}
     />
   );
 }

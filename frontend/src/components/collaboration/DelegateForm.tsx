@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import type { Task } from '../../api';
+import { useMembers } from '../../hooks/useMembers';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import { formatIsoDate } from '../../utils/formatters';
 import { showToast } from '../../utils/toast';
@@ -18,6 +19,7 @@ interface DelegateFormProps {
 
 export default function DelegateForm({ task, onDelegated }: DelegateFormProps): ReactElement {
   const { delegateTask } = useTaskActions();
+  const membersQuery = useMembers();
   const [toId, setToId] = useState<string | null>(null);
   const dueDate = formatIsoDate(new Date(task.dueAt));
   const options = useColleagueOptions(task.assigneeId, { startDate: dueDate, endDate: dueDate });
@@ -38,6 +40,7 @@ export default function DelegateForm({ task, onDelegated }: DelegateFormProps): 
         placeholder="Choose a person"
         emptyText="Nobody else is in this workspace yet."
         options={options}
+        optionsQuery={membersQuery}
         value={toId}
         onChange={setToId}
       />

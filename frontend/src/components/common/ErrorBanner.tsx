@@ -7,14 +7,20 @@ import Banner from './Banner';
 
 interface ErrorBannerProps {
   error: unknown;
+  title?: string;
   onRetry?: () => void;
 }
 
-export default function ErrorBanner({ error, onRetry }: ErrorBannerProps): ReactElement | null {
+export default function ErrorBanner({
+  error,
+  title,
+  onRetry,
+}: ErrorBannerProps): ReactElement | null {
   if (!error) return null;
   return (
     <Banner
       tone="error"
+      title={title}
       message={getErrorMessage(error)}
       action={onRetry && { label: 'Try again', onPress: onRetry }}
     />

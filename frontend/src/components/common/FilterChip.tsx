@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import Chip from './Chip';
 import PickerSheet from './PickerSheet';
+import type { QueryState } from './QueryBoundary';
 import type { SelectOption } from './selectOption';
 
 interface FilterChipProps<Value> {
@@ -12,6 +13,7 @@ interface FilterChipProps<Value> {
   /** The option that clears the filter, such as "Any status". */
   clearLabel: string;
   options: readonly SelectOption<Value>[];
+  optionsQuery?: QueryState;
   value: Value | null;
   onChange: (value: Value | null) => void;
 }
@@ -20,6 +22,7 @@ export default function FilterChip<Value extends string>({
   label,
   clearLabel,
   options,
+  optionsQuery,
   value,
   onChange,
 }: FilterChipProps<Value>): ReactElement {
@@ -40,6 +43,7 @@ export default function FilterChip<Value extends string>({
         onClose={() => setIsOpen(false)}
         title={label}
         options={[{ value: null, label: clearLabel }, ...options]}
+        optionsQuery={optionsQuery}
         selectedValues={[value]}
         onSelect={onChange}
       />

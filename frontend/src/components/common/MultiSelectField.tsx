@@ -5,12 +5,15 @@ import type { ReactElement } from 'react';
 
 import { toggleItem } from '../../utils/arrays';
 import PickerSheet from './PickerSheet';
+import type { QueryState } from './QueryBoundary';
+import { getUnloadedLabel } from './selectOption';
 import type { SelectOption } from './selectOption';
 import SelectTrigger from './SelectTrigger';
 import type { SelectAppearance } from './SelectTrigger';
 
 interface MultiSelectFieldProps<Value> extends SelectAppearance {
   options: readonly SelectOption<Value>[];
+  optionsQuery?: QueryState;
   value: readonly Value[];
   onChange: (value: Value[]) => void;
   emptyText?: string;
@@ -27,6 +30,7 @@ function summarizeLabels(labels: string[]): string | undefined {
 
 export default function MultiSelectField<Value extends string | number>({
   options,
+  optionsQuery,
   value,
   onChange,
   emptyText,
@@ -42,7 +46,10 @@ export default function MultiSelectField<Value extends string | number>({
     <>
       <SelectTrigger
         {...appearance}
-        valueText={summarizeLabels(selectedLabels)}
+        valueText={
+          summarizeLabels(selectedLabels) ??
+          (value.length > 0 ? getUnloadedLabel(optionsQuery) : undefined)
+        }
         isOpen={isOpen}
         onPress={() => setIsOpen(true)}
       />
@@ -52,6 +59,7 @@ export default function MultiSelectField<Value extends string | number>({
         onClose={() => setIsOpen(false)}
         title={appearance.label}
         options={options}
+        optionsQuery={optionsQuery}
         selectedValues={value}
         onSelect={(pressedValue) => onChange(toggleItem(value, pressedValue))}
         onSelectAll={(matchingValues) => onChange([...new Set([...value, ...matchingValues])])}

@@ -9,17 +9,22 @@ import { filterBySearchText } from '../../utils/search';
 import AppText from './AppText';
 import Button from './Button';
 import Column from './Column';
+import LoadErrorBanner from './LoadErrorBanner';
 import OptionRow from './OptionRow';
+import type { QueryState } from './QueryBoundary';
 import Row from './Row';
 import SearchField from './SearchField';
 import type { SelectOption } from './selectOption';
 import Sheet from './Sheet';
+import Skeleton from './Skeleton';
 
 interface PickerSheetProps<Value> {
   isOpen: boolean;
   onClose: () => void;
   title: string;
   options: readonly SelectOption<Value>[];
+  /** The query that `options` come from. Its state is shown while it has no data. */
+  optionsQuery?: QueryState;
   selectedValues: readonly (Value | null)[];
   /** Called with the pressed option, whether or not it was selected. */
   onSelect: (value: Value) => void;
@@ -86,6 +91,7 @@ function SearchableOptions<Value>({
 
 export default function PickerSheet<Value extends string | number | null>({
   options,
+  optionsQuery,
   selectedValues,
   onSelect,
   isMultiple = false,
@@ -94,6 +100,7 @@ export default function PickerSheet<Value extends string | number | null>({
   emptyText = 'Nothing to choose from yet.',
   ...sheetProps
 }: PickerSheetProps<Value>): ReactElement {
+  const isLoaded = !optionsQuery || optionsQuery.data !== undefined;
   const isSearchable =
     options.length > MAX_OPTIONS_WITHOUT_SEARCH[isMultiple ? 'multiple' : 'single'];
 
@@ -118,7 +125,8 @@ export default function PickerSheet<Value extends string | number | null>({
       subtitle={isMultiple ? `${selectedValues.length} selected` : undefined}
       variant={isSearchable ? 'list' : 'content'}
     >
-      {options.length === 0 && <AppText tone="secondary">{emptyText}</AppText>}
+      {optionsQuery && <LoadErrorBanner query={optionsQuery} subject="the list" />}
+      {isLoaded && options.length === 0 && <AppText tone="secondary">{emptyText}</AppText>}
       {isSearchable ? (
         <SearchableOptions
           options={options}
@@ -128,6 +136,7 @@ export default function PickerSheet<Value extends string | number | null>({
       ) : (
         <View>{options.map(renderOption)}</View>
       )}
+      {!isLoaded && !optionsQuery.error && <Skeleton variant="inline" rowCount={2} />}
       {isMultiple && (
         <Row>
           {onClear && <Button variant="outline" label="Clear" onPress={onClear} />}

@@ -8,8 +8,14 @@ import EmptyState from './EmptyState';
 import NotFoundState from './NotFoundState';
 import Skeleton from './Skeleton';
 
+export interface QueryState<Data = unknown> {
+  data: Data | undefined;
+  error: unknown;
+  refetch: () => Promise<unknown>;
+}
+
 interface QueryBoundaryProps<Data> {
-  query: { data: Data | undefined; error: unknown; refetch: () => Promise<unknown> };
+  query: QueryState<Data>;
   /** Replaces the default skeleton. */
   skeleton?: ReactElement;
   notFoundTitle?: string;

@@ -9,6 +9,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useMemberLookup } from '../../hooks/useMembers';
 import { isActionAllowed } from '../../utils/taskRules';
 import Banner from '../common/Banner';
+import LoadErrorBanner from '../common/LoadErrorBanner';
 
 interface OpenFaultsProps {
   assetId: string | null;
@@ -60,11 +61,13 @@ function isWarningRedundant({ taskId, reportCount, latestReport }: FollowUp, tas
 }
 
 export default function OpenFaults({ assetId, task }: OpenFaultsProps): ReactElement {
-  const faults = useOpenFaults().filter((fault) =>
+  const faultsQuery = useOpenFaults();
+  const faults = (faultsQuery.data ?? []).filter((fault) =>
     assetId ? fault.assetId === assetId : fault.followUp?.latestReport.sourceTaskId === task?.id,
   );
   return (
     <>
+      {assetId !== null && <LoadErrorBanner query={faultsQuery} subject="open faults" />}
       {faults.map(
         ({ followUp }) =>
           followUp &&

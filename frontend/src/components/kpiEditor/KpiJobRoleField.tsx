@@ -12,8 +12,8 @@ import { useFieldBinding } from '../forms/formContext';
 export default function KpiJobRoleField(): ReactElement {
   const navigation = useAppNavigation();
   const binding = useFieldBinding<string>();
-  const { data: jobRoles } = useJobRoles();
-  const options = (jobRoles ?? []).map(({ id, name, memberCount }) => ({
+  const jobRolesQuery = useJobRoles();
+  const options = (jobRolesQuery.data ?? []).map(({ id, name, memberCount }) => ({
     value: id,
     label: name,
     description: formatCount(memberCount, 'member'),
@@ -28,8 +28,9 @@ export default function KpiJobRoleField(): ReactElement {
         hint="Everyone with this role gets a report to fill in each period."
         emptyText="There are no job roles yet."
         options={options}
+        optionsQuery={jobRolesQuery}
       />
-      {jobRoles?.length === 0 && (
+      {jobRolesQuery.data?.length === 0 && (
         <Button
           variant="secondary"
           size="small"

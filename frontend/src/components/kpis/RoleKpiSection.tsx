@@ -7,14 +7,17 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useKpiDashboard } from '../../hooks/useKpiResults';
 import { describeKpi, describePoint } from '../../utils/kpiDisplay';
 import ListCard from '../common/ListCard';
+import LoadErrorBanner from '../common/LoadErrorBanner';
 import Section from '../common/Section';
 import KpiOutcomeBadge from './KpiOutcomeBadge';
 
 export default function RoleKpiSection(): ReactElement | null {
   const navigation = useAppNavigation();
   const { formatNumber } = useFormatters();
-  const cards = useKpiDashboard().data?.cards;
-  if (!cards?.length) return null;
+  const dashboardQuery = useKpiDashboard();
+  const cards = dashboardQuery.data?.cards;
+  if (!cards) return <LoadErrorBanner query={dashboardQuery} subject="your KPIs" />;
+  if (cards.length === 0) return null;
 
   return (
     <Section title="KPIs">

@@ -14,8 +14,8 @@ export default withForm({
   ...JOB_ROLE_FORM_OPTIONS,
   render: function ActivityFields({ form }) {
     const { generateUuid } = useDevice();
-    const { data: sops = [] } = useSops();
-    const sopOptions = sops.map((sop) => ({ value: sop.id, label: sop.title }));
+    const sopsQuery = useSops();
+    const sopOptions = (sopsQuery.data ?? []).map((sop) => ({ value: sop.id, label: sop.title }));
 
     return (
       <form.AppField name="activities" mode="array">
@@ -53,6 +53,7 @@ export default withForm({
                     <field.MultiSelectField
                       label="SOPs"
                       options={sopOptions}
+                      optionsQuery={sopsQuery}
                       placeholder="None yet"
                       emptyText="No SOPs yet. Write one under SOPs in the menu."
                     />

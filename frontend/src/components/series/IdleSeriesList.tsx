@@ -11,6 +11,7 @@ import { useIdleSeries } from '../../hooks/useSeries';
 import { formatDay, lowerRelativeDay } from '../../utils/formatters';
 import { describePause } from '../../utils/recurrence';
 import ListCard from '../common/ListCard';
+import LoadErrorBanner from '../common/LoadErrorBanner';
 import Section from '../common/Section';
 import SeriesSheet from './SeriesSheet';
 
@@ -55,7 +56,10 @@ function IdleSeriesCard({ series }: { series: TaskSeriesSummary }): ReactElement
 }
 
 export default function IdleSeriesList({ emptyState }: IdleSeriesListProps): ReactElement | null {
-  const { data: idleSeries } = useIdleSeries();
+  const idleSeriesQuery = useIdleSeries();
+  const idleSeries = idleSeriesQuery.data;
+  if (idleSeriesQuery.isLoadingError)
+    return <LoadErrorBanner query={idleSeriesQuery} subject="paused tasks" />;
   if (!idleSeries?.length) return emptyState;
   return (
     <Section title="Paused or skipped">

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useJobRoles } from '../../hooks/useJobRoles';
 import SelectField from '../common/SelectField';
+import { NONE_OPTION } from '../common/selectOption';
 
 interface ActivitySelectFieldProps {
   value: string | null;
@@ -11,14 +12,15 @@ interface ActivitySelectFieldProps {
 }
 
 export default function ActivitySelectField(fieldProps: ActivitySelectFieldProps): ReactElement {
-  const { data: jobRoles = [] } = useJobRoles();
-  const options = jobRoles.flatMap((jobRole) =>
+  const jobRolesQuery = useJobRoles();
+  const options = (jobRolesQuery.data ?? []).flatMap((jobRole) =>
     jobRole.activities.map(({ id, name }) => ({ value: id, label: `${jobRole.name} · ${name}` })),
   );
   return (
     <SelectField<string | null>
       label="Activity"
-      options={[{ value: null, label: 'None' }, ...options]}
+      options={[NONE_OPTION, ...options]}
+      optionsQuery={jobRolesQuery}
       hint={
         options.length > 0
           ? 'People with that job role see it under My role.'

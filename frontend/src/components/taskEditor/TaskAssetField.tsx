@@ -19,7 +19,8 @@ interface TaskAssetFieldProps {
 const FIELD_APPEARANCE = { label: 'Asset', icon: 'cube-outline', placeholder: 'None' } as const;
 
 export default function TaskAssetField({ task }: TaskAssetFieldProps): ReactElement {
-  const { data: assets } = useAllAssets();
+  const assetsQuery = useAllAssets();
+  const assets = assetsQuery.data;
   const { value: assetIds, onChange, error } = useFieldBinding<string[]>();
   const initialAssetId = task?.assetId;
   const options = useMemo(
@@ -35,6 +36,7 @@ export default function TaskAssetField({ task }: TaskAssetFieldProps): ReactElem
       <SelectField
         {...FIELD_APPEARANCE}
         options={[NONE_OPTION, ...options]}
+        optionsQuery={assetsQuery}
         value={assetIds[0] ?? null}
         onChange={(assetId) => onChange(assetId ? [assetId] : [])}
       />
@@ -44,6 +46,7 @@ export default function TaskAssetField({ task }: TaskAssetFieldProps): ReactElem
     <MultiSelectField
       {...FIELD_APPEARANCE}
       options={options}
+      optionsQuery={assetsQuery}
       value={assetIds}
       onChange={onChange}
       error={error}

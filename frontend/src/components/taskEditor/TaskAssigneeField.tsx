@@ -22,7 +22,8 @@ function getDisabledHint(task: EditedTask): string | undefined {
 
 export default function TaskAssigneeField({ task }: TaskAssigneeFieldProps): ReactElement {
   const author = useCurrentMember();
-  const { data: members } = useMembers();
+  const membersQuery = useMembers();
+  const members = membersQuery.data;
   const disabledHint = task && getDisabledHint(task);
   const initialAssigneeId = task?.assigneeId;
 
@@ -39,6 +40,7 @@ export default function TaskAssigneeField({ task }: TaskAssigneeFieldProps): Rea
       label="Assignee"
       icon="person-outline"
       options={options}
+      optionsQuery={membersQuery}
       hint={disabledHint}
       isDisabled={Boolean(disabledHint)}
     />

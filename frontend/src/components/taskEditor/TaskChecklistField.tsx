@@ -30,12 +30,13 @@ export default function TaskChecklistField({
   onTemplateApplied,
 }: TaskChecklistFieldProps): ReactElement {
   const { dialogs } = useDevice();
-  const { data: templates } = useChecklistTemplates();
+  const templatesQuery = useChecklistTemplates();
+  const templates = templatesQuery.data ?? [];
   const { value: items, onChange, error } = useFieldBinding<ChecklistItemDraft[]>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   async function applyTemplate(templateId: string): Promise<void> {
-    const template = templates?.find(({ id }) => id === templateId);
+    const template = templates.find(({ id }) => id === templateId);
     const mergeMode = items.length > 0 ? await dialogs.chooseOption(MERGE_DIALOG) : 'append';
     if (!template || !mergeMode) return;
 
@@ -60,18 +61,15 @@ export default function TaskChecklistField({
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         title="Checklist template"
-        options={(templates ?? []).map((template) => ({
+        options={templates.map((template) => ({
           value: template.id,
           label: template.name,
           description: formatCount(template.items.length, 'item'),
         }))}
+        optionsQuery={templatesQuery}
         selectedValues={[]}
         onSelect={(templateId) => void applyTemplate(templateId)}
-        emptyText={
-          templates
-            ? 'No templates yet. An Admin can build them.'
-            : 'Templates appear when you have a connection.'
-        }
+        emptyText="No templates yet. An Admin can build them."
       />
     </>
   );

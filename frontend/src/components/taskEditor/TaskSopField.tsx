@@ -8,8 +8,8 @@ import { NONE_OPTION } from '../common/selectOption';
 import { BoundSelectField } from '../forms/boundFields';
 
 export default function TaskSopField(): ReactElement {
-  const { data: sops } = useSops();
-  const options = (sops ?? []).map(({ id, title, stepCount }) => ({
+  const sopsQuery = useSops();
+  const options = (sopsQuery.data ?? []).map(({ id, title, stepCount }) => ({
     value: id,
     label: title,
     description: formatCount(stepCount, 'step'),
@@ -20,8 +20,9 @@ export default function TaskSopField(): ReactElement {
     <BoundSelectField
       label="SOP"
       icon="footsteps-outline"
-      placeholder={sops ? 'Deleted SOP' : 'Linked SOP'}
+      placeholder="Deleted SOP"
       options={[NONE_OPTION, ...options]}
+      optionsQuery={sopsQuery}
     />
   );
 }

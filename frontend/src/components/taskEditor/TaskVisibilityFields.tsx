@@ -11,7 +11,8 @@ export default withForm({
   defaultValues: EMPTY_TASK_VALUES,
   props: { isAlwaysPrivate: false },
   render: function TaskVisibilityFields({ form, isAlwaysPrivate }) {
-    const memberOptions = useMembers().data?.map(createMemberOption) ?? [];
+    const membersQuery = useMembers();
+    const memberOptions = membersQuery.data?.map(createMemberOption) ?? [];
     return (
       <Section title="Who sees it">
         <form.AppField name="followerIds">
@@ -22,6 +23,7 @@ export default withForm({
               placeholder="Nobody"
               hint="Followers are told of every change."
               options={memberOptions}
+              optionsQuery={membersQuery}
             />
           )}
         </form.AppField>

@@ -27,10 +27,16 @@ export default function AllTasksFilterBar({
   filters,
   onChange,
 }: AllTasksFilterBarProps): ReactElement {
-  const { data: members } = useMembers();
-  const { data: assets } = useAllAssets();
-  const memberOptions = useMemo(() => members?.map(createMemberOption) ?? [], [members]);
-  const assetOptions = useMemo(() => assets?.map(createAssetOption) ?? [], [assets]);
+  const membersQuery = useMembers();
+  const assetsQuery = useAllAssets();
+  const memberOptions = useMemo(
+    () => membersQuery.data?.map(createMemberOption) ?? [],
+    [membersQuery.data],
+  );
+  const assetOptions = useMemo(
+    () => assetsQuery.data?.map(createAssetOption) ?? [],
+    [assetsQuery.data],
+  );
   const isDescending = filters.order === 'desc';
 
   return (
@@ -46,6 +52,7 @@ export default function AllTasksFilterBar({
         label="Assignee"
         clearLabel="Anyone"
         options={memberOptions}
+        optionsQuery={membersQuery}
         value={filters.assigneeId ?? null}
         onChange={(assigneeId) => onChange({ ...filters, assigneeId: assigneeId ?? undefined })}
       />
@@ -53,6 +60,7 @@ export default function AllTasksFilterBar({
         label="Asset"
         clearLabel="Any asset"
         options={assetOptions}
+        optionsQuery={assetsQuery}
         value={filters.assetId ?? null}
         onChange={(assetId) => onChange({ ...filters, assetId: assetId ?? undefined })}
       />

@@ -40,7 +40,7 @@ export default function AbsenceEditorScreen({
   navigation,
 }: ScreenProps<'AbsenceEditor'>): ReactElement {
   const currentMember = useCurrentMember();
-  const { data: members = [] } = useMembers();
+  const membersQuery = useMembers();
   const createMutation = useCreateAbsence();
   const [today] = useState(() => new Date());
 
@@ -57,7 +57,7 @@ export default function AbsenceEditorScreen({
     useSelector(form.store, (state) => !state.isDefaultValue),
   );
   const coverOptions = useColleagueOptions(values.memberId, getDateRange(values));
-  const memberOptions = members
+  const memberOptions = (membersQuery.data ?? [])
     .filter(({ id, isInMyTeam }) => id === currentMember.id || isInMyTeam)
     .map(createMemberOption);
 
@@ -107,6 +107,7 @@ export default function AbsenceEditorScreen({
               placeholder="Choose a person"
               emptyText="Nobody else is in this workspace yet."
               options={coverOptions}
+              optionsQuery={membersQuery}
             />
           )}
         </form.AppField>

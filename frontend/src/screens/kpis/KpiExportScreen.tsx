@@ -22,12 +22,12 @@ const TEAM_OPTION = { value: 'team', label: 'My team' };
 
 export default function KpiExportScreen({ route }: ScreenProps<'KpiExport'>): ReactElement {
   const currentMember = useCurrentMember();
-  const { data: members = [] } = useMembers();
+  const membersQuery = useMembers();
   const exportMutation = useExportKpiReport();
   const [subject, setSubject] = useState(route.params?.memberId ?? TEAM_OPTION.value);
   const [range, setRange] = useState(getMonthToDate);
 
-  const memberOptions = members
+  const memberOptions = (membersQuery.data ?? [])
     .filter(({ id, isInMyTeam }) => isInMyTeam && id !== currentMember.id)
     .map(({ id, displayName }) => ({ value: id, label: displayName }));
   const selection =
@@ -43,6 +43,7 @@ export default function KpiExportScreen({ route }: ScreenProps<'KpiExport'>): Re
             label="Report for"
             icon="people-outline"
             options={[TEAM_OPTION, { value: currentMember.id, label: 'Me' }, ...memberOptions]}
+            optionsQuery={membersQuery}
             value={subject}
             onChange={setSubject}
           />

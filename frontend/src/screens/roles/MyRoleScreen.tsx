@@ -3,6 +3,7 @@
 import type { ReactElement } from 'react';
 
 import type { JobRole } from '../../api';
+import LoadErrorBanner from '../../components/common/LoadErrorBanner';
 import OfflineBanner from '../../components/common/OfflineBanner';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
@@ -34,7 +35,8 @@ function RoleStats({ jobRole: { activities, skills } }: { jobRole: JobRole }): R
 
 export default function MyRoleScreen(): ReactElement {
   const roleQuery = useMyRole();
-  const { data: sops = [] } = useSops();
+  const sopsQuery = useSops();
+  const sops = sopsQuery.data ?? [];
   const synchronize = useSynchronize();
   const jobRole = roleQuery.data?.jobRole;
   const pendingSops = sops.filter((sop) => sop.isAcknowledgementPending);
@@ -52,6 +54,7 @@ export default function MyRoleScreen(): ReactElement {
       <QueryBoundary query={roleQuery}>
         {() => (
           <ScrollContent onRefresh={synchronize}>
+            <LoadErrorBanner query={sopsQuery} subject="your SOPs" />
             {pendingSops.length > 0 && (
               <Section title="Read and confirm">
                 {pendingSops.map((sop) => (

@@ -75,17 +75,21 @@ export default function DrawerContent({ onClose }: DrawerContentProps): ReactEle
             ))}
           </View>
         ))}
+        <Column gap="xs" style={styles.footer}>
+          <DrawerRow
+            label="Settings"
+            icon="settings-outline"
+            onPress={() => openRoute('Settings')}
+          />
+          <ListCard
+            leading={<Avatar name={member.displayName} />}
+            title={member.displayName}
+            subtitle={APP_ROLE_LABELS[member.appRole]}
+            accessibilityLabel={`Profile, ${member.displayName}`}
+            onPress={() => openRoute('Profile')}
+          />
+        </Column>
       </ScrollView>
-      <Column gap="xs" style={styles.footer}>
-        <DrawerRow label="Settings" icon="settings-outline" onPress={() => openRoute('Settings')} />
-        <ListCard
-          leading={<Avatar name={member.displayName} />}
-          title={member.displayName}
-          subtitle={APP_ROLE_LABELS[member.appRole]}
-          accessibilityLabel={`Profile, ${member.displayName}`}
-          onPress={() => openRoute('Profile')}
-        />
-      </Column>
     </View>
   );
 }
@@ -93,16 +97,12 @@ export default function DrawerContent({ onClose }: DrawerContentProps): ReactEle
 const useStyles = createStylesHook(({ colors }) => ({
   drawer: { flex: 1 },
   header: { padding: SPACING.lg, borderBottomWidth: 1, borderBottomColor: colors.border },
-  menu: { padding: SPACING.md },
+  menu: { flexGrow: 1, padding: SPACING.md },
   sectionTitle: {
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.xs,
   },
-  footer: {
-    padding: SPACING.md,
-    paddingTop: SPACING.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
+  // It scrolls with the menu. Pinned, it would hide the Team and Admin sections on a small phone.
+  footer: { marginTop: 'auto' },
 }));

@@ -15,7 +15,6 @@ const DRAWER_SECTIONS: DrawerSection[] = [
     title: 'Work',
     appRoles: ['employee', 'manager', 'admin'],
     items: [
-      { label: 'Search', icon: 'search-outline', route: 'Search' },
       { label: 'All tasks', icon: 'albums-outline', route: 'AllTasks' },
       { label: 'SOPs', icon: 'footsteps-outline', route: 'SopLibrary' },
       { label: 'Assets', icon: 'cube-outline', route: 'Assets' },
@@ -33,10 +32,7 @@ const DRAWER_SECTIONS: DrawerSection[] = [
   {
     title: 'Admin',
     appRoles: ['admin'],
-    items: [
-      { label: 'Admin area', icon: 'shield-checkmark-outline', route: 'Admin' },
-      { label: 'Checklist templates', icon: 'list-outline', route: 'ChecklistTemplates' },
-    ],
+    items: [{ label: 'Admin area', icon: 'shield-checkmark-outline', route: 'Admin' }],
   },
 ];
 

@@ -16,6 +16,7 @@ async function fetchOnlyTask(member: TestMember) {
 
 async function openTemplates() {
   await pressButton('Open menu');
+  await pressButton('Admin area');
   await pressButton('Checklist templates');
 }
 

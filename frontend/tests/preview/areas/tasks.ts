@@ -56,6 +56,7 @@ async function captureEditor(preview: Preview) {
 async function captureTemplates(preview: Preview) {
   await preview.openApp('admin');
   await preview.pressButton('Open menu');
+  await preview.pressButton('Admin area');
   await preview.pressButton('Checklist templates');
   await preview.saveScreenshots('templates');
   await preview.pressButton(/\d+ items$/);

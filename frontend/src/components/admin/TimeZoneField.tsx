@@ -6,11 +6,13 @@ import { BoundSelectField } from '../forms/boundFields';
 
 interface TimeZoneFieldProps {
   /** Listed first, also when the server's list lacks them. */
-  suggestedTimeZones?: string[];
+  suggestedTimeZones: string[];
+  hint: string;
 }
 
 export default function TimeZoneField({
-  suggestedTimeZones = [],
+  suggestedTimeZones,
+  hint,
 }: TimeZoneFieldProps): ReactElement {
   const timeZonesQuery = useTimeZones();
   const timeZones = new Set([...suggestedTimeZones, ...(timeZonesQuery.data ?? [])]);
@@ -18,7 +20,7 @@ export default function TimeZoneField({
     <BoundSelectField
       label="Time zone"
       icon="globe-outline"
-      hint="Recurring tasks and KPI periods follow it. Existing tasks keep their times."
+      hint={hint}
       options={[...timeZones].map((value) => ({ value, label: value.replace(/_/g, ' ') }))}
       optionsQuery={timeZonesQuery}
     />

@@ -70,7 +70,12 @@ export default function WorkspaceDetailsScreen(): ReactElement {
       >
         <WorkspaceContactFields form={form} fields="contact" phoneError={phoneError} />
         <form.AppField name="timeZone">
-          {() => <TimeZoneField suggestedTimeZones={[timeZone, locale.timeZone]} />}
+          {() => (
+            <TimeZoneField
+              suggestedTimeZones={[timeZone, locale.timeZone]}
+              hint="Recurring tasks and KPI periods follow it. Existing tasks keep their times."
+            />
+          )}
         </form.AppField>
         <form.AppField name="workingDays">
           {(field) => (

@@ -1,5 +1,5 @@
 /** Creates a workspace, with the signed-in account as its Admin. */
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import * as v from 'valibot';
 
 import TimeZoneField from '../../components/admin/TimeZoneField';
@@ -28,7 +28,7 @@ export default function CreateWorkspaceScreen(): ReactElement {
   const { formattedPhone, email } = useCurrentAccount();
   const createMutation = useCreateWorkspace();
   const phoneError = getFieldErrorMessage(createMutation.error, 'contactPhone');
-  const [isTimeZoneRequired, setIsTimeZoneRequired] = useState(false);
+  const timeZoneError = getFieldErrorMessage(createMutation.error, 'timeZone');
   const form = useAppForm({
     defaultValues: {
       contact: { name: '', contactEmail: email ?? '', contactPhone: formattedPhone ?? '' },
@@ -45,9 +45,7 @@ export default function CreateWorkspaceScreen(): ReactElement {
 
   /** The server refuses a phone's zone that is an offset or a legacy name, such as GMT+05:30. */
   function handleError(error: Error): void {
-    if (!getFieldErrorMessage(error, 'timeZone')) return;
-    form.setFieldValue('timeZone', '');
-    setIsTimeZoneRequired(true);
+    if (getFieldErrorMessage(error, 'timeZone')) form.setFieldValue('timeZone', '');
   }
 
   return (
@@ -56,18 +54,23 @@ export default function CreateWorkspaceScreen(): ReactElement {
       <FormContent
         footer={
           <form.AppForm>
-            {phoneError ? null : <ErrorBanner error={createMutation.error} />}
+            {phoneError || timeZoneError ? null : <ErrorBanner error={createMutation.error} />}
             <form.SubmitButton label="Create" isBusy={createMutation.isPending} />
           </form.AppForm>
         }
       >
         <WorkspaceContactFields form={form} fields="contact" phoneError={phoneError} />
+        <form.AppField name="timeZone">
+          {() => (
+            <TimeZoneField
+              suggestedTimeZones={timeZoneError ? [] : [locale.timeZone]}
+              hint="Recurring tasks and KPI periods follow it."
+            />
+          )}
+        </form.AppField>
         <form.AppField name="displayName">
           {(field) => <field.TextField {...OWN_NAME_INPUT_PROPS} />}
         </form.AppField>
-        {isTimeZoneRequired && (
-          <form.AppField name="timeZone">{() => <TimeZoneField />}</form.AppField>
-        )}
       </FormContent>
     </Screen>
   );

@@ -51,7 +51,7 @@ export default withFieldGroup({
           {(field) => (
             <field.SelectField
               label="Job role"
-              icon="briefcase-outline"
+              icon="id-card-outline"
               hint="Decides their responsibilities, SOPs and KPIs."
               options={[
                 NONE_OPTION,

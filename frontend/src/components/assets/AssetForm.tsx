@@ -81,13 +81,13 @@ export default function AssetForm({ asset }: AssetFormProps): ReactElement {
       }
     >
       <form.AppField name="name">
-        {(field) => <field.TextField label="Name" placeholder="Van 3" />}
+        {(field) => <field.TextField label="Name" placeholder="For example, Van 3" />}
       </form.AppField>
       <form.AppField name="type">
         {(field) => <field.ChipGroup label="Type" options={TYPE_OPTIONS} />}
       </form.AppField>
       <form.AppField name="location">
-        {(field) => <field.TextField label="Location" placeholder="North yard, bay 2" />}
+        {(field) => <field.TextField label="Location" placeholder="For example, North yard" />}
       </form.AppField>
       {asset && (
         <Button

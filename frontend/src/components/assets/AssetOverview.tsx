@@ -15,6 +15,7 @@ import ListCard from '../common/ListCard';
 import QueryBoundary from '../common/QueryBoundary';
 import ScreenFooter from '../common/ScreenFooter';
 import Section from '../common/Section';
+import Skeleton from '../common/Skeleton';
 import OpenFaults from '../faults/OpenFaults';
 import TaskCard from '../tasks/TaskCard';
 import AssetQrCard from './AssetQrCard';
@@ -45,12 +46,14 @@ export default function AssetOverview({ asset }: AssetOverviewProps): ReactEleme
                 message="This asset is archived. Its history is kept."
               />
             )}
-            {!isConnectionError(tasksQuery.error) && <ErrorBanner error={tasksQuery.error} />}
+            {tasks.length > 0 && !isConnectionError(tasksQuery.error) && (
+              <ErrorBanner error={tasksQuery.error} />
+            )}
             <Section title="Open tasks" />
           </Column>
         }
         ListEmptyComponent={
-          <QueryBoundary query={tasksQuery}>
+          <QueryBoundary query={tasksQuery} skeleton={<Skeleton variant="inline" rowCount={1} />}>
             {() => (
               <ListCard
                 icon="checkmark-done-outline"

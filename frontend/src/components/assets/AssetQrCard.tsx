@@ -11,6 +11,7 @@ import { QR_ERROR_CORRECTION_LEVEL } from '../../utils/labelSheet';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
+import { describeAsset } from './assetTypes';
 
 interface AssetQrCardProps {
   asset: Asset;
@@ -36,6 +37,9 @@ export default function AssetQrCard({ asset }: AssetQrCardProps): ReactElement {
           backgroundColor={WHITE}
         />
       </View>
+      <AppText variant="title" align="center">
+        {`${asset.name} · ${describeAsset(asset)}`}
+      </AppText>
       <AppText variant="bodySmall" tone="secondary" align="center">
         Anyone in your workspace can scan this to see what is open.
       </AppText>

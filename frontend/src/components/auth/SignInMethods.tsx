@@ -5,10 +5,10 @@ import type { AuthMethods } from '../../api';
 import { useDevice } from '../../context/DeviceContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGoogleSignIn } from '../../hooks/useSignIn';
-import AppText from '../common/AppText';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ErrorBanner from '../common/ErrorBanner';
+import OrDivider from './OrDivider';
 import PhoneNumberForm from './PhoneNumberForm';
 
 interface SignInMethodsProps {
@@ -34,11 +34,7 @@ export default function SignInMethods({ methods }: SignInMethodsProps): ReactEle
       {methods.phone && (
         <PhoneNumberForm onCodeSent={(sentCode) => navigation.navigate('PhoneCode', sentCode)} />
       )}
-      {methods.phone && hasOtherMethods && (
-        <AppText tone="secondary" align="center">
-          or
-        </AppText>
-      )}
+      {methods.phone && hasOtherMethods && <OrDivider />}
       {methods.email && (
         <Button
           variant="outline"

@@ -52,7 +52,9 @@ export default function ChecklistItemSheet({
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={item ? 'Edit item' : 'New item'}>
       <form.AppField name="label">
-        {(field) => <field.TextField label="What to check" placeholder="Tyres are undamaged" />}
+        {(field) => (
+          <field.TextField label="What to check" placeholder="For example, Tyres are undamaged" />
+        )}
       </form.AppField>
       <form.AppField name="kind">
         {(field) => (

@@ -62,7 +62,7 @@ export default function ChecklistTemplateForm({
       }
     >
       <form.AppField name="name">
-        {(field) => <field.TextField label="Name" placeholder="Forklift check" />}
+        {(field) => <field.TextField label="Name" placeholder="For example, Forklift check" />}
       </form.AppField>
       <form.AppField name="items">
         {(field) => (

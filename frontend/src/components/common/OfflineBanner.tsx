@@ -10,7 +10,7 @@ interface OfflineBannerProps {
 }
 
 export default function OfflineBanner({
-  message = 'You are offline. Showing what is saved on this phone.',
+  message = 'You are offline. Only saved items are shown.',
 }: OfflineBannerProps): ReactElement | null {
   const isOnline = useIsOnline();
   if (isOnline) return null;

@@ -1,6 +1,7 @@
 /** Renders a query's data, or its loading, offline or error state while it has none. */
 
 import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { isConnectionError, isNotFoundError } from '../../services/ApiError';
 import { getErrorMessage } from '../../services/errorMessages';
@@ -22,6 +23,25 @@ interface QueryBoundaryProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+function LoadErrorState({ query }: { query: QueryState }): ReactElement {
+  const retryAction = { label: 'Try again', onPress: (): void => void query.refetch() };
+  return isConnectionError(query.error) ? (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title="This needs a connection"
+      hint="It is not saved on this phone yet, and will load when you are back online."
+      action={retryAction}
+    />
+  ) : (
+    <EmptyState
+      icon="alert-circle-outline"
+      title="Could not load this"
+      hint={getErrorMessage(query.error)}
+      action={retryAction}
+    />
+  );
+}
+
 export default function QueryBoundary<Data>({
   query,
   skeleton,
@@ -29,29 +49,19 @@ export default function QueryBoundary<Data>({
   children,
 }: QueryBoundaryProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
-
-  if (isNotFoundError(query.error)) return <NotFoundState title={notFoundTitle} />;
-
-  const retryAction = { label: 'Try again', onPress: (): void => void query.refetch() };
-  if (isConnectionError(query.error)) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        title="This needs a connection"
-        hint="It is not saved on this phone yet, and will load when you are back online."
-        action={retryAction}
-      />
-    );
-  }
-  if (query.error) {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        title="Could not load this"
-        hint={getErrorMessage(query.error)}
-        action={retryAction}
-      />
-    );
-  }
-  return skeleton ?? <Skeleton />;
+  if (!query.error) return skeleton ?? <Skeleton />;
+  // With large text, the action can lie below the fold.
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {isNotFoundError(query.error) ? (
+        <NotFoundState title={notFoundTitle} />
+      ) : (
+        <LoadErrorState query={query} />
+      )}
+    </ScrollView>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

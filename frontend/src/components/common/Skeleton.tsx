@@ -1,4 +1,4 @@
-/** Pulsing placeholder cards, shown while content loads for the first time. */
+/** Pulsing placeholders, shown while content loads for the first time. */
 
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
@@ -16,13 +16,52 @@ import Card from './Card';
 import Column from './Column';
 import Row from './Row';
 
+type SkeletonShape = 'card' | 'field' | 'paragraph';
+
 interface SkeletonProps {
+  shape?: SkeletonShape;
   rowCount?: number;
   /** `screen` has its own gutters; `inline` is for a container that already has them. */
   variant?: 'screen' | 'inline';
 }
 
+function SkeletonRow({ shape }: { shape: SkeletonShape }): ReactElement {
+  const styles = useStyles();
+  switch (shape) {
+    case 'card':
+      return (
+        <Card>
+          <Row gap="md">
+            <View style={[styles.block, styles.tile]} />
+            <Column flex={1} gap="sm">
+              <View style={[styles.block, styles.title]} />
+              <View style={[styles.block, styles.subtitle]} />
+            </Column>
+          </Row>
+        </Card>
+      );
+    case 'field':
+      return (
+        <Column gap="sm">
+          <View style={[styles.block, styles.subtitle]} />
+          <Card>
+            <View style={[styles.block, styles.title]} />
+          </Card>
+        </Column>
+      );
+    case 'paragraph':
+      return (
+        <Column gap="sm" style={styles.paragraph}>
+          <View style={[styles.block, styles.line]} />
+          <View style={[styles.block, styles.line]} />
+          <View style={[styles.block, styles.title]} />
+        </Column>
+      );
+  }
+}
+
 export default function Skeleton({
+  shape = 'card',
   rowCount = 4,
   variant = 'screen',
 }: SkeletonProps): ReactElement {
@@ -43,15 +82,7 @@ export default function Skeleton({
       style={[styles[variant], animatedStyle]}
     >
       {Array.from({ length: rowCount }, (_value, index) => (
-        <Card key={index}>
-          <Row gap="md">
-            <View style={[styles.block, styles.tile]} />
-            <Column flex={1} gap="sm">
-              <View style={[styles.block, styles.title]} />
-              <View style={[styles.block, styles.subtitle]} />
-            </Column>
-          </Row>
-        </Card>
+        <SkeletonRow key={index} shape={shape} />
       ))}
     </Animated.View>
   );
@@ -62,6 +93,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   inline: { gap: SPACING.md },
   block: { borderRadius: RADIUS.sm, backgroundColor: colors.border },
   tile: { width: 40, height: 40 },
+  paragraph: { paddingBottom: SPACING.md },
+  line: { height: 14 },
   title: { width: '70%', height: 14 },
   subtitle: { width: '40%', height: 10 },
 }));

@@ -89,7 +89,7 @@ export default function KpiForm({ kpi }: KpiFormProps): ReactElement {
         />
       )}
       <form.AppField name="name">
-        {(field) => <field.TextField label="Name" placeholder="Pallets moved" />}
+        {(field) => <field.TextField label="Name" placeholder="For example, Pallets moved" />}
       </form.AppField>
       <form.AppField name="jobRoleId">{() => <KpiJobRoleField />}</form.AppField>
       <Row gap="md" align="flex-start">

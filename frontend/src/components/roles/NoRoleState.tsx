@@ -33,6 +33,11 @@ export default function NoRoleState(): ReactElement {
           ? { label: 'Open job roles', onPress: () => navigation.navigate('JobRoles') }
           : undefined
       }
+      secondaryAction={
+        isAdmin
+          ? { label: 'Open members', onPress: () => navigation.navigate('Members') }
+          : undefined
+      }
     />
   );
 }

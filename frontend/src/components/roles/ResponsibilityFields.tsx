@@ -61,7 +61,7 @@ export default withForm({
                     isLabelHidden
                     multiline
                     autoFocus={field.state.value === ''}
-                    placeholder="Keep the loading bay clear and safe"
+                    placeholder="For example, Keep exits clear"
                     style={styles.input}
                     trailing={
                       <IconButton

@@ -65,7 +65,7 @@ export default function DraftStepSheet({
         <Button
           variant="outline"
           icon="add"
-          label="Step after"
+          label="Add a step"
           accessibilityLabel="Add a step after this one"
           isDisabled={!canAddStep || error !== undefined}
           onPress={onAddStep}

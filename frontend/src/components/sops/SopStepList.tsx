@@ -7,6 +7,7 @@ import type { SopContent } from '../../hooks/sopQueries';
 import { useSopContent } from '../../hooks/useSops';
 import { formatCount } from '../../utils/formatters';
 import { compareSteps } from '../../utils/sopChanges';
+import AppText from '../common/AppText';
 import Column from '../common/Column';
 import IconLabel from '../common/IconLabel';
 import List from '../common/List';
@@ -19,6 +20,9 @@ interface SopStepListProps {
   header: ReactNode;
   onRefresh: () => Promise<unknown>;
 }
+
+/** A longer title may be truncated in the header, so the list repeats it. */
+const MAX_HEADER_TITLE_LENGTH = 32;
 
 export default function SopStepList({
   sopId,
@@ -43,6 +47,9 @@ export default function SopStepList({
       onRefresh={onRefresh}
       ListHeaderComponent={
         <Column>
+          {content.title.length > MAX_HEADER_TITLE_LENGTH && (
+            <AppText variant="title">{content.title}</AppText>
+          )}
           {header}
           {baseContent.version < content.version && (
             <IconLabel

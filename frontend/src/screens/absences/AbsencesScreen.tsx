@@ -32,6 +32,10 @@ export default function AbsencesScreen({ navigation }: ScreenProps<'Absences'>):
                 icon="airplane-outline"
                 title="Nobody is away"
                 hint="Add your days off and choose who covers. Tasks due on those days go to them."
+                action={{
+                  label: 'Add days off',
+                  onPress: () => navigation.navigate('AbsenceEditor'),
+                }}
               />
             }
           />

@@ -6,6 +6,7 @@ import NotFoundState from '../../components/common/NotFoundState';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
+import Skeleton from '../../components/common/Skeleton';
 import { useMembers } from '../../hooks/useMembers';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -14,7 +15,7 @@ export default function MemberEditorScreen({ route }: ScreenProps<'MemberEditor'
   return (
     <Screen>
       <ScreenHeader title="Edit member" />
-      <QueryBoundary query={membersQuery}>
+      <QueryBoundary query={membersQuery} skeleton={<Skeleton shape="field" />}>
         {(members) => {
           const member = members.find(({ id }) => id === route.params.memberId);
           return member ? (

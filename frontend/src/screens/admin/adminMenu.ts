@@ -35,7 +35,7 @@ export const ADMIN_MENU: AdminMenuGroup[] = [
       {
         title: 'Job roles',
         subtitle: 'Responsibilities, activities and skills',
-        icon: 'briefcase-outline',
+        icon: 'id-card-outline',
         route: 'JobRoles',
       },
       {
@@ -52,7 +52,7 @@ export const ADMIN_MENU: AdminMenuGroup[] = [
       },
       {
         title: 'Assets',
-        subtitle: 'Machines, vehicles, places and QR codes',
+        subtitle: 'Machines, vehicles and places',
         icon: 'cube-outline',
         route: 'Assets',
       },

@@ -31,7 +31,7 @@ export default function SignInScreen(): ReactElement {
       <FormContent>
         <SignInHeader />
         {notice ? <Banner tone="warning" message={notice} /> : null}
-        {isPending && <Skeleton variant="inline" rowCount={3} />}
+        {isPending && <Skeleton shape="field" variant="inline" rowCount={3} />}
         {methods ? (
           <SignInMethods methods={methods} />
         ) : (

@@ -7,12 +7,13 @@ import NotFoundState from '../../components/common/NotFoundState';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
+import Skeleton from '../../components/common/Skeleton';
 import { useChecklistTemplates } from '../../hooks/useChecklistTemplates';
 import type { ScreenProps } from '../../navigation/types';
 
 function ExistingTemplateForm({ templateId }: { templateId: string }): ReactElement {
   return (
-    <QueryBoundary query={useChecklistTemplates()}>
+    <QueryBoundary query={useChecklistTemplates()} skeleton={<Skeleton shape="field" />}>
       {(templates) => {
         const template = templates.find(({ id }) => id === templateId);
         return template ? <ChecklistTemplateForm template={template} /> : <NotFoundState />;

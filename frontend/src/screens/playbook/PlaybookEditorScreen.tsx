@@ -5,13 +5,18 @@ import type { ReactElement } from 'react';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
+import Skeleton from '../../components/common/Skeleton';
 import PlaybookPageForm from '../../components/playbook/PlaybookPageForm';
 import { usePlaybookPage } from '../../hooks/usePlaybook';
 import type { ScreenProps } from '../../navigation/types';
 
 function ExistingPageForm({ pageId }: { pageId: string }): ReactElement {
   return (
-    <QueryBoundary query={usePlaybookPage(pageId)} notFoundTitle="This page was deleted">
+    <QueryBoundary
+      query={usePlaybookPage(pageId)}
+      skeleton={<Skeleton shape="field" />}
+      notFoundTitle="This page was deleted"
+    >
       {(page) => <PlaybookPageForm page={page} />}
     </QueryBoundary>
   );

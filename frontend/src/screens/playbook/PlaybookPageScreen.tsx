@@ -7,6 +7,7 @@ import OfflineBanner from '../../components/common/OfflineBanner';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
+import Skeleton from '../../components/common/Skeleton';
 import { useDevice } from '../../context/DeviceContext';
 import { useTheme } from '../../context/WorkspaceThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -54,7 +55,11 @@ export default function PlaybookPageScreen({
     <Screen>
       <ScreenHeader title={page?.section ?? 'Playbook'} actions={actions} />
       <OfflineBanner />
-      <QueryBoundary query={pageQuery} notFoundTitle="This page was deleted">
+      <QueryBoundary
+        query={pageQuery}
+        skeleton={<Skeleton shape="paragraph" />}
+        notFoundTitle="This page was deleted"
+      >
         {(loadedPage) => (
           <HtmlView
             accessibilityLabel={`Page: ${loadedPage.title}`}

@@ -6,6 +6,7 @@ import NotFoundState from '../../components/common/NotFoundState';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
+import Skeleton from '../../components/common/Skeleton';
 import JobRoleForm from '../../components/roles/JobRoleForm';
 import { useJobRoles } from '../../hooks/useJobRoles';
 import type { ScreenProps } from '../../navigation/types';
@@ -15,7 +16,7 @@ export default function JobRoleEditorScreen({ route }: ScreenProps<'JobRoleEdito
   return (
     <Screen>
       <ScreenHeader title={jobRoleId ? 'Edit job role' : 'New job role'} />
-      <QueryBoundary query={useJobRoles()}>
+      <QueryBoundary query={useJobRoles()} skeleton={<Skeleton shape="field" />}>
         {(jobRoles) => {
           const jobRole = jobRoles.find(({ id }) => id === jobRoleId);
           if (jobRoleId && !jobRole) return <NotFoundState />;

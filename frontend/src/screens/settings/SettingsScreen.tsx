@@ -50,7 +50,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
         <SettingsGroup title="This phone">
           <SettingsRow
             title="Sync"
-            subtitle="Work that has not been sent yet"
+            subtitle="Check that your work was sent"
             icon="cloud-upload-outline"
             onPress={() => navigation.navigate('Sync')}
           />

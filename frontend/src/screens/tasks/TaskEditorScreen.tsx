@@ -6,6 +6,7 @@ import NotFoundState from '../../components/common/NotFoundState';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
+import Skeleton from '../../components/common/Skeleton';
 import TaskForm from '../../components/taskEditor/TaskForm';
 import { useTask } from '../../hooks/useTask';
 import type { ScreenProps } from '../../navigation/types';
@@ -13,7 +14,7 @@ import type { ScreenProps } from '../../navigation/types';
 function ExistingTaskForm({ taskId }: { taskId: string }): ReactElement {
   const taskQuery = useTask(taskId);
   return (
-    <QueryBoundary query={taskQuery}>
+    <QueryBoundary query={taskQuery} skeleton={<Skeleton shape="field" />}>
       {(task) =>
         task ? <TaskForm task={task} /> : <NotFoundState title="This task is no longer available" />
       }

@@ -35,6 +35,25 @@ function createAdapterPool(connectionString: string, onError: (error: Error) => 
   return pool;
 }
 
+/**
+ * If its connection drops during LISTEN, the adapter reconnects twice, and the second listener would
+ * take the publisher's connection. The surplus `connect` call therefore stays pending.
+ */
+function limitToOneListener(pool: pg.Pool): pg.Pool {
+  let hasListener = false;
+  async function connectListener(): Promise<pg.PoolClient> {
+    if (hasListener) return new Promise(() => undefined);
+    hasListener = true;
+    try {
+      return (await pool.connect()).once('end', () => (hasListener = false));
+    } catch (error) {
+      hasListener = false;
+      throw error;
+    }
+  }
+  return { connect: connectListener, query: pool.query.bind(pool) } as pg.Pool;
+}
+
 /** Calls `onListening` after the adapter's first LISTEN, and after each reconnection. */
 function observeListener(pool: pg.Pool, onListening: (isReconnection: boolean) => void): void {
   let hasListened = false;
@@ -66,7 +85,12 @@ export function startProcessRelay(
       if (isReconnection) for (const socket of io.sockets.sockets.values()) socket.conn.close();
     });
   });
-  io.adapter(createAdapter(pool, { payloadThreshold: MAX_NOTIFY_PAYLOAD_BYTES, errorHandler }));
+  io.adapter(
+    createAdapter(limitToOneListener(pool), {
+      payloadThreshold: MAX_NOTIFY_PAYLOAD_BYTES,
+      errorHandler,
+    }),
+  );
 
   const queuedCommands: SocketCommand[] = [];
   let isSending = false;

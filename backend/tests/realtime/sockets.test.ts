@@ -1,6 +1,9 @@
 /** Socket.IO authentication, rooms and events, on two server instances that share a database. */
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { sql } from 'kysely';
-import { afterAll, describe, expect, it } from 'vitest';
+import pg from 'pg';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 
 import { startServer } from '../../src/startServer.js';
 import { waitForBlockedStatement } from '../support/locks.js';
@@ -162,3 +165,29 @@ it('stops an instance immediately after its start', async () => {
 
   await expect(instance.stop()).resolves.toBeUndefined();
 });
+
+it('relays from an instance whose connection dropped during LISTEN', async () => {
+  const { employee } = await createTestWorkspace(server);
+  const { events } = await connectTestSocket(secondUrl, employee.token);
+  const originalQuery: (...parameters: never[]) => unknown = Reflect.get(
+    pg.Client.prototype,
+    'query',
+  );
+  const querySpy = vi.spyOn(pg.Client.prototype, 'query');
+  querySpy.mockImplementation(function (this: pg.Client, ...parameters: unknown[]) {
+    if (!String(parameters[0]).startsWith('LISTEN'))
+      return Reflect.apply(originalQuery, this, parameters);
+    querySpy.mockRestore();
+    return this.query('select pg_terminate_backend(pg_backend_pid())');
+  });
+  const instance = await startServer(server.dependencies.config, {}, server.clock);
+  // The adapter's two reconnections are up to 2 seconds apart.
+  await sleep(2100);
+
+  instance.dependencies.eventPublisher.publish({ memberIds: [employee.id] }, 'notification:new', {
+    taskId: null,
+  });
+
+  await expect.poll(() => events).toHaveLength(1);
+  await instance.stop();
+}, 20_000);

@@ -38,6 +38,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // The default, one less than the core count, gives a 2-core machine a single worker.
   maxWorkers: Math.max(2, availableParallelism() - 1),
+  // Jest keeps the modules of finished test files in memory, which slows a worker down.
+  workerIdleMemoryLimit: '1200MB',
   testTimeout: 120_000,
   projects: [
     createProject('ios', ['<rootDir>/tests/**/*.test.ts?(x)']),

@@ -107,7 +107,7 @@ describe('All tasks', () => {
     expect(screen.queryByText('Open the yard')).toBeNull();
 
     await fillField('Search tasks', 'pallets');
-    await waitFor(() => expect(screen.queryByText('Sweep bay 2')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Sweep bay 2')).not.toBeOnTheScreen());
     await screen.findByText('Count pallets');
 
     await pressControl('tab', 'Mine');

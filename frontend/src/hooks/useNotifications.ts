@@ -44,7 +44,7 @@ export function useNotifications(
   });
 }
 
-export function useUnreadCounts(): Partial<UnreadCounts> & { total: number } {
+export function useUnreadCounts(): Partial<UnreadCounts> & { total: number; isLoaded: boolean } {
   const api = useApi();
   const { data: counts } = useQuery<Partial<UnreadCounts>>({
     queryKey: UNREAD_COUNTS_KEY,
@@ -53,7 +53,7 @@ export function useUnreadCounts(): Partial<UnreadCounts> & { total: number } {
     staleTime: Infinity,
   });
   const total = counts ? Object.values(counts).reduce((sum, count) => sum + count, 0) : 0;
-  return { ...counts, total };
+  return { ...counts, total, isLoaded: counts !== undefined };
 }
 
 export function useReadActions(): ReadActions {

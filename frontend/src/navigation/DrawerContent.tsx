@@ -58,7 +58,7 @@ export default function DrawerContent({ onClose }: DrawerContentProps): ReactEle
           </AppText>
         </Column>
       </Row>
-      <ScrollView contentContainerStyle={styles.menu}>
+      <ScrollView persistentScrollbar contentContainerStyle={styles.menu}>
         <DrawerRow label="Home" icon="home-outline" isSelected onPress={onClose} />
         {getDrawerSections(member.appRole).map(({ title, items }) => (
           <View key={title}>

@@ -43,13 +43,14 @@ function MarkAllReadButton(): ReactElement | null {
 }
 
 export default function NotificationsScreen(): ReactElement {
-  const { total, mention = 0, query = 0, approval = 0 } = useUnreadCounts();
+  const { isLoaded, total, mention = 0, query = 0, approval = 0 } = useUnreadCounts();
   const [selectedType, setSelectedType] = useState<NotificationType>();
+  const formatStat = (count: number): string => (isLoaded ? formatBadgeCount(count) : '–');
   const stats = [
-    { label: 'Unread', value: formatBadgeCount(total) },
-    { label: 'Mentions', value: formatBadgeCount(mention) },
-    { label: 'Queries', value: formatBadgeCount(query) },
-    { label: 'Approvals', value: formatBadgeCount(approval) },
+    { label: 'Unread', value: formatStat(total) },
+    { label: 'Mentions', value: formatStat(mention) },
+    { label: 'Queries', value: formatStat(query) },
+    { label: 'Approvals', value: formatStat(approval) },
   ];
   return (
     <Screen>

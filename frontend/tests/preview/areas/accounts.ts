@@ -56,6 +56,9 @@ async function captureNewWorkspace(preview: Preview) {
   await preview.fillField('Workspace name', 'North Depot');
   await preview.fillField('Contact email', 'office@example.com');
   await preview.saveScreenshots('create-workspace');
+  await preview.pressButton('Time zone');
+  await preview.saveScreenshots('time-zone');
+  await preview.pressButton('Close');
   await preview.pressButton('Create');
   await preview.pressButton('Open menu');
   await preview.pressButton(/^Profile,/);

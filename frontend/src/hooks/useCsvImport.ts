@@ -54,10 +54,16 @@ export function useCsvImport(kind: ImportKind): CsvImport {
     setFile((previousFile) => ({ ...pickedFile, pickCount: (previousFile?.pickCount ?? 0) + 1 }));
   }
 
+  const pick = useMutation({
+    mutationFn: () => documents.pickCsvFile(),
+    onSuccess: handlePicked,
+    onError: () =>
+      showToast('error', 'The file could not be opened', 'Save it to this phone, and try again.'),
+  });
+
   function pickFile(): void {
-    documents.pickCsvFile().then(handlePicked, () => {
-      showToast('error', 'The file could not be opened', 'Save it to this phone, and try again.');
-    });
+    // The native picker rejects a second call while it is opening.
+    if (!pick.isPending) pick.mutate();
   }
 
   return { file, pickFile, preview, commit };

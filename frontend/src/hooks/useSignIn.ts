@@ -23,6 +23,7 @@ import {
   signInWithPassword,
   signInWithPhoneCode,
 } from '../services/authService';
+import { showToast } from '../utils/toast';
 import { useApi } from './useApi';
 import { useSessionActions } from './useSession';
 import type { Mutation } from './useSessionMutation';
@@ -60,9 +61,14 @@ export function usePasswordSignIn(): Mutation<PasswordSignInInput> {
 }
 
 export function useGoogleSignIn(): Mutation<void> {
-  const { googleSignIn } = useDevice();
+  const { crashReporter, googleSignIn } = useDevice();
   return useSignIn(async (api) => {
-    const idToken = await googleSignIn.requestIdToken();
+    // The SDK rejects without Google Play services, and for a signing key that has no OAuth client.
+    const idToken = await googleSignIn.requestIdToken().catch((error: unknown) => {
+      crashReporter.reportError(error);
+      showToast('error', 'Google sign-in did not work', 'Try again, or sign in another way.');
+      return null;
+    });
     return idToken === null ? null : signInWithGoogle(api, idToken);
   });
 }

@@ -228,6 +228,21 @@ describe('Google', () => {
     expect(await screen.findByText('No tasks yet')).toBeOnTheScreen();
     expect(signInWithGoogle).toHaveBeenCalledWith(expect.anything(), 'id-token');
   });
+
+  it('reports a rejection of the native SDK, and suggests another method', async () => {
+    jest
+      .spyOn(authService, 'getAuthMethods')
+      .mockResolvedValueOnce({ phone: true, email: false, google: true });
+    const { device } = await renderApp();
+    const error = new Error('DEVELOPER_ERROR');
+    device.googleSignIn.requestIdToken.mockRejectedValueOnce(error);
+    device.crashReporter.reportError.mockReturnValueOnce();
+
+    await pressButton('Continue with Google');
+
+    expect(await screen.findByText('Try again, or sign in another way.')).toBeOnTheScreen();
+    expect(device.crashReporter.reportError).toHaveBeenCalledWith(error);
+  });
 });
 
 it("asks for a new workspace's time zone when the server refuses the phone's", async () => {

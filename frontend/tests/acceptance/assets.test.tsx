@@ -1,3 +1,4 @@
+/** Assets, their labels and the QR scanner, through the whole app against the real server. */
 import { screen, waitFor } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 

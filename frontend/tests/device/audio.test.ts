@@ -1,3 +1,4 @@
+/** The recorder and player adapters, with expo-audio mocked. */
 import { waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 

@@ -1,3 +1,4 @@
+/** What the crash reporter sends to Sentry, and what happens when Sentry is unreachable. */
 import * as Sentry from '@sentry/react-native';
 import { Alert } from 'react-native';
 

@@ -1,3 +1,4 @@
+/** The production entry point, with the native modules mocked. */
 import { render, screen } from '@testing-library/react-native';
 
 import { resetFileSystem } from '../support/mocks/expoFileSystem';

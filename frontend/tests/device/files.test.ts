@@ -1,3 +1,4 @@
+/** The file, sharing and document picker adapters, on an in-memory file system. */
 import { getDocumentAsync } from 'expo-document-picker';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';

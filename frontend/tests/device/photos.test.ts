@@ -1,3 +1,4 @@
+/** The photo adapter, with the image picker and manipulator mocked. */
 import { expoPhotos } from '../../src/device/expo/expoPhotos';
 
 jest.mock('expo-file-system', () => jest.requireActual('../support/mocks/expoFileSystem'));

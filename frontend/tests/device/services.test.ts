@@ -1,3 +1,4 @@
+/** The push, Google sign-in and crash reporter adapters, with their SDKs mocked. */
 import { Platform } from 'react-native';
 
 import { createExpoPush } from '../../src/device/expo/expoPush';

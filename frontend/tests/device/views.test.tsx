@@ -1,3 +1,4 @@
+/** The adapters of native views and dialogs, with their modules mocked. */
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Alert, Linking } from 'react-native';

@@ -1,3 +1,4 @@
+/** How a build determines the URL of the API. */
 import createExpoConfig from '../../app.config';
 import { readBuildSettings } from '../../src/device/expo/buildSettings';
 

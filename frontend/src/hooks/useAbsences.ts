@@ -1,16 +1,11 @@
 /** The workspace's current and future absences. */
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Absence, AbsenceInput } from '../api';
 import { cancelAbsence, createAbsence, listAbsences } from '../services/absenceService';
 import { fetchAllPages } from '../services/pagination';
 import { useApi } from './useApi';
+import type { Mutation } from './useApiMutation';
 
 const ABSENCES_KEY = ['absences'];
 
@@ -27,7 +22,7 @@ export function useAbsences(): UseQueryResult<Absence[]> {
   });
 }
 
-export function useCreateAbsence(): UseMutationResult<Absence, Error, AbsenceInput> {
+export function useCreateAbsence(): Mutation<AbsenceInput, Absence> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
@@ -36,7 +31,7 @@ export function useCreateAbsence(): UseMutationResult<Absence, Error, AbsenceInp
   });
 }
 
-export function useCancelAbsence(): UseMutationResult<void, Error, string> {
+export function useCancelAbsence(): Mutation<string> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({

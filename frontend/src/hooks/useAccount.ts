@@ -10,8 +10,9 @@ import {
   updateMe,
 } from '../services/accountService';
 import { useApi } from './useApi';
+import type { Mutation } from './useApiMutation';
 import { useSessionActions } from './useSession';
-import { useSessionMutation, type Mutation } from './useSessionMutation';
+import { useSessionMutation } from './useSessionMutation';
 
 /** The input is the workspace's name, typed by a sole member to confirm its deletion. */
 export type LeaveMutation = Mutation<string | undefined>;

@@ -4,6 +4,7 @@ import { useQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { TaskSummary } from '../api';
 import { createTakeableTasksQuery } from '../sync/cache/takeableTasks';
 import { indexById } from '../utils/indexById';
+import { compareDueTimes } from '../utils/taskLists';
 import { useApi } from './useApi';
 import { useTaskList, useTaskOverlay, useWorkingSet } from './useTaskLists';
 
@@ -23,6 +24,6 @@ export function useAssetTasks(assetId: string): AssetTasks {
   const cachedTasks = [...(tasksQuery.data ?? []), ...takeableTasks, ...ownTasks];
   const tasks = [...indexById(cachedTasks).values()]
     .filter((task) => task.assetId === assetId && task.status !== 'approved')
-    .sort((a, b) => Date.parse(a.dueAt) - Date.parse(b.dueAt));
+    .sort(compareDueTimes);
   return { tasks, tasksQuery };
 }

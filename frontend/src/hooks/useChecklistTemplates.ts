@@ -1,56 +1,59 @@
 /** The workspace's checklist templates, held whole so that tasks can be created offline. */
 
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { ChecklistTemplate, ChecklistTemplateInput } from '../api';
 import { useDevice } from '../context/DeviceContext';
+import type { ApiClient } from '../services/apiClient';
 import {
   createChecklistTemplate,
   deleteChecklistTemplate,
   listChecklistTemplates,
   replaceChecklistTemplate,
 } from '../services/checklistTemplateService';
+import { fetchAllPages } from '../services/pagination';
+import type { QueryDefinition } from '../sync/cache/queryClient';
 import type { PrefetchContext } from '../sync/cache/ReferencePrefetcher';
 import { saveDocument } from './saveDocument';
 import { useApi } from './useApi';
+import { useApiMutation, type Mutation } from './useApiMutation';
 import { useConfirmedDelete, type ConfirmedDelete } from './useConfirmedDelete';
 
 const TEMPLATES_KEY = ['checklistTemplates'];
+
+function createTemplatesQuery(api: ApiClient): QueryDefinition<ChecklistTemplate[]> {
+  return {
+    queryKey: TEMPLATES_KEY,
+    queryFn: () => fetchAllPages((page) => listChecklistTemplates(api, page)),
+  };
+}
 
 export function prefetchChecklistTemplates({
   api,
   queryClient,
 }: PrefetchContext): Promise<ChecklistTemplate[]> {
-  return queryClient.query({
-    queryKey: TEMPLATES_KEY,
-    queryFn: () => listChecklistTemplates(api),
-  });
+  return queryClient.query(createTemplatesQuery(api));
 }
 
 export function useChecklistTemplates(): UseQueryResult<ChecklistTemplate[]> {
-  const api = useApi();
-  return useQuery({ queryKey: TEMPLATES_KEY, queryFn: () => listChecklistTemplates(api) });
+  return useQuery(createTemplatesQuery(useApi()));
 }
 
 /** Creates a template when `templateId` is undefined. */
 export function useSaveChecklistTemplate(
   templateId: string | undefined,
-): UseMutationResult<ChecklistTemplate, Error, ChecklistTemplateInput> {
-  const api = useApi();
-  const queryClient = useQueryClient();
+): Mutation<ChecklistTemplateInput, ChecklistTemplate> {
   const [newId] = useState(useDevice().generateUuid);
-  return useMutation({
-    mutationFn: (input) =>
-      templateId
-        ? replaceChecklistTemplate(api, templateId, input)
-        : saveDocument(null, {
-            create: () => createChecklistTemplate(api, { ...input, id: newId }),
-            update: () => replaceChecklistTemplate(api, newId, input),
-          }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: TEMPLATES_KEY }),
-  });
+  return useApiMutation(TEMPLATES_KEY, (api, input) =>
+    templateId
+      ? replaceChecklistTemplate(api, templateId, input)
+      : saveDocument(null, {
+          create: () => createChecklistTemplate(api, { ...input, id: newId }),
+          update: () => replaceChecklistTemplate(api, newId, input),
+        }),
+  );
 }
 
 export function useDeleteChecklistTemplate(

@@ -1,15 +1,16 @@
 /** Picks a CSV file, previews its import and commits it. */
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { ImportKind, ImportReport } from '../api';
 import { useDevice } from '../context/DeviceContext';
 import type { PickedDocument } from '../device/documents';
 import { hasErrorCode } from '../services/ApiError';
-import { commitImport, previewImport } from '../services/setupService';
+import { commitImport, previewImport } from '../services/importService';
 import { showToast } from '../utils/toast';
 import { useApi } from './useApi';
+import type { Mutation } from './useApiMutation';
 import { ASSETS_KEY } from './useAssets';
 import { INVITES_KEY } from './useInvites';
 
@@ -17,7 +18,7 @@ interface CsvImport {
   file: PickedDocument | undefined;
   pickFile: () => void;
   preview: UseQueryResult<ImportReport>;
-  commit: UseMutationResult<ImportReport, Error, PickedDocument>;
+  commit: Mutation<PickedDocument, ImportReport>;
 }
 
 const MAX_IMPORT_BYTES = 5 * 1024 * 1024;

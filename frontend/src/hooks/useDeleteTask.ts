@@ -3,6 +3,7 @@
 import type { SeriesScope, Task } from '../api';
 import { useDevice } from '../context/DeviceContext';
 import type { DialogsAdapter } from '../device/dialogs';
+import { isSeriesTask } from '../utils/taskRules';
 import { useTaskActions } from './useTaskActions';
 
 const CONSEQUENCE = 'Its answers, photos and comments are deleted too.';
@@ -11,7 +12,7 @@ async function chooseDeletionScope(
   dialogs: DialogsAdapter,
   task: Task,
 ): Promise<SeriesScope | null> {
-  if (task.recurrence !== 'none' && task.kpiId === null) {
+  if (isSeriesTask(task)) {
     return dialogs.chooseOption<SeriesScope>({
       title: 'Delete this repeating task?',
       message: CONSEQUENCE,

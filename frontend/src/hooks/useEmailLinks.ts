@@ -1,5 +1,5 @@
 /** Sends and redeems email links. */
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import { useDevice } from '../context/DeviceContext';
 import type { ConfirmDialog } from '../device/dialogs';
@@ -7,8 +7,8 @@ import { addEmail, sendConfirmationLink } from '../services/accountService';
 import { sendSignInLink, signInWithEmailLink } from '../services/authService';
 import type { EmailLink, EmailLinkRequest } from '../utils/emailLinks';
 import { useApi } from './useApi';
+import type { Mutation } from './useApiMutation';
 import { useSessionActions, useSessionStatus } from './useSession';
-import type { Mutation } from './useSessionMutation';
 
 const SWITCH_ACCOUNT_DIALOG: ConfirmDialog = {
   title: 'You are already signed in',
@@ -27,7 +27,7 @@ export function useSendEmailLink(): Mutation<EmailLinkRequest> {
 }
 
 /** The result is false when a signed-in user declines to switch accounts. */
-export function useRedeemEmailLink(): UseMutationResult<boolean, Error, EmailLink> {
+export function useRedeemEmailLink(): Mutation<EmailLink, boolean> {
   const api = useApi();
   const { dialogs } = useDevice();
   const { completeSignIn, refreshSession } = useSessionActions();

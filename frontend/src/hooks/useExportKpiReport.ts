@@ -1,7 +1,6 @@
 /** Downloads a KPI report and opens the share sheet. */
 
 import { useMutation } from '@tanstack/react-query';
-import type { UseMutationResult } from '@tanstack/react-query';
 
 import { useDevice } from '../context/DeviceContext';
 import { getKpiReport, getKpiReportCsv } from '../services/kpiService';
@@ -9,6 +8,7 @@ import type { KpiReportParams } from '../services/kpiService';
 import { createCsvFile, createFileName } from '../utils/exportFiles';
 import { renderKpiReport } from '../utils/kpiReportHtml';
 import { useApi } from './useApi';
+import type { Mutation } from './useApiMutation';
 import { useFormatters } from './useFormatters';
 import { useCurrentWorkspace } from './useSession';
 
@@ -16,7 +16,7 @@ interface KpiExport extends KpiReportParams {
   format: 'csv' | 'pdf';
 }
 
-export function useExportKpiReport(): UseMutationResult<void, Error, KpiExport> {
+export function useExportKpiReport(): Mutation<KpiExport> {
   const api = useApi();
   const { sharing } = useDevice();
   const workspace = useCurrentWorkspace();

@@ -1,7 +1,7 @@
 /** KPI values: dashboards, team performance, and the value of one task. */
 
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { KpiCorrectionInput, KpiDashboard, KpiPoint, TeamPerformance } from '../api';
 import type { ApiClient } from '../services/apiClient';
@@ -16,6 +16,7 @@ import type { QueryDefinition } from '../sync/cache/queryClient';
 import { TASK_DERIVED_KEY } from '../sync/cache/queryKeys';
 import type { PrefetchContext } from '../sync/cache/ReferencePrefetcher';
 import { useApi } from './useApi';
+import { useApiMutation, type Mutation } from './useApiMutation';
 
 const KPI_RESULTS_KEY = [...TASK_DERIVED_KEY, 'kpiResults'] as const;
 
@@ -54,13 +55,6 @@ export function useKpiValue(taskId: string): UseQueryResult<KpiPoint> {
   });
 }
 
-export function useCorrectKpiValue(
-  taskId: string,
-): UseMutationResult<KpiPoint, Error, KpiCorrectionInput> {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (input) => correctKpiValue(api, taskId, input),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: KPI_RESULTS_KEY }),
-  });
+export function useCorrectKpiValue(taskId: string): Mutation<KpiCorrectionInput, KpiPoint> {
+  return useApiMutation(KPI_RESULTS_KEY, (api, input) => correctKpiValue(api, taskId, input));
 }

@@ -4,7 +4,8 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { UpdateMemberInput } from '../api';
 import { removeMember, updateMember } from '../services/memberService';
 import { useApi } from './useApi';
-import { useSessionMutation, type Mutation } from './useSessionMutation';
+import type { Mutation } from './useApiMutation';
+import { useSessionMutation } from './useSessionMutation';
 
 export function useUpdateMember(memberId: string): Mutation<UpdateMemberInput> {
   const queryClient = useQueryClient();

@@ -1,7 +1,7 @@
 /** Reads proof from the server and hands it to the share sheet. */
 
 import { useMutation, useQuery } from '@tanstack/react-query';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { ProofReport } from '../api';
 import { useDevice } from '../context/DeviceContext';
@@ -14,6 +14,7 @@ import { renderProofReport } from '../utils/proof/proofReportHtml';
 import { renderTaskProof } from '../utils/proof/taskProofHtml';
 import { showToast } from '../utils/toast';
 import { useApi } from './useApi';
+import type { Mutation } from './useApiMutation';
 import { useCurrentWorkspace } from './useSession';
 
 interface ReportExport {
@@ -34,9 +35,7 @@ export function useProofReport(filters: ProofReportFilters): UseQueryResult<Proo
   });
 }
 
-export function useShareProofReport(
-  filters: ProofReportFilters,
-): UseMutationResult<void, Error, ReportExport> {
+export function useShareProofReport(filters: ProofReportFilters): Mutation<ReportExport> {
   const api = useApi();
   const { sharing } = useDevice();
   const workspace = useCurrentWorkspace();
@@ -57,7 +56,7 @@ export function useShareProofReport(
   });
 }
 
-export function useShareTaskProof(taskId: string): UseMutationResult<void, Error, void> {
+export function useShareTaskProof(taskId: string): Mutation<void> {
   const api = useApi();
   const { sharing } = useDevice();
   const workspace = useCurrentWorkspace();

@@ -1,5 +1,5 @@
 /** Saves the SOP editor's values: uploads the new photos and voice clips, then the SOP. */
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
 import type { Sop } from '../api';
@@ -12,11 +12,10 @@ import { invalidateRolesAndSops } from './contentQueryKeys';
 import { saveDocument } from './saveDocument';
 import { storeSop } from './sopQueries';
 import { useApi } from './useApi';
+import type { Mutation } from './useApiMutation';
 
 /** Creates an SOP when `existingSopId` is undefined. */
-export function useSaveSop(
-  existingSopId: string | undefined,
-): UseMutationResult<Sop, Error, SopValues> {
+export function useSaveSop(existingSopId: string | undefined): Mutation<SopValues, Sop> {
   const api = useApi();
   const queryClient = useQueryClient();
   const { files, generateUuid } = useDevice();

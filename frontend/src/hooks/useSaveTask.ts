@@ -6,6 +6,7 @@ import type { DialogsAdapter } from '../device/dialogs';
 import type { TaskInput } from '../sync/outbox/taskActions';
 import { buildNewTaskInputs, buildTaskChanges, createEditedTaskValues } from '../utils/taskForm';
 import type { TaskFormValues } from '../utils/taskForm';
+import { isSeriesTask } from '../utils/taskRules';
 import { useTaskActions } from './useTaskActions';
 
 interface SaveTaskActions {
@@ -54,8 +55,7 @@ export function useSaveTask(): SaveTaskActions {
     saveEditedTask: async (task, values) => {
       const changes = buildTaskChanges(createEditedTaskValues(task), values);
       if (Object.keys(changes).length === 0) return true;
-      const isSeriesTask = task.recurrence !== 'none' && task.kpiId === null;
-      const scope = isSeriesTask ? await chooseSeriesScope(dialogs, changes) : 'this';
+      const scope = isSeriesTask(task) ? await chooseSeriesScope(dialogs, changes) : 'this';
       return scope !== null && editTask(task, changes, scope);
     },
   };

@@ -1,7 +1,7 @@
 /** Series of recurring tasks. Editing, pausing and stopping need a connection. */
 
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { SeriesPauseInput, TaskSeries, TaskSeriesSummary, UpdateSeriesInput } from '../api';
 import {
@@ -14,6 +14,7 @@ import {
 } from '../services/seriesService';
 import { TASK_DERIVED_KEY } from '../sync/cache/queryKeys';
 import { useApi } from './useApi';
+import { useApiMutation, type Mutation } from './useApiMutation';
 import { useSynchronize } from './useSynchronize';
 
 export type SeriesChange = { type: 'pause'; pause: SeriesPauseInput } | { type: 'resume' | 'stop' };
@@ -42,22 +43,15 @@ export function useIdleSeries(): UseQueryResult<TaskSeriesSummary[]> {
   return useQuery({ queryKey: [...SERIES_KEY, 'idle'], queryFn: () => listIdleSeries(api) });
 }
 
-export function useUpdateSeries(
-  seriesId: string,
-): UseMutationResult<void, Error, UpdateSeriesInput> {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (input) => updateSeries(api, seriesId, input),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: SERIES_KEY }),
-  });
+export function useUpdateSeries(seriesId: string): Mutation<UpdateSeriesInput> {
+  return useApiMutation(SERIES_KEY, (api, input) => updateSeries(api, seriesId, input));
 }
 
 /** `onChanged` also runs if the change has removed the task whose screen made it. */
 export function useChangeSeries(
   seriesId: string,
   onChanged: (change: SeriesChange) => void,
-): UseMutationResult<TaskSeries, Error, SeriesChange> {
+): Mutation<SeriesChange, TaskSeries> {
   const api = useApi();
   const queryClient = useQueryClient();
   const synchronize = useSynchronize();

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import type { Me } from '../api';
 import { useSessionManager } from '../context/SessionContext';
+import { getMessageForCode } from '../services/errorMessages';
 import {
   selectMe,
   selectSessionStatus,
@@ -16,8 +17,8 @@ import { useAppSelector } from './useAppStore';
 type SessionActions = Pick<SessionManager, 'completeSignIn' | 'refreshSession' | 'eraseSession'>;
 
 const SIGN_OUT_NOTICES: Record<SignOutReason, string> = {
-  sessionExpired: 'You were signed out. Sign in again to continue.',
-  memberRemoved: 'No access to this workspace',
+  sessionExpired: getMessageForCode('UNAUTHENTICATED'),
+  memberRemoved: getMessageForCode('MEMBER_REMOVED'),
   memberRemovedWithUnsentWork:
     'No access to this workspace. Work that had not been sent was deleted from this phone.',
 };

@@ -1,11 +1,10 @@
 /** A direct write that changes what `/me` answers. It stays pending until the session shows it. */
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import type { ApiClient } from '../services/apiClient';
 import { useApi } from './useApi';
+import type { Mutation } from './useApiMutation';
 import { useSessionActions } from './useSession';
-
-export type Mutation<Input> = UseMutationResult<void, Error, Input>;
 
 export function useSessionMutation<Input>(
   sendRequest: (api: ApiClient, input: Input) => Promise<void>,

@@ -1,19 +1,20 @@
 /** The progress of Getting started, and the starter packs. */
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { SetupProgress, StarterPack, StarterPackId } from '../api';
 import { addStarterPack, getSetupProgress, listStarterPacks } from '../services/setupService';
 import { TASK_DERIVED_KEY } from '../sync/cache/queryKeys';
 import { useApi } from './useApi';
+import type { Mutation } from './useApiMutation';
 import { useIsScreenFocused } from './useIsScreenFocused';
-import { useCurrentMember } from './useSession';
+import { useIsAdmin } from './useSession';
 
 /** Refetched each time its screen regains focus, because the steps are done on other screens. */
 export function useSetupProgress(): UseQueryResult<SetupProgress> {
   const api = useApi();
   const isFocused = useIsScreenFocused();
-  const isAdmin = useCurrentMember().appRole === 'admin';
+  const isAdmin = useIsAdmin();
   return useQuery({
     queryKey: [...TASK_DERIVED_KEY, 'setupProgress'],
     queryFn: () => getSetupProgress(api),
@@ -26,7 +27,7 @@ export function useStarterPacks(): UseQueryResult<StarterPack[]> {
   return useQuery({ queryKey: ['starterPacks'], queryFn: () => listStarterPacks(api) });
 }
 
-export function useAddStarterPack(): UseMutationResult<void, Error, StarterPackId> {
+export function useAddStarterPack(): Mutation<StarterPackId> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({

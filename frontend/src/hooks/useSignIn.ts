@@ -1,10 +1,5 @@
 /** The sign-in methods. Each successful sign-in starts the session, and the navigator follows. */
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type {
   AuthMethods,
@@ -25,8 +20,8 @@ import {
 } from '../services/authService';
 import { showToast } from '../utils/toast';
 import { useApi } from './useApi';
+import type { Mutation } from './useApiMutation';
 import { useSessionActions } from './useSession';
-import type { Mutation } from './useSessionMutation';
 
 export function useAuthMethods(): UseQueryResult<AuthMethods> {
   const api = useApi();
@@ -47,7 +42,7 @@ function useSignIn<Input = void>(
   });
 }
 
-export function useSendPhoneCode(): UseMutationResult<SentCode, Error, PhoneInput> {
+export function useSendPhoneCode(): Mutation<PhoneInput, SentCode> {
   const api = useApi();
   return useMutation({ mutationFn: (input) => sendPhoneCode(api, input) });
 }

@@ -1,11 +1,5 @@
 /** Asking for an SOP to be read, confirming it, and the list of who has. */
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Sop, SopAcknowledgement } from '../api';
 import { fetchAllPages } from '../services/pagination';
@@ -19,8 +13,9 @@ import { showToast } from '../utils/toast';
 import { SOP_LIST_KEY } from './contentQueryKeys';
 import { storeSop } from './sopQueries';
 import { useApi } from './useApi';
+import type { Mutation } from './useApiMutation';
 
-type SopVersionMutation = UseMutationResult<Sop, Error, Sop>;
+type SopVersionMutation = Mutation<Sop, Sop>;
 
 function sortPendingFirst(acknowledgements: SopAcknowledgement[]): SopAcknowledgement[] {
   const collator = new Intl.Collator();

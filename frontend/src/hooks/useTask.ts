@@ -12,6 +12,7 @@ import { CURSOR_PAGINATION, flattenPages } from '../services/pagination';
 import { listComments, listTaskEvents } from '../services/taskService';
 import { SENT_COMMENTS_KEY, TASK_COMMENTS_KEY, TASK_EVENTS_KEY } from '../sync/cache/queryKeys';
 import { getTaskDetailKey } from '../sync/cache/TaskCache';
+import type { OutboxOperation } from '../sync/outbox/operation';
 import { overlayComments, overlayTask } from '../sync/overlay/taskOverlay';
 import { useApi } from './useApi';
 import { useMemberRuntime } from './useMemberRuntime';
@@ -27,6 +28,10 @@ interface TaskComments {
   loadMore: () => void;
 }
 
+function hasQueuedCreate(operations: readonly OutboxOperation[]): boolean {
+  return operations[0]?.change.type === 'create';
+}
+
 /**
  * `data` is null when the task is deleted or not visible. Parts that did not change keep their
  * identity. The task receives live updates while the caller is mounted.
@@ -40,7 +45,7 @@ export function useTask(taskId: string): UseQueryResult<Task | null> {
   return useQuery({
     queryKey: getTaskDetailKey(taskId),
     queryFn: async () => {
-      const isCreateQueued = outbox.getTaskOperations(taskId)[0]?.change.type === 'create';
+      const isCreateQueued = hasQueuedCreate(outbox.getTaskOperations(taskId));
       return isCreateQueued
         ? ((await taskCache.readTask(taskId)) ?? null)
         : taskCache.fetchTask(taskId);
@@ -88,7 +93,7 @@ export function useTaskComments(task: Task): TaskComments {
 
 export function useTaskEvents(taskId: string): UseInfiniteQueryResult<TaskEvent[]> {
   const api = useApi();
-  const isCreateQueued = useTaskOperations(taskId)[0]?.change.type === 'create';
+  const isCreateQueued = hasQueuedCreate(useTaskOperations(taskId));
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
     queryKey: [...TASK_EVENTS_KEY, taskId, isCreateQueued],

@@ -20,6 +20,7 @@ import {
   overlayWorkingSet,
   type ListOverlay,
 } from '../sync/overlay/listOverlay';
+import { compareDueTimes } from '../utils/taskLists';
 import { useApi } from './useApi';
 import { useMemberRuntime } from './useMemberRuntime';
 import { useOutboxOperations } from './useOutbox';
@@ -97,7 +98,7 @@ export function useTaskList(filters: TaskListFilters): UseInfiniteQueryResult<Ta
       const addedTasks = canFilterLocally(filters) ? findAddedTasks(rows, revision, overlay) : [];
       return [...overlayRows(rows, revision, overlay), ...addedTasks]
         .filter((task) => matchesFilters(task, filters, overlay.author.id))
-        .sort((a, b) => direction * (Date.parse(a.dueAt) - Date.parse(b.dueAt)));
+        .sort((a, b) => direction * compareDueTimes(a, b));
     },
   });
 }

@@ -10,7 +10,8 @@ import {
   updateWorkspace,
 } from '../services/workspaceService';
 import { useApi } from './useApi';
-import { useSessionMutation, type Mutation } from './useSessionMutation';
+import type { Mutation } from './useApiMutation';
+import { useSessionMutation } from './useSessionMutation';
 
 /** A retry after a lost reply finds the membership that the first request created. */
 function acceptExistingMembership(error: unknown): void {

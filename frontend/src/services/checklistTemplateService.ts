@@ -6,13 +6,13 @@ import type {
   CreateChecklistTemplateInput,
 } from '../api';
 import type { ApiClient } from './apiClient';
-import { fetchAllPages, type Page } from './pagination';
+import type { Page, PageQuery } from './pagination';
 
-export function listChecklistTemplates(api: ApiClient): Promise<ChecklistTemplate[]> {
-  return fetchAllPages(
-    async (params) =>
-      (await api.get<Page<ChecklistTemplate>>('/checklist-templates', { params })).data,
-  );
+export async function listChecklistTemplates(
+  api: ApiClient,
+  params: PageQuery,
+): Promise<Page<ChecklistTemplate>> {
+  return (await api.get<Page<ChecklistTemplate>>('/checklist-templates', { params })).data;
 }
 
 export async function createChecklistTemplate(

@@ -1,4 +1,4 @@
-/** Immutable array edits for editors and multiple selection. */
+/** Immutable array edits. */
 
 export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {
   const result = [...items];
@@ -13,4 +13,12 @@ export function removeItemAt<Item>(items: readonly Item[], removedIndex: number)
 /** Removes `item` when it is present, else appends it. */
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((candidate) => candidate !== item) : [...items, item];
+}
+
+export function patchById<Entry extends { id: string }>(
+  entries: Entry[],
+  id: string,
+  patch: Partial<NoInfer<Entry>>,
+): Entry[] {
+  return entries.map((entry) => (entry.id === id ? { ...entry, ...patch } : entry));
 }

@@ -2,6 +2,7 @@
 import type { Asset, PlaybookPageSummary, SearchResults, SopSummary, TaskSummary } from '../api';
 import { filterBySearchText } from './search';
 import { searchAssets } from './searchAssets';
+import { compareDueTimes } from './taskLists';
 
 interface CachedRecords {
   tasks?: TaskSummary[];
@@ -29,7 +30,7 @@ export function searchCachedRecords(
   }
 
   return {
-    tasks: searchTitles([...tasks].sort((a, b) => Date.parse(b.dueAt) - Date.parse(a.dueAt))),
+    tasks: searchTitles([...tasks].sort((a, b) => compareDueTimes(b, a))),
     comments: { items: [], hasMore: false },
     sops: searchTitles(sops),
     playbookPages: searchTitles(playbookPages),

@@ -9,6 +9,7 @@ import * as v from 'valibot';
 
 import type { RecurrenceRule, Task } from '../api';
 import type { TaskInput } from '../sync/outbox/taskActions';
+import { pickChangedFields } from './changedFields';
 import { CHECKLIST_SCHEMA } from './checklistItemForm';
 import { copyItemDefinition } from './checklistRules';
 import { createOptionalTextSchema, MAX_NAME_LENGTH } from './validation';
@@ -180,13 +181,8 @@ export function buildTaskChanges(
   initialValues: TaskFormValues,
   values: TaskFormValues,
 ): Partial<TaskInput> {
-  const initialInput: Record<string, unknown> = buildTaskInput(initialValues);
   const input = buildTaskInput(values);
-  const changes: Partial<TaskInput> = Object.fromEntries(
-    Object.entries(input).filter(
-      ([field, value]) => JSON.stringify(value) !== JSON.stringify(initialInput[field]),
-    ),
-  );
+  const changes = pickChangedFields(buildTaskInput(initialValues), input);
   const { recurrence, recurrenceRule } = input;
   // A rule has a meaning only together with its recurrence.
   return 'recurrenceRule' in changes ? { ...changes, recurrence, recurrenceRule } : changes;

@@ -5,7 +5,7 @@ import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
-import type { TaskStatus, WorkingSetTask } from '../api';
+import type { TaskStatus, TaskSummary, WorkingSetTask } from '../api';
 import { formatDay } from './formatters';
 import { isTaskToDo } from './taskRules';
 
@@ -28,15 +28,16 @@ const STATUS_RANKS: Record<TaskStatus, number> = {
   approved: 3,
 };
 
-function getDueTime(task: WorkingSetTask): number {
+function getDueTime(task: TaskSummary): number {
   return Date.parse(task.dueAt);
 }
 
+export function compareDueTimes(first: TaskSummary, second: TaskSummary): number {
+  return getDueTime(first) - getDueTime(second);
+}
+
 function compareTasks(first: WorkingSetTask, second: WorkingSetTask): number {
-  return (
-    STATUS_RANKS[first.status] - STATUS_RANKS[second.status] ||
-    getDueTime(first) - getDueTime(second)
-  );
+  return STATUS_RANKS[first.status] - STATUS_RANKS[second.status] || compareDueTimes(first, second);
 }
 
 /** Anticipates the server's overdue job, whose result does not arrive while offline. */

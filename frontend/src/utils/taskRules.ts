@@ -1,4 +1,4 @@
-/** The status rules that the app repeats from the server, so that they work offline. */
+/** The task rules that the app repeats from the server, so that they work offline. */
 import type { TaskPermissions, TaskStatus, TaskSummary } from '../api';
 
 interface ActionRule {
@@ -27,6 +27,11 @@ export type TaskAction = keyof typeof ACTION_RULES;
 /** Whether the task still needs work from its assignee. */
 export function isTaskToDo(task: Pick<TaskSummary, 'status'>): boolean {
   return TO_DO_STATUSES.includes(task.status);
+}
+
+/** A KPI task also recurs, but belongs to no series. */
+export function isSeriesTask(task: Pick<TaskSummary, 'recurrence' | 'kpiId'>): boolean {
+  return task.recurrence !== 'none' && task.kpiId === null;
 }
 
 /** Whether the member's permissions and the task's status both allow `action`. */

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { PhoneCodeInput, SentCode } from '../../api';
+import type { Mutation } from '../../hooks/useApiMutation';
 import { useCountdown } from '../../hooks/useCountdown';
-import type { Mutation } from '../../hooks/useSessionMutation';
 import { useSendPhoneCode } from '../../hooks/useSignIn';
 import { getErrorMessage } from '../../services/errorMessages';
 import { SPACING, TYPOGRAPHY } from '../../styles/tokens';

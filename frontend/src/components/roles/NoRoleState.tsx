@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMembers } from '../../hooks/useMembers';
-import { useCurrentMember } from '../../hooks/useSession';
+import { useIsAdmin } from '../../hooks/useSession';
 import EmptyState from '../common/EmptyState';
 
 const MAX_ADMIN_NAME_COUNT = 2;
 
 export default function NoRoleState(): ReactElement {
   const navigation = useAppNavigation();
-  const isAdmin = useCurrentMember().appRole === 'admin';
+  const isAdmin = useIsAdmin();
   const { data: members = [] } = useMembers();
   const adminNames = members
     .filter((member) => member.appRole === 'admin')

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import { useWorkingSet } from '../../hooks/useTaskLists';
+import { compareDueTimes } from '../../utils/taskLists';
 import { isActionAllowed } from '../../utils/taskRules';
 import Button from '../common/Button';
 import PickerSheet from '../common/PickerSheet';
@@ -42,8 +43,7 @@ export default function CaptureTaskPicker({
     return tasks
       .filter((task) => isActionAllowed(task, 'fill'))
       .sort(
-        (a, b) =>
-          Number(b.sopId === sopId) - Number(a.sopId === sopId) || a.dueAt.localeCompare(b.dueAt),
+        (a, b) => Number(b.sopId === sopId) - Number(a.sopId === sopId) || compareDueTimes(a, b),
       )
       .map((task) => ({
         value: task.id,

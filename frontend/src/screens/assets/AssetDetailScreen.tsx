@@ -10,7 +10,7 @@ import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import { useAllAssets } from '../../hooks/useAssets';
-import { useCurrentMember } from '../../hooks/useSession';
+import { useIsAdmin } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 
 export default function AssetDetailScreen({
@@ -18,7 +18,7 @@ export default function AssetDetailScreen({
   route,
 }: ScreenProps<'AssetDetail'>): ReactElement {
   const { assetId } = route.params;
-  const isAdmin = useCurrentMember().appRole === 'admin';
+  const isAdmin = useIsAdmin();
   const { data: assets, error, isFetching, refetch } = useAllAssets();
   const asset = assets?.find(({ id }) => id === assetId);
   // An asset that is missing from the cache is unknown only once the server has confirmed it.

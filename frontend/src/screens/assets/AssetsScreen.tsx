@@ -16,7 +16,7 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import SearchField from '../../components/common/SearchField';
 import { useAllAssets } from '../../hooks/useAssets';
-import { useCurrentMember } from '../../hooks/useSession';
+import { useIsAdmin } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { searchAssets } from '../../utils/searchAssets';
 
@@ -34,7 +34,7 @@ function matchesFilter(asset: Asset, filter: AssetFilter): boolean {
 }
 
 export default function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElement {
-  const isAdmin = useCurrentMember().appRole === 'admin';
+  const isAdmin = useIsAdmin();
   const assetsQuery = useAllAssets();
   const [filter, setFilter] = useState<AssetFilter>('all');
   const [searchText, setSearchText] = useState('');

@@ -12,7 +12,7 @@ import { useDevice } from '../../context/DeviceContext';
 import { useTheme } from '../../context/WorkspaceThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useDeletePlaybookPage, usePlaybookPage } from '../../hooks/usePlaybook';
-import { useCurrentMember } from '../../hooks/useSession';
+import { useIsAdmin } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { createPlaybookDocument } from '../../utils/playbookDocument';
 import { showToast } from '../../utils/toast';
@@ -27,7 +27,7 @@ export default function PlaybookPageScreen({
   const bottomInset = useBottomInset();
   const pageQuery = usePlaybookPage(pageId);
   const page = pageQuery.data;
-  const canEdit = useCurrentMember().appRole === 'admin';
+  const canEdit = useIsAdmin();
   const { confirmDelete, isDeleting } = useDeletePlaybookPage(() => {
     showToast('success', 'Page deleted');
     navigation.goBack();

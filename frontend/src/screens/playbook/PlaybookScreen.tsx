@@ -18,7 +18,7 @@ import SearchField from '../../components/common/SearchField';
 import Section from '../../components/common/Section';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePlaybookPages } from '../../hooks/usePlaybook';
-import { useCurrentMember } from '../../hooks/useSession';
+import { useIsAdmin } from '../../hooks/useSession';
 import { formatCount, formatDate } from '../../utils/formatters';
 import { groupPagesBySection } from '../../utils/playbookSections';
 import type { PlaybookSection } from '../../utils/playbookSections';
@@ -39,7 +39,7 @@ export default function PlaybookScreen(): ReactElement {
   const navigation = useAppNavigation();
   const isTab = useRoute().name !== 'PlaybookPages';
   const pagesQuery = usePlaybookPages();
-  const canEdit = useCurrentMember().appRole === 'admin';
+  const canEdit = useIsAdmin();
   const [searchText, setSearchText] = useState('');
   const openEditor = (): void => navigation.navigate('PlaybookEditor');
 

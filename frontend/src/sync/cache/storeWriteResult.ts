@@ -1,9 +1,9 @@
 /** Brings the cached task up to the version that a write produced, with a request only if needed. */
 import type { ChecklistAnswerResult, Task } from '../../api';
 import type { TaskWriteResult } from '../../services/taskWriteService';
+import { patchById } from '../../utils/arrays';
 import { countChecklistItems } from '../../utils/checklistRules';
 import type { OutboxOperation } from '../outbox/operation';
-import { patchById } from '../overlay/detailOverlay';
 import type { TaskCache } from './TaskCache';
 
 /** Returns null unless the answer is the only difference between `task` and the server's task. */

@@ -2,6 +2,7 @@
 import type { ChecklistItem, Task } from '../../api';
 import type { DeviceAdapters } from '../../device/DeviceAdapters';
 import { getItemDefinition } from '../../utils/checklistRules';
+import { indexById } from '../../utils/indexById';
 import { createLocalTask } from '../overlay/localTask';
 import type { Author } from '../overlay/summaryOverlay';
 import { overlayTask } from '../overlay/taskOverlay';
@@ -26,7 +27,7 @@ function reconstructTask(operations: readonly OutboxOperation[], author: Author)
   const items = operations.flatMap(({ change }) =>
     change.type === 'answerItem' ? change.item : [],
   );
-  const checklistItems = [...new Map(items.map((item) => [item.id, item])).values()];
+  const checklistItems = [...indexById(items).values()];
   const fields = {
     title: first.taskTitle,
     dueAt: first.performedAt,

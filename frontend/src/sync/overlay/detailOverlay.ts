@@ -1,5 +1,7 @@
 /** Applies a pending operation to a task with its checklist, attachments, followers and queries. */
 import type { ChecklistItem, Task } from '../../api';
+import { patchById } from '../../utils/arrays';
+import { indexById } from '../../utils/indexById';
 import type { TaskChange, TaskChecklistItem } from '../outbox/operation';
 import { applyToSummary, type Author, type PendingChange } from './summaryOverlay';
 
@@ -20,20 +22,12 @@ function appendOnce<Entry extends { id: string }>(entries: Entry[], entry: Entry
   return entries.some(({ id }) => id === entry.id) ? entries : [...entries, entry];
 }
 
-export function patchById<Entry extends { id: string }>(
-  entries: Entry[],
-  id: string,
-  patch: Partial<NoInfer<Entry>>,
-): Entry[] {
-  return entries.map((entry) => (entry.id === id ? { ...entry, ...patch } : entry));
-}
-
 /** An item that keeps its id and kind keeps its answer. */
 function replaceChecklist(
   items: ChecklistItem[],
   definitions: TaskChecklistItem[],
 ): ChecklistItem[] {
-  const itemsById = new Map(items.map((item) => [item.id, item]));
+  const itemsById = indexById(items);
   return definitions.map((definition, order) => {
     const item = itemsById.get(definition.id);
     const previous = item?.kind === definition.kind ? item : UNANSWERED_ITEM;

@@ -5,7 +5,7 @@ import type { Asset } from '../api';
 import { useDevice } from '../context/DeviceContext';
 import { useAllAssets } from './useAssets';
 
-/** `unverified`: the code is not in the cache, and the server could not be asked. */
+/** `unverified`: the code is not in the cache, and the refetch failed. */
 export type ScanStatus = 'scanning' | 'searching' | 'unknown' | 'unverified';
 
 interface AssetScan {
@@ -19,8 +19,8 @@ export function useAssetScan(onAssetFound: (asset: Asset) => void): AssetScan {
   const { data: cachedAssets, refetch } = useAllAssets();
   const [status, setStatus] = useState<ScanStatus>('scanning');
   // Refs, because the camera reports codes faster than React renders.
-  const handledCodes = useRef(new Set<string>());
-  const isAssetFound = useRef(false);
+  const handledCodesRef = useRef(new Set<string>());
+  const isAssetFoundRef = useRef(false);
 
   async function resolveCode(code: string): Promise<void> {
     const hasCode = ({ qrCode }: Asset): boolean => qrCode === code;
@@ -31,8 +31,8 @@ export function useAssetScan(onAssetFound: (asset: Asset) => void): AssetScan {
       asset = assets?.find(hasCode);
       if (!asset) setStatus(isError ? 'unverified' : 'unknown');
     }
-    if (!asset || isAssetFound.current) return;
-    isAssetFound.current = true;
+    if (!asset || isAssetFoundRef.current) return;
+    isAssetFoundRef.current = true;
     haptics.trigger('success');
     onAssetFound(asset);
   }
@@ -40,12 +40,12 @@ export function useAssetScan(onAssetFound: (asset: Asset) => void): AssetScan {
   return {
     status,
     handleCodeScanned: (code) => {
-      if (handledCodes.current.has(code)) return;
-      handledCodes.current.add(code);
+      if (handledCodesRef.current.has(code)) return;
+      handledCodesRef.current.add(code);
       void resolveCode(code);
     },
     resetScan: () => {
-      handledCodes.current.clear();
+      handledCodesRef.current.clear();
       setStatus('scanning');
     },
   };

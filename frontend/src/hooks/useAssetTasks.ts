@@ -20,7 +20,7 @@ export function useAssetTasks(assetId: string): AssetTasks {
   const takeableTasks = useTaskOverlay(takeableQuery.data) ?? [];
   if (tasksQuery.isSuccess) return { tasks: tasksQuery.data, tasksQuery };
 
-  // Until the server answers, the prefetched tasks are added to the list of the last visit.
+  // Until the server responds, the prefetched tasks are added to the list of the last visit.
   const cachedTasks = [...(tasksQuery.data ?? []), ...takeableTasks, ...ownTasks];
   const tasks = [...indexById(cachedTasks).values()]
     .filter((task) => task.assetId === assetId && task.status !== 'approved')

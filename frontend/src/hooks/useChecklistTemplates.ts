@@ -1,4 +1,4 @@
-/** The workspace's checklist templates, held whole so that tasks can be created offline. */
+/** The workspace's checklist templates, cached in full so that tasks can be created offline. */
 
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseQueryResult } from '@tanstack/react-query';

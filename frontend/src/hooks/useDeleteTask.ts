@@ -6,7 +6,7 @@ import type { DialogsAdapter } from '../device/dialogs';
 import { isSeriesTask } from '../utils/taskRules';
 import { useTaskActions } from './useTaskActions';
 
-const CONSEQUENCE = 'Its answers, photos and comments are deleted too.';
+const DELETION_MESSAGE = 'Its answers, photos and comments are deleted too.';
 
 async function chooseDeletionScope(
   dialogs: DialogsAdapter,
@@ -15,7 +15,7 @@ async function chooseDeletionScope(
   if (isSeriesTask(task)) {
     return dialogs.chooseOption<SeriesScope>({
       title: 'Delete this repeating task?',
-      message: CONSEQUENCE,
+      message: DELETION_MESSAGE,
       options: [
         { value: 'this', label: 'This task', isDestructive: true },
         { value: 'future', label: 'This and future tasks', isDestructive: true },
@@ -24,7 +24,7 @@ async function chooseDeletionScope(
   }
   const isConfirmed = await dialogs.confirm({
     title: 'Delete this task?',
-    message: CONSEQUENCE,
+    message: DELETION_MESSAGE,
     confirmLabel: 'Delete',
     isDestructive: true,
   });

@@ -1,4 +1,4 @@
-/** A direct write that changes what `/me` answers. It stays pending until the session shows it. */
+/** A direct write that changes the `/me` response. It stays pending until the session shows it. */
 import { useMutation } from '@tanstack/react-query';
 
 import type { ApiClient } from '../services/apiClient';

@@ -9,7 +9,7 @@ import { pauseAllPlayers } from './useAudioPlayback';
 type RecorderState =
   { status: 'idle' | 'starting' | 'denied' } | { status: 'recording'; recording: ActiveRecording };
 
-interface VoiceRecorder {
+interface RecorderControls {
   state: RecorderState;
   elapsedMs: number;
   startRecording: () => Promise<void>;
@@ -18,7 +18,7 @@ interface VoiceRecorder {
 const TIMER_INTERVAL_MS = 1000;
 
 /** Unmounting or leaving the app stops the recording; `onRecorded` still receives it. */
-export function useVoiceRecorder(onRecorded: (audio: RecordedAudio) => void): VoiceRecorder {
+export function useVoiceRecorder(onRecorded: (audio: RecordedAudio) => void): RecorderControls {
   const { appState, audio, crashReporter } = useDevice();
   const [state, setState] = useState<RecorderState>({ status: 'idle' });
   const [elapsedMs, setElapsedMs] = useState(0);

@@ -13,7 +13,7 @@ import { useApi } from './useApi';
 import type { Mutation } from './useApiMutation';
 import { useSessionMutation } from './useSessionMutation';
 
-/** A retry after a lost reply finds the membership that the first request created. */
+/** A retry after a lost response finds the membership that the first request created. */
 function acceptExistingMembership(error: unknown): void {
   if (!hasErrorCode(error, 'ALREADY_MEMBER')) throw error;
 }

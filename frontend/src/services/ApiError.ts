@@ -15,7 +15,7 @@ export class ApiError extends Error {
   override readonly name = 'ApiError';
   /** The server's error code, or `NO_CONNECTION`. */
   readonly code: string;
-  /** The HTTP status, or 0 when the API did not answer. */
+  /** The HTTP status, or 0 when the API did not respond. */
   readonly status: number;
   /** Technical messages by request field. */
   readonly fields: Record<string, string>;
@@ -46,12 +46,12 @@ export function isNotFoundError(error: unknown): boolean {
   return error instanceof ApiError && error.status === 404;
 }
 
-/** True for the only two answers that end a session. */
+/** True for the only two responses that end a session. */
 export function isSessionError(error: ApiError): boolean {
   return error.status === 401 || error.code === 'MEMBER_REMOVED';
 }
 
-/** A 4xx answer that a retry would only repeat. */
+/** A 4xx response that a retry would only repeat. */
 export function isRefusal(error: unknown): error is ApiError {
   if (!(error instanceof ApiError) || isSessionError(error)) return false;
   const { status } = error;

@@ -19,7 +19,7 @@ interface ClientEvents {
 }
 
 /** How long a refetch waits for the socket on a network that drops WebSocket requests. */
-const CONNECT_WAIT_MS = 2000;
+const CONNECT_TIMEOUT_MS = 2000;
 
 export class RealtimeClient {
   readonly socket: Socket<ServerEvents, ClientEvents>;
@@ -44,17 +44,17 @@ export class RealtimeClient {
     this.socket.on('connect_error', () => this.releaseConnectWaiters());
   }
 
-  /** Skips the reconnection delay. Resolves on success, on failure or after `CONNECT_WAIT_MS`. */
+  /** Skips the reconnection delay. Resolves on success, on failure or after `CONNECT_TIMEOUT_MS`. */
   connect(): Promise<void> {
     if (this.socket.connected) return Promise.resolve();
     return new Promise((resolve) => {
-      const release = (): void => {
+      const releaseWaiter = (): void => {
         clearTimeout(timer);
-        this.connectWaiters.delete(release);
+        this.connectWaiters.delete(releaseWaiter);
         resolve();
       };
-      const timer = setTimeout(release, CONNECT_WAIT_MS);
-      this.connectWaiters.add(release);
+      const timer = setTimeout(releaseWaiter, CONNECT_TIMEOUT_MS);
+      this.connectWaiters.add(releaseWaiter);
       // Concurrent calls share one attempt.
       if (this.connectWaiters.size === 1) this.socket.disconnect().connect();
     });
@@ -83,6 +83,6 @@ export class RealtimeClient {
   }
 
   private releaseConnectWaiters(): void {
-    for (const release of this.connectWaiters) release();
+    for (const releaseWaiter of this.connectWaiters) releaseWaiter();
   }
 }

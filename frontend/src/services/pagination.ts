@@ -23,7 +23,7 @@ export const CURSOR_PAGINATION: CursorPagination = {
   getNextPageParam: (page) => page.nextCursor ?? undefined,
 };
 
-/** For lists that the app holds whole, so that they can be searched offline. */
+/** For lists that the app caches in full, so that they can be searched offline. */
 export async function fetchAllPages<Item>(
   fetchPage: (query: PageQuery) => Promise<Page<Item>>,
 ): Promise<Item[]> {

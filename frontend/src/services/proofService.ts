@@ -4,7 +4,7 @@ import type { ApiClient } from './apiClient';
 
 export type ProofReportFilters = GetProofReportData['query'];
 
-// The answer embeds every photo of the task.
+// The response embeds every photo of the task.
 const TASK_PROOF_TIMEOUT_MS = 120_000;
 
 export async function getTaskProof(api: ApiClient, taskId: string): Promise<TaskProof> {

@@ -1,4 +1,4 @@
-/** Classifies an HTTP response as a success, an API error, or an answer from something else. */
+/** Classifies an HTTP response as a success, an API error, or a response from a proxy. */
 import type { AxiosResponse } from 'axios';
 import * as v from 'valibot';
 
@@ -27,7 +27,7 @@ export function findResponseError(response: AxiosResponse<unknown>): ApiError | 
     return new ApiError({ ...data.error, status, retryAfterSeconds });
   }
 
-  // A proxy or captive portal answered. Its 401 or 404 says nothing about the session or the
+  // A proxy or captive portal responded. Its 401 or 404 says nothing about the session or the
   // resource, but its size limit applies to every retry.
   const message = `HTTP ${status} response has no API body`;
   return status === 413

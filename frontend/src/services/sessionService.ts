@@ -6,6 +6,6 @@ export async function getMe(api: ApiClient): Promise<Me> {
   return (await api.get<Me>('/me')).data;
 }
 
-export async function logOut(api: ApiClient): Promise<void> {
+export async function revokeCurrentSession(api: ApiClient): Promise<void> {
   await api.post('/auth/logout');
 }

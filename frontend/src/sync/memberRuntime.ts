@@ -55,11 +55,11 @@ export interface MemberRuntime extends MemberStores, Omit<BackgroundSync, 'stop'
   close: () => Promise<void>;
 }
 
-type SessionContext = AppDependencies & MemberSession & { api: ApiClient };
+type RuntimeContext = AppDependencies & MemberSession & { api: ApiClient };
 
 const DERIVED_REFETCH_DEBOUNCE_MS = 200;
 
-async function openStores(context: SessionContext): Promise<MemberStores> {
+async function openStores(context: RuntimeContext): Promise<MemberStores> {
   const { api, device, memberId, queryClient, reportError } = context;
   const directories = getMemberDirectories(memberId);
   const outbox = new Outbox(device.files, directories);
@@ -89,7 +89,7 @@ async function openStores(context: SessionContext): Promise<MemberStores> {
 }
 
 async function refetchAll(
-  context: SessionContext & MemberStores,
+  context: RuntimeContext & MemberStores,
   prefetcher: ReferencePrefetcher,
   isStartup: boolean,
 ): Promise<void> {
@@ -106,7 +106,7 @@ async function refetchAll(
   await context.persistence.deleteExpiredQueries();
 }
 
-function startBackgroundSync(context: SessionContext & MemberStores): BackgroundSync {
+function startBackgroundSync(context: RuntimeContext & MemberStores): BackgroundSync {
   const { apiUrl, token, device, prefetchers, queryClient, reportError } = context;
 
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;

@@ -15,28 +15,29 @@ interface RealtimeContext {
   reportError: (error: unknown) => void;
 }
 
-type TaskEvent = Parameters<ServerEvents['task:updated']>[0];
+type TaskUpdatedEvent = Parameters<ServerEvents['task:updated']>[0];
 
 export function handleRealtimeEvents(context: RealtimeContext): void {
   const { realtime, queryClient, taskCache, sender, refetchDerivedQueries, reportError } = context;
   const refreshesByTaskId = new Map<string, Promise<void>>();
 
-  async function refreshTask({ taskId, version, isDeleted }: TaskEvent): Promise<void> {
-    // The event of this phone's own write can arrive before the reply that carries its result.
+  async function refreshTask({ taskId, version, isDeleted }: TaskUpdatedEvent): Promise<void> {
+    // The event of this phone's own write can arrive before the response that carries its result.
     await sender.waitForTask(taskId);
     if (isDeleted) return taskCache.storeDeletion(taskId);
     const cachedTask = await taskCache.readTask(taskId);
     if (cachedTask && cachedTask.version >= version) return;
 
     const task = await taskCache.fetchTask(taskId);
-    const isNewSubmission = task?.status === 'submitted' && task.submittedAt !== cachedTask?.submittedAt;
+    const isNewSubmission =
+      task?.status === 'submitted' && task.submittedAt !== cachedTask?.submittedAt;
     if (isNewSubmission && task.permissions.canReview) {
       void queryClient.invalidateQueries({ queryKey: REVIEW_TASKS_KEY });
     }
   }
 
-  // Events of one task run in turn, so one response covers every event that arrived meanwhile.
-  function handleTaskEvent(event: TaskEvent): void {
+  // Events of one task run serially, so one response covers every event that arrived meanwhile.
+  function handleTaskEvent(event: TaskUpdatedEvent): void {
     const { taskId } = event;
     const refresh = (refreshesByTaskId.get(taskId) ?? Promise.resolve())
       .then(() => refreshTask(event))

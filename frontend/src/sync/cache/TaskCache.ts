@@ -75,7 +75,7 @@ export class TaskCache {
     return this.queryClient.getQueryData<TaskUpdates>(TASK_UPDATES_KEY) ?? NO_TASK_UPDATES;
   }
 
-  /** Requests the task and stores the answer. Resolves to the cached task. */
+  /** Requests the task and stores the response. Resolves to the cached task. */
   async fetchTask(taskId: string): Promise<Task | null> {
     const { revision } = this.getUpdates();
     try {

@@ -19,7 +19,7 @@ export async function refreshMe(context: RefreshContext): Promise<void> {
   // Sending the queued marks refetches the counts.
   if (!counts || !persistence.isOpen() || readMarks.getMarks().length > 0) return;
 
-  // Counts that changed during the request can be older or newer than its answer.
+  // Counts that changed during the request can be older or newer than its response.
   const isChanged = queryClient.getQueryState(UNREAD_COUNTS_KEY) !== previousState;
   if (isChanged) void queryClient.invalidateQueries({ queryKey: UNREAD_COUNTS_KEY });
   else queryClient.setQueryData(UNREAD_COUNTS_KEY, counts);

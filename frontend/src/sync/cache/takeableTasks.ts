@@ -8,7 +8,7 @@ import { MAX_PAGE_SIZE } from '../../services/pagination';
 import { listTasks } from '../../services/taskService';
 import type { QueryDefinition } from './queryClient';
 
-const DAY_COUNT = 7;
+const PREFETCH_DAY_COUNT = 7;
 
 export function createTakeableTasksQuery(api: ApiClient): QueryDefinition<TaskSummary[]> {
   return {
@@ -17,7 +17,7 @@ export function createTakeableTasksQuery(api: ApiClient): QueryDefinition<TaskSu
       const { items } = await listTasks(api, {
         status: 'takeable',
         dueFrom: startOfToday().toISOString(),
-        dueBefore: addDays(startOfToday(), DAY_COUNT).toISOString(),
+        dueBefore: addDays(startOfToday(), PREFETCH_DAY_COUNT).toISOString(),
         limit: MAX_PAGE_SIZE,
       });
       return items;

@@ -1,5 +1,5 @@
 /**
- * The summaries of tasks that arrived one at a time, from a write's reply or a refetch. Every list
+ * The summaries of tasks that arrived one at a time, from a write's response or a refetch. Every list
  * is shown merged with them, so one change rewrites no list and a slow list response undoes nothing.
  */
 import { millisecondsInDay } from 'date-fns/constants';

@@ -9,13 +9,13 @@ import { overlayTask } from '../overlay/taskOverlay';
 import type { ChecklistAnswer, OutboxOperation, TaskChange } from './operation';
 import type { TaskWriter } from './TaskWriter';
 
-const LOST_TASK_CODES = ['TASK_NOT_FOUND', 'FORBIDDEN', 'INVALID_STATUS'];
+const TASK_UNAVAILABLE_CODES = ['TASK_NOT_FOUND', 'FORBIDDEN', 'INVALID_STATUS'];
 const WORK_CHANGES: TaskChange['type'][] = ['create', 'answerItem', 'addAttachment', 'submit'];
 
 /** True when `operations` hold work that their task can no longer accept. */
 export function canCopyToNewTask(operations: readonly OutboxOperation[]): boolean {
   return (
-    operations.some(({ failure }) => failure && LOST_TASK_CODES.includes(failure.code)) &&
+    operations.some(({ failure }) => failure && TASK_UNAVAILABLE_CODES.includes(failure.code)) &&
     operations.some(({ change }) => WORK_CHANGES.includes(change.type))
   );
 }

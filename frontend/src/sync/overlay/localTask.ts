@@ -1,4 +1,4 @@
-/** Builds the task that a pending create operation stands for. */
+/** Builds the task that a pending create operation represents. */
 import type { Task } from '../../api';
 import { countChecklistItems } from '../../utils/checklistRules';
 import type { OutboxOperation, TaskFields } from '../outbox/operation';

@@ -90,7 +90,7 @@ function createSummaryPatch(
   }
 }
 
-/** Idempotent, because the cache can already hold the result of an operation whose reply was lost. */
+/** Idempotent, because the cache can already hold the result of an operation whose response was lost. */
 export function applyToSummary<Summary extends TaskSummary>(
   task: Summary,
   operation: PendingChange,

@@ -44,7 +44,9 @@ function createIncrementalOverlay<State>(
 }
 
 /** Adds creation and deletion, with null for a task that does not exist. */
-function withLifecycle<State>(reduce: Reducer<State | Task>): Reducer<State | Task | null> {
+function createLifecycleReducer<State>(
+  reduce: Reducer<State | Task>,
+): Reducer<State | Task | null> {
   return (task, operation, author) => {
     const { change } = operation;
     if (change.type === 'create') return task ?? createLocalTask(operation, change.fields, author);
@@ -52,9 +54,11 @@ function withLifecycle<State>(reduce: Reducer<State | Task>): Reducer<State | Ta
   };
 }
 
-export const overlaySummary = createIncrementalOverlay(withLifecycle<TaskSummary>(applyToSummary));
+export const overlaySummary = createIncrementalOverlay(
+  createLifecycleReducer<TaskSummary>(applyToSummary),
+);
 
-const overlayDetail = createIncrementalOverlay(withLifecycle<Task>(applyToTask));
+const overlayDetail = createIncrementalOverlay(createLifecycleReducer<Task>(applyToTask));
 
 export function overlayTask(
   task: Task | null,

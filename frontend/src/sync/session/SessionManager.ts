@@ -29,7 +29,7 @@ export class SessionManager {
   private readonly revoker: SessionRevoker;
   /** Orders changes of the session state. Its jobs make no request, so sign-out never waits. */
   private readonly runTransition = createSerialQueue();
-  /** Orders `/me` requests, so that an older answer never replaces a newer one. */
+  /** Orders `/me` requests, so that an older response never replaces a newer one. */
   private readonly runRefresh = createSerialQueue();
 
   constructor(readonly dependencies: AppDependencies) {
@@ -61,7 +61,7 @@ export class SessionManager {
     };
   }
 
-  /** Starts the session of `token`, which a sign-in route answered. */
+  /** Starts the session of `token`, which a sign-in route returned. */
   readonly completeSignIn = async (token: string): Promise<void> => {
     const me = await getMe(this.createClient(token));
     if (this.token !== null && this.token !== token) await this.signOut();
@@ -166,7 +166,7 @@ export class SessionManager {
     const { apiUrl, connection, reportError } = this.dependencies;
     const onSessionError = (error: ApiError): void => {
       this.runTransition(async () => {
-        // A late answer to an earlier session must not end the current one.
+        // A late response to an earlier session must not end the current one.
         if (token === null || token !== this.token) return;
         if (error.status === 401) return this.endSession('sessionExpired', 'cache');
         const hasUnsentWork = this.memberRuntime?.outbox.hasOperations();

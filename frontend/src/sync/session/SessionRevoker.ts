@@ -4,7 +4,7 @@
  */
 import { ApiError, isSessionError } from '../../services/ApiError';
 import { createApiClient } from '../../services/apiClient';
-import { logOut } from '../../services/sessionService';
+import { revokeCurrentSession } from '../../services/sessionService';
 import { createSerialQueue } from '../../utils/serialQueue';
 import type { AppDependencies } from '../appDependencies';
 import { loadUnrevokedTokens, saveUnrevokedTokens } from './sessionStorage';
@@ -29,7 +29,7 @@ export class SessionRevoker {
   private async revokeSession(token: string): Promise<void> {
     const { apiUrl, connection } = this.dependencies;
     try {
-      await logOut(createApiClient({ apiUrl, token, connection }));
+      await revokeCurrentSession(createApiClient({ apiUrl, token, connection }));
     } catch (error) {
       const isAlreadyEnded = error instanceof ApiError && isSessionError(error);
       if (!isAlreadyEnded) throw error;

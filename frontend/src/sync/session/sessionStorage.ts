@@ -1,4 +1,4 @@
-/** Keeps the session on the phone: tokens in secure storage, the latest `/me` answer in a file. */
+/** Keeps the session on the phone: tokens in secure storage, the latest `/me` response in a file. */
 import type { Me } from '../../api';
 import type { DeviceAdapters } from '../../device/DeviceAdapters';
 import { getMemberDirectories } from '../directories';

@@ -28,10 +28,10 @@ interface ChecklistPanelProps {
 }
 
 /** Room above the keyboard for the action bar and the focused field's error. */
-const KEYBOARD_CLEARANCE = 140;
+const KEYBOARD_BOTTOM_OFFSET = 140;
 
 function ChecklistScrollView(props: ScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_CLEARANCE} />;
+  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_BOTTOM_OFFSET} />;
 }
 
 function ChecklistProgress({ task }: { task: Task }): ReactElement {

@@ -5,14 +5,12 @@ import type { ReactElement } from 'react';
 import * as v from 'valibot';
 
 import type { ChecklistTemplate } from '../../api';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import {
   useDeleteChecklistTemplate,
   useSaveChecklistTemplate,
 } from '../../hooks/useChecklistTemplates';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { useCloseEditor } from '../../hooks/useCloseEditor';
 import { CHECKLIST_SCHEMA } from '../../utils/checklistItemForm';
-import { showToast } from '../../utils/toast';
 import { createNameSchema } from '../../utils/validation';
 import Button from '../common/Button';
 import FormContent from '../common/FormContent';
@@ -31,7 +29,6 @@ const TEMPLATE_SCHEMA = v.object({
 export default function ChecklistTemplateForm({
   template,
 }: ChecklistTemplateFormProps): ReactElement {
-  const navigation = useAppNavigation();
   const saveMutation = useSaveChecklistTemplate(template?.id);
   const form = useAppForm({
     defaultValues: { name: template?.name ?? '', items: template?.items ?? [] },
@@ -39,15 +36,7 @@ export default function ChecklistTemplateForm({
     onSubmit: ({ value }) =>
       saveMutation.mutate(value, { onSuccess: () => closeEditor('Template saved') }),
   });
-  const { disableGuard } = useUnsavedChangesGuard(
-    useSelector(form.store, (state) => !state.isDefaultValue),
-  );
-
-  function closeEditor(toastTitle: string): void {
-    showToast('success', toastTitle);
-    disableGuard();
-    navigation.goBack();
-  }
+  const closeEditor = useCloseEditor(useSelector(form.store, (state) => !state.isDefaultValue));
 
   const { confirmDelete, isDeleting } = useDeleteChecklistTemplate(() =>
     closeEditor('Template deleted'),

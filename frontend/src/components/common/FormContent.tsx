@@ -15,7 +15,7 @@ interface FormContentProps {
 }
 
 /** Distance kept below the caret, so that the input's error message is visible too. */
-const CARET_CLEARANCE = 48;
+const CARET_BOTTOM_OFFSET = 48;
 
 export default function FormContent({ footer, children }: FormContentProps): ReactElement {
   const bottomInset = useBottomInset();
@@ -25,7 +25,7 @@ export default function FormContent({ footer, children }: FormContentProps): Rea
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + CARET_CLEARANCE}
+        bottomOffset={footerHeight + CARET_BOTTOM_OFFSET}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
         contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -5,9 +5,8 @@ import type { ReactElement } from 'react';
 
 import type { Kpi } from '../../api';
 import { useDevice } from '../../context/DeviceContext';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCloseEditor } from '../../hooks/useCloseEditor';
 import { useSaveKpi } from '../../hooks/useKpis';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { PERIOD_LABELS } from '../../utils/kpiDisplay';
 import {
   buildKpiInput,
@@ -15,7 +14,6 @@ import {
   KPI_SCHEMA,
   NEW_KPI_VALUES,
 } from '../../utils/kpiForm';
-import { showToast } from '../../utils/toast';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import Column from '../common/Column';
@@ -37,7 +35,6 @@ const DIRECTION_OPTIONS = [
 const PERIOD_OPTIONS = Object.entries(PERIOD_LABELS).map(([value, label]) => ({ value, label }));
 
 export default function KpiForm({ kpi }: KpiFormProps): ReactElement {
-  const navigation = useAppNavigation();
   const { dialogs } = useDevice();
   const saveMutation = useSaveKpi(kpi?.id);
   const form = useAppForm({
@@ -46,18 +43,14 @@ export default function KpiForm({ kpi }: KpiFormProps): ReactElement {
     onSubmit: ({ value }) =>
       saveMutation.mutate(
         { ...buildKpiInput(value), isArchived: false },
-        { onSuccess: closeEditor },
+        { onSuccess: handleSaved },
       ),
   });
   const { name, unit } = useSelector(form.store, (state) => state.values);
-  const { disableGuard } = useUnsavedChangesGuard(
-    useSelector(form.store, (state) => !state.isDefaultValue),
-  );
+  const closeEditor = useCloseEditor(useSelector(form.store, (state) => !state.isDefaultValue));
 
-  function closeEditor({ isArchived }: Kpi): void {
-    showToast('success', isArchived ? 'KPI archived' : 'KPI saved');
-    disableGuard();
-    navigation.goBack();
+  function handleSaved({ isArchived }: Kpi): void {
+    closeEditor(isArchived ? 'KPI archived' : 'KPI saved');
   }
 
   async function archiveKpi(savedKpi: Kpi): Promise<void> {
@@ -68,7 +61,7 @@ export default function KpiForm({ kpi }: KpiFormProps): ReactElement {
       isDestructive: true,
     });
     if (isConfirmed)
-      saveMutation.mutate({ ...savedKpi, isArchived: true }, { onSuccess: closeEditor });
+      saveMutation.mutate({ ...savedKpi, isArchived: true }, { onSuccess: handleSaved });
   }
 
   return (

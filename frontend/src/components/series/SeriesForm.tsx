@@ -5,12 +5,10 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import type { TaskSeries } from '../../api';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCloseEditor } from '../../hooks/useCloseEditor';
 import { useUpdateSeries } from '../../hooks/useSeries';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { buildTaskChanges, createEditedTaskValues, TASK_FORM_SCHEMA } from '../../utils/taskForm';
 import type { EditedTask } from '../../utils/taskForm';
-import { showToast } from '../../utils/toast';
 import FormContent from '../common/FormContent';
 import { createValidationOptions, useAppForm } from '../forms/useAppForm';
 import TaskFields from '../taskEditor/TaskFields';
@@ -20,7 +18,6 @@ interface SeriesFormProps {
 }
 
 export default function SeriesForm({ series }: SeriesFormProps): ReactElement {
-  const navigation = useAppNavigation();
   const updateMutation = useUpdateSeries(series.id);
   // Changes are relative to the series as the member saw it, not to live updates.
   const [nextTask] = useState<EditedTask>({
@@ -34,17 +31,11 @@ export default function SeriesForm({ series }: SeriesFormProps): ReactElement {
     defaultValues,
     ...createValidationOptions(TASK_FORM_SCHEMA),
     onSubmit: ({ value }) =>
-      updateMutation.mutate(buildTaskChanges(defaultValues, value), { onSuccess: closeEditor }),
+      updateMutation.mutate(buildTaskChanges(defaultValues, value), {
+        onSuccess: () => closeEditor('Future tasks changed'),
+      }),
   });
-  const { disableGuard } = useUnsavedChangesGuard(
-    useSelector(form.store, (state) => !state.isDefaultValue),
-  );
-
-  function closeEditor(): void {
-    showToast('success', 'Future tasks changed');
-    disableGuard();
-    navigation.goBack();
-  }
+  const closeEditor = useCloseEditor(useSelector(form.store, (state) => !state.isDefaultValue));
 
   return (
     <FormContent

@@ -28,11 +28,13 @@ export default function TaskCard({ task, children }: TaskCardProps): ReactElemen
   const { tile, details, badges } = useTaskCardContent(task);
   const hasProgress = task.checklistItemCount > 0 && !task.isNotDone;
   const progressLabel = `${task.filledItemCount} of ${task.checklistItemCount}`;
-  const spokenLabels = [getStatusAppearance(task), ...details, ...badges].map(({ label }) => label);
+  const accessibilityLabels = [getStatusAppearance(task), ...details, ...badges].map(
+    ({ label }) => label,
+  );
 
   return (
     <Card
-      accessibilityLabel={[task.title, ...spokenLabels].join(', ')}
+      accessibilityLabel={[task.title, ...accessibilityLabels].join(', ')}
       aria-valuetext={hasProgress ? `Checklist ${progressLabel}` : undefined}
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
     >

@@ -4,6 +4,7 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import type { Asset, AssetType } from '../../api';
 import AssetCard from '../../components/assets/AssetCard';
 import { ASSET_TYPES } from '../../components/assets/assetTypes';
+import ScanButton from '../../components/assets/ScanButton';
 import Chip from '../../components/common/Chip';
 import ChipBar from '../../components/common/ChipBar';
 import EmptyState from '../../components/common/EmptyState';
@@ -94,12 +95,7 @@ export default function AssetsScreen({ navigation }: ScreenProps<'Assets'>): Rea
                 onPress={() => navigation.navigate('AssetLabels')}
               />
             )}
-            <IconButton
-              variant="header"
-              icon="qr-code-outline"
-              label="Scan QR code"
-              onPress={() => navigation.navigate('Scanner')}
-            />
+            <ScanButton />
           </>
         }
       >

@@ -4,6 +4,7 @@ import { format } from 'date-fns/format';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 
+import ScanButton from '../../components/assets/ScanButton';
 import FloatingButton from '../../components/common/FloatingButton';
 import IconButton from '../../components/common/IconButton';
 import QueryBoundary from '../../components/common/QueryBoundary';
@@ -71,12 +72,7 @@ export default function TasksScreen(): ReactElement {
               label="Search"
               onPress={() => navigation.navigate('Search')}
             />
-            <IconButton
-              variant="header"
-              icon="qr-code-outline"
-              label="Scan QR code"
-              onPress={() => navigation.navigate('Scanner')}
-            />
+            <ScanButton />
           </>
         }
       >

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { LinearGradient } from 'expo-linear-gradient';
 
 import { openAdminRow, verifyNewPhone } from '../support/accountFlows';
-import { fillField, pressButton, pressControl } from '../support/interactions';
+import { fillField, openMenuItem, pressButton, pressControl } from '../support/interactions';
 import { renderApp, restartApp, signInAs } from '../support/renderApp';
 import { createTestWorkspace, generatePhone } from '../support/workspace';
 
@@ -16,8 +16,7 @@ it('opens an empty Tasks screen as Admin after a new phone number creates a work
   await pressButton('Create');
 
   expect(await screen.findByText('No tasks yet')).toBeOnTheScreen();
-  await pressButton('Open menu');
-  await pressButton(/^Profile,/);
+  await openMenuItem(/^Profile,/);
   expect(await screen.findByText('Admin at North Depot')).toBeOnTheScreen();
 });
 

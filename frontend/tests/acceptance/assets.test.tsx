@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { createFakeDevice } from '../support/device/fakeDevice';
-import { fillField, pressButton, pressControl } from '../support/interactions';
+import { fillField, openMenuItem, pressButton, pressControl } from '../support/interactions';
 import { restartApp, setOnline, signInAs } from '../support/renderApp';
 import { createTestWorkspace } from '../support/workspace';
 
@@ -17,15 +17,10 @@ async function createWorkspaceWithVan() {
   return { ...workspace, van };
 }
 
-async function openAssets() {
-  await pressButton('Open menu');
-  await pressButton('Assets');
-}
-
 it('opens a new asset with its open tasks when its generated QR code is scanned', async () => {
   const { admin, employee, colleague } = await createTestWorkspace();
   await signInAs(admin);
-  await openAssets();
+  await openMenuItem('Assets');
   await pressButton('New asset');
   await fillField('Name', 'Van 3');
   await pressButton('Save asset');
@@ -49,7 +44,7 @@ it('opens a new asset with its open tasks when its generated QR code is scanned'
 it('creates one asset, with the latest values, when the first reply is lost', async () => {
   const { admin } = await createTestWorkspace();
   const { proxy } = await signInAs(admin);
-  await openAssets();
+  await openMenuItem('Assets');
   await pressButton('New asset');
   await fillField('Name', 'Van 3');
   const faults: 'dropReply'[] = ['dropReply'];
@@ -95,7 +90,7 @@ it('shows "Unknown asset" for the QR code of another workspace', async () => {
 it('resolves a QR code from the cache after an offline restart', async () => {
   const { employee, van } = await createWorkspaceWithVan();
   const app = await signInAs(employee);
-  await openAssets();
+  await openMenuItem('Assets');
   await screen.findByText('Van 3');
   setOnline(app, false);
   await restartApp(app);
@@ -110,7 +105,7 @@ it('shares a label sheet that holds only the chosen assets, with their names esc
   const { admin } = await createWorkspaceWithVan();
   await admin.api.post('/assets', { name: 'Bay <A>', type: 'place' });
   const { device } = await signInAs(admin);
-  await openAssets();
+  await openMenuItem('Assets');
 
   await pressButton('Print labels');
   await pressButton('Assets');
@@ -137,7 +132,7 @@ it('keeps the tasks of an archived asset, and offers no new task for it', async 
   const { admin, employee, van } = await createWorkspaceWithVan();
   await employee.api.post('/tasks', { title: 'Replace wiper', dueAt: new Date(), assetId: van.id });
   await signInAs(admin);
-  await openAssets();
+  await openMenuItem('Assets');
   await pressButton(/Van 3/);
   await pressButton('Edit asset');
 

@@ -1,17 +1,18 @@
 /** Delegation, mentions, queries, faults and time away, through the whole app against the real server. */
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
 import { assignTask, completeTask, fetchTask } from '../support/assignedTasks';
-import { fillField, pressButton, pressControl } from '../support/interactions';
+import {
+  fillField,
+  openMenuItem,
+  pickDate,
+  pressButton,
+  pressControl,
+} from '../support/interactions';
 import { fetchNotifications, openNotificationsTab } from '../support/notifications';
 import { restartApp, setOnline, signInAs, waitUntilOutboxEmpty } from '../support/renderApp';
 import { createTestWorkspace } from '../support/workspace';
-
-async function pickDate(label: string, date: Date) {
-  await pressButton(label);
-  await fireEventAsync(screen.getByTestId('date-time-picker'), 'confirm', date);
-}
 
 it('delegates a task to a colleague, makes the employee a follower and notifies both', async () => {
   const { manager, employee, colleague } = await createTestWorkspace();
@@ -168,8 +169,7 @@ it('leaves a member who is away for a week with no task from that week', async (
   await signInAs(employee);
   await screen.findByText('Past due');
 
-  await pressButton('Open menu');
-  await pressButton('Time away');
+  await openMenuItem('Time away');
   await pressButton('Add time away');
   await pickDate('First day', firstDay);
   await pickDate('Last day', lastDay);

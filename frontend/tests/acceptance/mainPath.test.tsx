@@ -5,7 +5,7 @@ import { DEFAULT_ACCENT_COLOR } from '../../src/styles/palette';
 import { createTheme } from '../../src/styles/theme';
 import { openAdminRow, verifyNewPhone } from '../support/accountFlows';
 import { fetchTask } from '../support/assignedTasks';
-import { fillField, pressButton, pressControl } from '../support/interactions';
+import { fillField, openMenuItem, pressButton, pressControl } from '../support/interactions';
 import {
   renderApp,
   restartApp,
@@ -46,8 +46,7 @@ async function submitOpenTask(app: TestApp) {
 
 async function openFromReview(reviewerApp: TestApp, rowName: RegExp) {
   await restartApp(reviewerApp);
-  await pressButton('Open menu');
-  await pressButton('Review');
+  await openMenuItem('Review');
   await pressButton(rowName);
 }
 

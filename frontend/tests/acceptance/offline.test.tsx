@@ -2,29 +2,21 @@
 import { screen } from '@testing-library/react-native';
 
 import { fetchTask } from '../support/assignedTasks';
-import { fillField, pressButton, pressControl } from '../support/interactions';
+import { openChecklistTask, submitChecklistTask } from '../support/checklistTaskFlows';
+import { openMenuItem, pressButton, pressControl } from '../support/interactions';
 import { restartApp, setOnline, signInAs, waitUntilOutboxEmpty } from '../support/renderApp';
 import { assignChecklistTask } from '../support/syncScenario';
 import { createTestWorkspace } from '../support/workspace';
 
-async function openAssignedTask() {
+async function submitOffline() {
   const workspace = await createTestWorkspace();
   const task = await assignChecklistTask(workspace.manager, workspace.employee);
   const app = await signInAs(workspace.employee);
-  await pressButton(/Forklift check/);
-  await screen.findByRole('checkbox', { name: 'Horn works' });
-  return { ...workspace, task, app };
-}
-
-async function submitOffline() {
-  const scenario = await openAssignedTask();
-  setOnline(scenario.app, false);
+  await openChecklistTask();
+  setOnline(app, false);
   await pressControl('checkbox', 'Horn works');
-  await fillField('Tyre pressure', '42');
-  await pressButton('Submit');
-  await pressButton('Submit for review');
-  await screen.findAllByText('Submitted');
-  return scenario;
+  await submitChecklistTask();
+  return { ...workspace, task, app };
 }
 
 async function openRefusedSubmission() {
@@ -35,11 +27,13 @@ async function openRefusedSubmission() {
   return scenario;
 }
 
-test('shows an offline submission as pending sync, then as submitted on a second device', async () => {
+it('shows an offline submission as pending sync, then as submitted on a second device', async () => {
   const { app, manager, task } = await submitOffline();
 
   await restartApp(app);
-  expect(await screen.findByRole('button', { name: /Forklift check, Submitted.*Pending sync/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /Forklift check, Submitted.*Pending sync/ }),
+  ).toBeOnTheScreen();
   expect((await fetchTask(manager, task.id)).status).toBe('open');
 
   setOnline(app, true);
@@ -51,7 +45,7 @@ test('shows an offline submission as pending sync, then as submitted on a second
   expect(await screen.findByText('42 psi')).toBeOnTheScreen();
 });
 
-test('shows what was entered for a deleted task, and copies it to a new task', async () => {
+it('shows what was entered for a deleted task, and copies it to a new task', async () => {
   const { app, employee } = await openRefusedSubmission();
   expect(await screen.findByText('42 psi')).toBeOnTheScreen();
   expect(screen.getAllByText(/This task was deleted/)).not.toEqual([]);
@@ -64,7 +58,7 @@ test('shows what was entered for a deleted task, and copies it to a new task', a
   expect(data.items).toMatchObject([{ status: 'submitted', filledItemCount: 2 }]);
 });
 
-test('discards refused work only after a confirmation', async () => {
+it('discards refused work only after a confirmation', async () => {
   const { app } = await openRefusedSubmission();
   app.device.dialogs.confirm.mockResolvedValueOnce(false);
 
@@ -75,15 +69,16 @@ test('discards refused work only after a confirmation', async () => {
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
 });
 
-test('warns before signing out with unsent work', async () => {
+it('warns before signing out with unsent work', async () => {
   const { app } = await submitOffline();
   await restartApp(app);
   app.device.dialogs.confirm.mockResolvedValueOnce(false);
 
-  await pressButton('Open menu');
-  await pressButton('Settings');
+  await openMenuItem('Settings');
   await pressButton('Sign out');
 
-  expect(app.device.dialogs.confirm).toHaveBeenCalledWith(expect.objectContaining({ title: 'Some of your work has not been sent' }));
+  expect(app.device.dialogs.confirm).toHaveBeenCalledWith(
+    expect.objectContaining({ title: 'Some of your work has not been sent' }),
+  );
   expect(screen.getByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 
 import { createDriverRole, createTestSop, openSopLibrary } from '../support/content';
 import { SAMPLE_PHOTO } from '../support/device/fakeMedia';
-import { fillField, pressButton, pressControl } from '../support/interactions';
+import { fillField, openMenuItem, pressButton, pressControl } from '../support/interactions';
 import { openNotificationsTab } from '../support/notifications';
 import { restartApp, setOnline, signInAs, waitUntilOutboxEmpty } from '../support/renderApp';
 import { createTestWorkspace, type TestMember } from '../support/workspace';
@@ -63,8 +63,7 @@ it('gives the reviewer the photo and voice note of an SOP that was run offline',
     ],
   });
   const { device } = await signInAs(manager);
-  await pressButton('Open menu');
-  await pressButton(/^Review/);
+  await openMenuItem(/^Review/);
   await pressButton(/Morning check/);
   expect(await screen.findByText('Check the tyres')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /View photo: Step 1/ })).toBeOnTheScreen();

@@ -1,9 +1,15 @@
 /** Doing, submitting and reviewing a task, through the whole app against the real server. */
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
 import { assignTask, completeTask, fetchTask } from '../support/assignedTasks';
-import { fillField, pressButton, pressControl } from '../support/interactions';
+import {
+  fillField,
+  openMenuItem,
+  pickDate,
+  pressButton,
+  pressControl,
+} from '../support/interactions';
 import { signInAs, waitUntilOutboxEmpty } from '../support/renderApp';
 import { createTestWorkspace } from '../support/workspace';
 
@@ -102,12 +108,10 @@ it('exports 31 days of checks on Van 3 as 31 rows, with the missed day visible',
   }
   const { sharing } = (await signInAs(admin)).device;
 
-  await pressButton('Open menu');
-  await pressButton('Assets');
+  await openMenuItem('Assets');
   await pressButton(/Van 3/);
   await pressButton('Proof of checks');
-  await pressButton('From');
-  await fireEventAsync(screen.getByTestId('date-time-picker'), 'confirm', firstDay);
+  await pickDate('From', firstDay);
   await screen.findByText('31 expected checks · Van 3');
   expect(screen.getByLabelText('Missed: 1')).toBeOnTheScreen();
   await pressButton('Export CSV');

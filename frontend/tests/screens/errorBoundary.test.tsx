@@ -5,7 +5,7 @@ import { Text } from 'react-native';
 import ErrorBoundary from '../../src/components/common/ErrorBoundary';
 import { pressButton } from '../support/interactions';
 
-test('reports a render error and mounts its children again on Try again', async () => {
+it('reports a render error and mounts its children again on Try again', async () => {
   // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(jest.fn());
   const renderError = new Error('Render failed');

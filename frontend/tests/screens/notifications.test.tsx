@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { assignTask, fetchTask } from '../support/assignedTasks';
 import { createFakeDevice } from '../support/device/fakeDevice';
-import { fillField, pressButton } from '../support/interactions';
+import { fillField, openMenuItem, pressButton } from '../support/interactions';
 import { fetchNotifications, openNotificationsTab } from '../support/notifications';
 import { restartApp, setOnline, signInAs, waitUntilOutboxEmpty } from '../support/renderApp';
 import { listServerLines } from '../support/server/testServer';
@@ -145,8 +145,7 @@ describe('pushes', () => {
     await waitForPush(manager, employee);
 
     setOnline(app, false);
-    await pressButton('Open menu');
-    await pressButton('Settings');
+    await openMenuItem('Settings');
     await pressButton('Sign out');
     await waitFor(() =>
       expect(screen.queryByRole('button', { name: 'Sign out' })).not.toBeOnTheScreen(),

@@ -2,7 +2,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { generateEmail, openAdminRow, openProfile } from '../support/accountFlows';
-import { fillField, pressButton, pressControl } from '../support/interactions';
+import { fillField, openMenuItem, pressButton, pressControl } from '../support/interactions';
 import { setOnline, signInAs } from '../support/renderApp';
 import { readEmailLink } from '../support/server/testServer';
 import { createTestWorkspace, type TestMember } from '../support/workspace';
@@ -64,8 +64,7 @@ describe('Profile', () => {
 describe('Admin area', () => {
   it('leads to job roles, KPIs, templates, assets and the playbook', async () => {
     await signInAs((await createTestWorkspace()).admin);
-    await pressButton('Open menu');
-    await pressButton('Admin area');
+    await openMenuItem('Admin area');
 
     for (const title of ['Job roles', 'KPIs', 'Checklist templates', 'Assets', 'Playbook']) {
       await pressButton(new RegExp(`^${title}`));

@@ -2,7 +2,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { assignTask, completeTask, fetchTask } from '../support/assignedTasks';
-import { pressButton, pressControl } from '../support/interactions';
+import { openMenuItem, pressButton, pressControl } from '../support/interactions';
 import { setOnline, signInAs, waitUntilOutboxEmpty } from '../support/renderApp';
 import { createTestWorkspace, type TestMember } from '../support/workspace';
 
@@ -10,8 +10,7 @@ const checklistItems = [{ label: 'Fridge', kind: 'number', unit: '°C', expected
 
 async function openReview(reviewer: TestMember) {
   const app = await signInAs(reviewer);
-  await pressButton('Open menu');
-  await pressButton('Review');
+  await openMenuItem('Review');
   return app;
 }
 

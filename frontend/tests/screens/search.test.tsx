@@ -30,7 +30,7 @@ async function openSearch() {
   return { app, api, task };
 }
 
-test.each([
+it.each([
   ['task', /^Order tyres, Open/, 'Call the supplier'],
   ['comment', /Citroën/, 'Call the supplier'],
   ['SOP', /^Van inspection, Check the tyres/, 'Start the engine'],
@@ -45,14 +45,14 @@ test.each([
   expect(screen.queryByRole('tab', { name: 'All' })).toBeNull();
 });
 
-test('highlights the word that matches, ignoring case and accents', async () => {
+it('highlights the word that matches, ignoring case and accents', async () => {
   await openSearch();
   await enterSearchText('CITROE');
 
   expect(await screen.findByText('Citroën')).toHaveStyle({ fontWeight: '700' });
 });
 
-test('searches for the first 120 characters of a longer text, and keeps all of it', async () => {
+it('searches for the first 120 characters of a longer text, and keeps all of it', async () => {
   const text = 'tyres '.repeat(30);
   await openSearch();
   await enterSearchText(text);
@@ -62,7 +62,7 @@ test('searches for the first 120 characters of a longer text, and keeps all of i
   expect(screen.getByLabelText('Search your workspace')).toHaveDisplayValue(text);
 });
 
-test('shows more results of one kind, and offers every kind when it has none', async () => {
+it('shows more results of one kind, and offers every kind when it has none', async () => {
   const { api } = await openSearch();
   for (const name of ['Tyre A', 'Tyre B', 'Tyre C'])
     await api.post('/assets', { name, type: 'place' });
@@ -76,7 +76,7 @@ test('shows more results of one kind, and offers every kind when it has none', a
   expect(await screen.findByText('Van inspection')).toBeOnTheScreen();
 });
 
-test('refetches the results after returning from a record', async () => {
+it('refetches the results after returning from a record', async () => {
   const { api, task } = await openSearch();
   await pressControl('tab', 'Tasks');
   await enterSearchText('tyre');
@@ -87,7 +87,7 @@ test('refetches the results after returning from a record', async () => {
   expect(await screen.findByText('Nothing found for “tyre”')).toBeOnTheScreen();
 });
 
-test('retries after a server error', async () => {
+it('retries after a server error', async () => {
   const { app } = await openSearch();
   const errorBody = JSON.stringify({ error: { code: 'INTERNAL_ERROR', message: 'Injected' } });
   app.proxy.injectFaults(({ path }) =>
@@ -101,7 +101,7 @@ test('retries after a server error', async () => {
   expect(await screen.findByText('Van inspection')).toBeOnTheScreen();
 });
 
-test('searches cached titles while offline, and the server after reconnecting', async () => {
+it('searches cached titles while offline, and the server after reconnecting', async () => {
   const { app } = await openSearch();
   await enterSearchText('inspect');
   await screen.findByText('Van inspection');

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { fetchTask } from '../support/assignedTasks';
+import { openChecklistTask, submitChecklistTask } from '../support/checklistTaskFlows';
 import { createTestSop } from '../support/content';
 import { createFakeDevice } from '../support/device/fakeDevice';
 import { fillField, pressButton, pressControl } from '../support/interactions';
@@ -13,27 +14,19 @@ import { createTestWorkspace } from '../support/workspace';
 
 const PENDING_ROW_NAME = /Forklift check, Submitted.*Pending sync/;
 
-async function openAssignedTask(device = createFakeDevice()) {
+async function openTaskWithSop(device = createFakeDevice()) {
   const { manager, employee } = await createTestWorkspace();
   const sop = await createTestSop(manager);
   const task = await assignChecklistTask(manager, employee, { sopId: sop.id });
   const app = await signInAs(employee, device);
-  await pressButton(/Forklift check/);
-  await screen.findByRole('checkbox', { name: 'Horn works' });
+  await openChecklistTask();
   return { app, manager, task };
 }
 
-async function submitWithNumber() {
-  await fillField('Tyre pressure', '42');
-  await pressButton('Submit');
-  await pressButton('Submit for review');
-  await screen.findAllByText('Submitted');
-}
-
 it('shows Pending sync after a restart while the server hangs, then submits once', async () => {
-  const { app, manager, task } = await openAssignedTask();
+  const { app, manager, task } = await openTaskWithSop();
   app.proxy.injectFaults(() => 'hang');
-  await submitWithNumber();
+  await submitChecklistTask();
 
   await restartApp(app);
   expect(await screen.findByRole('button', { name: PENDING_ROW_NAME })).toBeOnTheScreen();
@@ -47,14 +40,14 @@ it('shows Pending sync after a restart while the server hangs, then submits once
 });
 
 it('has the task, its SOP and the submission offline three days and one app update later', async () => {
-  const { app } = await openAssignedTask();
+  const { app } = await openTaskWithSop();
   const { files } = app.device;
   await waitFor(async () => {
     const contents = await Promise.all(files.listDescendants('members').map(files.readText));
     expect(contents.join()).toContain('Sign the log');
   });
   setOnline(app, false);
-  await submitWithNumber();
+  await submitChecklistTask();
 
   const getRealTime = Date.now;
   const clock = jest.spyOn(Date, 'now');
@@ -72,7 +65,7 @@ it('has the task, its SOP and the submission offline three days and one app upda
 });
 
 it('says that a screen with nothing cached needs a connection, and loads it on reconnect', async () => {
-  const { app } = await openAssignedTask();
+  const { app } = await openTaskWithSop();
   await pressButton('Back');
   setOnline(app, false);
 
@@ -85,7 +78,7 @@ it('says that a screen with nothing cached needs a connection, and loads it on r
 
 describe('after a proxy refuses a photo with 413', () => {
   async function refusePhoto() {
-    const { app } = await openAssignedTask();
+    const { app } = await openTaskWithSop();
     app.proxy.injectFaults(({ path }) =>
       path === '/media' ? { status: 413, html: '<h1>Too large</h1>' } : undefined,
     );
@@ -120,7 +113,7 @@ it('reads numbers as they are typed on a German phone', async () => {
   const device = createFakeDevice();
   const locale = { ...device.getLocale(), languageTag: 'de-DE', decimalSeparator: ',' };
   device.getLocale.mockReturnValue(locale);
-  const { app, manager, task } = await openAssignedTask(device);
+  const { app, manager, task } = await openTaskWithSop(device);
 
   async function enterText(text: string) {
     await fillField('Tyre pressure', text);

@@ -2,7 +2,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { assignTask, completeTask, fetchTask } from '../support/assignedTasks';
-import { fillField, pressButton, pressControl } from '../support/interactions';
+import { fillField, openMenuItem, pressButton, pressControl } from '../support/interactions';
 import {
   LENGTH_MESSAGE,
   openAssignedTask,
@@ -65,8 +65,7 @@ describe('actions', () => {
     const { data: asset } = await admin.api.post('/assets', { name: 'Van 3', type: 'vehicle' });
     const task = await assignTask(admin, employee, { assetId: asset.id });
     const app = await signInAs(colleague);
-    await pressButton('Open menu');
-    await pressButton('Assets');
+    await openMenuItem('Assets');
     await pressButton(/Van 3/);
     await pressButton(/Forklift check/);
     await screen.findByRole('button', { name: 'Take this task' });

@@ -4,7 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
 import { Linking } from 'react-native';
 
-import { fillField, pressButton, pressControl } from '../support/interactions';
+import { fillField, openMenuItem, pressButton, pressControl } from '../support/interactions';
 import { restartApp, setOnline, signInAs } from '../support/renderApp';
 import { createTestWorkspace, type TestMember } from '../support/workspace';
 
@@ -12,13 +12,8 @@ async function createTask(creator: TestMember, title: string, fields: object = {
   return (await creator.api.post('/tasks', { title, dueAt: endOfDay(new Date()), ...fields })).data;
 }
 
-async function openAllTasks() {
-  await pressButton('Open menu');
-  await pressButton('All tasks');
-}
-
 describe('Tasks', () => {
-  test('offers the create button of the empty state to a Manager but not to an Employee', async () => {
+  it('offers the create button of the empty state to a Manager but not to an Employee', async () => {
     const { manager, employee } = await createTestWorkspace();
 
     await signInAs(manager);
@@ -29,7 +24,7 @@ describe('Tasks', () => {
     expect(screen.queryByRole('button', { name: 'Create task' })).toBeNull();
   });
 
-  test('switches between tabs while offline', async () => {
+  it('switches between tabs while offline', async () => {
     const { manager, employee } = await createTestWorkspace();
     await createTask(manager, 'Open the yard');
     await createTask(manager, 'Annual audit', { dueAt: addDays(new Date(), 30) });
@@ -48,7 +43,7 @@ describe('Tasks', () => {
     expect(screen.queryByText('Open the yard')).toBeNull();
   });
 
-  test('filters by status, and clears a filter that matches nothing', async () => {
+  it('filters by status, and clears a filter that matches nothing', async () => {
     const { employee } = await createTestWorkspace();
     await createTask(employee, 'Open the yard');
     await signInAs(employee);
@@ -61,7 +56,7 @@ describe('Tasks', () => {
     expect(await screen.findByText('Open the yard')).toBeOnTheScreen();
   });
 
-  test('lists only the tasks of the chosen asset', async () => {
+  it('lists only the tasks of the chosen asset', async () => {
     const { admin, employee } = await createTestWorkspace();
     const { data: van } = await admin.api.post('/assets', { name: 'Van 3', type: 'vehicle' });
     await createTask(employee, 'Open the yard');
@@ -79,7 +74,7 @@ describe('Tasks', () => {
     expect(screen.queryByText('Open the yard')).not.toBeOnTheScreen();
   });
 
-  test('shows an approved absence as Not done', async () => {
+  it('shows an approved absence as Not done', async () => {
     const { manager, employee } = await createTestWorkspace();
     const task = await createTask(manager, 'Van check', { assigneeId: employee.id });
     await employee.api.post(`/tasks/${task.id}/not-done`, { reason: 'In the garage' });
@@ -92,13 +87,13 @@ describe('Tasks', () => {
 });
 
 describe('All tasks', () => {
-  test('narrows the list by assignee, text and scope', async () => {
+  it('narrows the list by assignee, text and scope', async () => {
     const { employee, colleague } = await createTestWorkspace();
     await createTask(employee, 'Open the yard', { dueAt: addDays(new Date(), 2) });
     await createTask(colleague, 'Sweep bay 2');
     await createTask(colleague, 'Count pallets');
     await signInAs(employee);
-    await openAllTasks();
+    await openMenuItem('All tasks');
     await screen.findByText('Open the yard');
 
     await pressButton('Assignee: Anyone');
@@ -116,7 +111,7 @@ describe('All tasks', () => {
 });
 
 describe('Navigation and Settings', () => {
-  test('opens a task link on a cold start, with Back leading to Tasks', async () => {
+  it('opens a task link on a cold start, with Back leading to Tasks', async () => {
     const { employee } = await createTestWorkspace();
     const task = await createTask(employee, 'Open the yard', { description: 'Both gates' });
     jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(`stepwell://tasks/${task.id}`);
@@ -128,7 +123,7 @@ describe('Navigation and Settings', () => {
     expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
   });
 
-  test('hides the Team and Admin sections from an Employee', async () => {
+  it('hides the Team and Admin sections from an Employee', async () => {
     await signInAs((await createTestWorkspace()).employee);
 
     await pressButton('Open menu');
@@ -137,15 +132,13 @@ describe('Navigation and Settings', () => {
     expect(screen.queryByRole('header', { name: /^(Team|Admin)$/ })).toBeNull();
   });
 
-  test('keeps the theme after a restart', async () => {
+  it('keeps the theme after a restart', async () => {
     const app = await signInAs((await createTestWorkspace()).employee);
-    await pressButton('Open menu');
-    await pressButton('Settings');
+    await openMenuItem('Settings');
     await pressControl('radio', 'Light');
 
     await restartApp(app);
-    await pressButton('Open menu');
-    await pressButton('Settings');
+    await openMenuItem('Settings');
 
     expect(await screen.findByRole('radio', { name: 'Light' })).toBeChecked();
   });

@@ -1,7 +1,7 @@
 /** Steps through the sign-in, Profile and Admin screens. */
 import { randomUUID } from 'node:crypto';
 
-import { fillField, pressButton } from './interactions';
+import { fillField, openMenuItem, pressButton } from './interactions';
 import { readSmsCode } from './server/testServer';
 
 export function generateEmail() {
@@ -20,12 +20,10 @@ export async function verifyNewPhone(phone: string) {
 }
 
 export async function openProfile() {
-  await pressButton('Open menu');
-  await pressButton(/^Profile,/);
+  await openMenuItem(/^Profile,/);
 }
 
 export async function openAdminRow(title: string) {
-  await pressButton('Open menu');
-  await pressButton('Admin area');
+  await openMenuItem('Admin area');
   await pressButton(title);
 }

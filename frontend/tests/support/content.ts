@@ -1,10 +1,14 @@
 /** Creates job roles and SOPs through the API, and opens the SOP library. */
 import type { JobRole, Sop } from '../../src/api';
-import { pressButton } from './interactions';
+import { openMenuItem } from './interactions';
 import type { TestMember } from './workspace';
 
 export async function createTestSop(editor: TestMember, fields: object = {}) {
-  const steps = [{ text: 'Check the tyres' }, { text: 'Start the engine' }, { text: 'Sign the log' }];
+  const steps = [
+    { text: 'Check the tyres' },
+    { text: 'Start the engine' },
+    { text: 'Sign the log' },
+  ];
   return (await editor.api.post<Sop>('/sops', { title: 'Van inspection', steps, ...fields })).data;
 }
 
@@ -19,6 +23,5 @@ export async function createDriverRole(admin: TestMember, sop: Sop, members: Tes
 }
 
 export async function openSopLibrary() {
-  await pressButton('Open menu');
-  await pressButton('SOPs');
+  await openMenuItem('SOPs');
 }

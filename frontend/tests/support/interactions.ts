@@ -22,3 +22,13 @@ export async function fillField(label: Name, text: string) {
   await fireEventAsync.changeText(field, text);
   await fireEventAsync(field, 'blur', FOCUS_EVENT);
 }
+
+export async function pickDate(label: Name, date: Date) {
+  await pressButton(label);
+  await fireEventAsync(screen.getByTestId('date-time-picker'), 'confirm', date);
+}
+
+export async function openMenuItem(name: Name) {
+  await pressButton('Open menu');
+  await pressButton(name);
+}

@@ -9,7 +9,7 @@ function takeTaskRequests(app: HeadlessApp) {
   return requests.map(({ method, path }) => `${method} ${path}`);
 }
 
-test('prefetches only the task whose version changed', async () => {
+it('prefetches only the task whose version changed', async () => {
   const { app, employee, manager, task } = await setUpAssignedTask();
   await assignTask(manager, employee);
   await app.runtime.synchronize();
@@ -28,7 +28,7 @@ test('prefetches only the task whose version changed', async () => {
   expect((await app.readTask(task.id)).description).toBe('Bay 2');
 });
 
-test('undoes no confirmed write when older responses arrive after it', async () => {
+it('undoes no confirmed write when older responses arrive after it', async () => {
   const { app, task } = await setUpAssignedTask();
   const { taskCache } = app.runtime;
   const olderWorkingSet = await taskCache.fetchWorkingSet();
@@ -44,7 +44,7 @@ test('undoes no confirmed write when older responses arrive after it', async () 
   expect((await app.readTask(task.id)).checklistItems[1]!.numberValue).toBe(42);
 });
 
-test('does not restore a deleted task from a response that arrives after the deletion', async () => {
+it('does not restore a deleted task from a response that arrives after the deletion', async () => {
   const { app, task } = await setUpAssignedTask();
   const { taskCache } = app.runtime;
 
@@ -53,7 +53,7 @@ test('does not restore a deleted task from a response that arrives after the del
   expect(app.listTasks()).toEqual([]);
 });
 
-test('keeps a confirmed write across an offline restart', async () => {
+it('keeps a confirmed write across an offline restart', async () => {
   const { app, task } = await setUpAssignedTask();
   await enterNumber(app, task, 41);
   await enterNumber(app, task, 42);
@@ -66,7 +66,7 @@ test('keeps a confirmed write across an offline restart', async () => {
   expect((await app.readTask(task.id)).checklistItems[1]!.numberValue).toBe(42);
 });
 
-test("requests a task once for another member's comment, and not for its own writes", async () => {
+it("requests a task once for another member's comment, and not for its own writes", async () => {
   const { app, manager, task } = await setUpAssignedTask();
   takeTaskRequests(app);
   await app.actions.startTask(task);
@@ -80,7 +80,7 @@ test("requests a task once for another member's comment, and not for its own wri
   expect(reads).toEqual([`GET /tasks/${task.id}`]);
 });
 
-test('adds an assigned task and removes a deleted one while connected', async () => {
+it('adds an assigned task and removes a deleted one while connected', async () => {
   const { app, employee, manager, task } = await setUpAssignedTask();
 
   await assignTask(manager, employee, { title: 'Van check' });
@@ -89,7 +89,7 @@ test('adds an assigned task and removes a deleted one while connected', async ()
   await waitUntil(() => expect(app.listTasks()).toMatchObject([{ title: 'Van check' }]));
 });
 
-test("joins the room of a colleague's open task again after a reconnect", async () => {
+it("joins the room of a colleague's open task again after a reconnect", async () => {
   const { app, colleague, manager } = await setUpAssignedTask();
   const task = await assignTask(manager, colleague);
   app.runtime.realtime.joinTaskRoom(task.id);
@@ -104,7 +104,7 @@ test("joins the room of a colleague's open task again after a reconnect", async 
   expect(app.listTasks().map(({ id }) => id)).not.toContain(task.id);
 });
 
-test('keeps a draft across a restart', async () => {
+it('keeps a draft across a restart', async () => {
   const { app } = await setUpAssignedTask();
   void app.runtime.drafts.setDraft('comment', 'The left');
   await app.runtime.drafts.setDraft('comment', 'The left fork');

@@ -30,7 +30,7 @@ function copyWork(app: HeadlessApp, taskId: string) {
   return copyToNewTask(app.device, app.runtime.writer, app.member, taskId);
 }
 
-test('lets the later edit win per field and reports the overwrite', async () => {
+it('lets the later edit win per field and reports the overwrite', async () => {
   const { admin, manager, task } = await setUpAssignedTask();
   const showToast = jest.spyOn(Toast, 'show');
   const app = await startHeadlessApp(manager);
@@ -52,7 +52,7 @@ test('lets the later edit win per field and reports the overwrite', async () => 
   );
 });
 
-test('replaces a refused number with the corrected one, ahead of the held submission', async () => {
+it('replaces a refused number with the corrected one, ahead of the held submission', async () => {
   const { app, manager, task } = await setUpAssignedTask();
   app.setOnline(false);
   await submitWithNumber(app, task, 90);
@@ -70,7 +70,7 @@ test('replaces a refused number with the corrected one, ahead of the held submis
   });
 });
 
-test('completes a submission that was refused for a newly required item, with its note', async () => {
+it('completes a submission that was refused for a newly required item, with its note', async () => {
   const { app, manager, task } = await setUpAssignedTask();
   app.setOnline(false);
   await submitWithNumber(app, task, 42);
@@ -89,7 +89,7 @@ test('completes a submission that was refused for a newly required item, with it
   });
 });
 
-test('does not apply a queued approval to a submission that its author has not seen', async () => {
+it('does not apply a queued approval to a submission that its author has not seen', async () => {
   const { admin, employee, manager, task } = await setUpAssignedTask({ checklistItems: [] });
   await employee.api.post(`/tasks/${task.id}/start`);
   await employee.api.post(`/tasks/${task.id}/submit`);
@@ -106,7 +106,7 @@ test('does not apply a queued approval to a submission that its author has not s
   expect(app.listTasks()).toMatchObject([{ status: 'submitted' }]);
 });
 
-test('copies synced and unsent work of a deleted task to a new task', async () => {
+it('copies synced and unsent work of a deleted task to a new task', async () => {
   const { app, manager, task } = await setUpWorkOnDeletedTask();
 
   const copyId = await copyWork(app, task.id);
@@ -121,7 +121,7 @@ test('copies synced and unsent work of a deleted task to a new task', async () =
   expect(app.listTasks()).toMatchObject([{ id: copyId }]);
 });
 
-test('copies unsent answers when the cache no longer has their task', async () => {
+it('copies unsent answers when the cache no longer has their task', async () => {
   const { app, manager, task } = await setUpWorkOnDeletedTask();
   await app.device.files.deleteDirectory(app.runtime.directories.cache);
   await app.restart();
@@ -135,7 +135,7 @@ test('copies unsent answers when the cache no longer has their task', async () =
   ]);
 });
 
-test.each([
+it.each([
   ['has been sent', true],
   ['is still queued', false],
 ])(

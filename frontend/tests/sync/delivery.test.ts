@@ -27,7 +27,7 @@ function dropFirstReplies(app: HeadlessApp) {
   return droppedPaths;
 }
 
-test('applies a create, comment, photo and submit once each when their replies are lost', async () => {
+it('applies a create, comment, photo and submit once each when their replies are lost', async () => {
   const { app, employee, manager } = await setUpAssignedTask();
   const droppedPaths = dropFirstReplies(app);
 
@@ -51,7 +51,7 @@ test('applies a create, comment, photo and submit once each when their replies a
   expect(await fetchNotifications(manager, 'mention')).toHaveLength(1);
 });
 
-test('sends one notification for an assignment and for a submission whose replies are lost', async () => {
+it('sends one notification for an assignment and for a submission whose replies are lost', async () => {
   const { app, manager, task } = await setUpAssignedTask();
   dropFirstReplies(app);
 
@@ -63,7 +63,7 @@ test('sends one notification for an assignment and for a submission whose replie
   expect(await fetchNotifications(manager, 'approval')).toHaveLength(1);
 });
 
-test('submits once with its number after the server hangs and the app is killed', async () => {
+it('submits once with its number after the server hangs and the app is killed', async () => {
   const { app, employee, task } = await setUpAssignedTask();
   app.proxy.injectFaults(() => 'hang');
   await submitWithNumber(app, task, 42);
@@ -80,7 +80,7 @@ test('submits once with its number after the server hangs and the app is killed'
   expect((await fetchTask(employee, task.id)).checklistItems[1]!.numberValue).toBe(42);
 });
 
-test.each([3, 365, -365])(
+it.each([3, 365, -365])(
   'opens offline with its tasks and submission after the clock moves %d days',
   async (dayCount) => {
     const { app, task } = await setUpAssignedTask();
@@ -101,7 +101,7 @@ test.each([3, 365, -365])(
   },
 );
 
-test('keeps 3 MB of tasks and a queued submission on storage that refuses values over 2 MB', async () => {
+it('keeps 3 MB of tasks and a queued submission on storage that refuses values over 2 MB', async () => {
   const { app, employee, manager, task } = await setUpAssignedTask();
   const { files } = app.device;
   const { writeText } = files;
@@ -124,7 +124,7 @@ test('keeps 3 MB of tasks and a queued submission on storage that refuses values
   expect(await app.readTask(task.id)).toMatchObject({ status: 'submitted' });
 });
 
-test('delivers other tasks past a 500 and past a task that was deleted', async () => {
+it('delivers other tasks past a 500 and past a task that was deleted', async () => {
   const { employee, manager } = await createTestWorkspace();
   const [first, second, third] = await Promise.all([
     assignChecklistTask(manager, employee),
@@ -150,7 +150,7 @@ test('delivers other tasks past a 500 and past a task that was deleted', async (
   });
 });
 
-test.each([200, 401, 404])(
+it.each([200, 401, 404])(
   'counts a Wi-Fi login page with status %d as no connection',
   async (status) => {
     const { app, task } = await setUpAssignedTask();
@@ -165,7 +165,7 @@ test.each([200, 401, 404])(
   },
 );
 
-test('shows offline what the server later stores, for a task created and done offline', async () => {
+it('shows offline what the server later stores, for a task created and done offline', async () => {
   const { admin } = await createTestWorkspace();
   const app = await startHeadlessApp(admin);
   app.setOnline(false);
@@ -188,7 +188,7 @@ test('shows offline what the server later stores, for a task created and done of
   expect(await fetchTask(admin, taskId)).toMatchObject({ ...offlineTask, status: 'approved' });
 });
 
-test('reports a write that the phone cannot store, and does not show it', async () => {
+it('reports a write that the phone cannot store, and does not show it', async () => {
   const { app, task } = await setUpAssignedTask();
   app.setOnline(false);
   app.device.crashReporter.reportError.mockImplementation(() => {});
@@ -198,7 +198,7 @@ test('reports a write that the phone cannot store, and does not show it', async 
   expect((await app.readTask(task.id)).checklistItems[1]!.numberValue).toBeNull();
 });
 
-test('sends queued work from a phone whose disk has filled up', async () => {
+it('sends queued work from a phone whose disk has filled up', async () => {
   const { app, manager, task } = await setUpAssignedTask();
   app.setOnline(false);
   await submitWithNumber(app, task, 42);
@@ -211,7 +211,7 @@ test('sends queued work from a phone whose disk has filled up', async () => {
   expect((await fetchTask(manager, task.id)).status).toBe('submitted');
 });
 
-test('reconnects the socket when the network returns during a delivery', async () => {
+it('reconnects the socket when the network returns during a delivery', async () => {
   const { app, task } = await setUpAssignedTask();
   app.proxy.injectFaults(({ method }) => (method === 'PATCH' ? 'hang' : undefined));
   await enterNumber(app, task, 42);

@@ -117,7 +117,7 @@ async function runSteps(steps: Step[]) {
   }
 }
 
-test('applies every operation exactly once or lists it as failed, and both phones converge', async () => {
+it('applies every operation exactly once or lists it as failed, and both phones converge', async () => {
   const stepsArbitrary = fc.array(stepArbitrary, { minLength: 30, maxLength: 40 });
   await fc.assert(fc.asyncProperty(stepsArbitrary, runSteps), {
     plugins: [fc.afterEach(closeHeadlessApps)],

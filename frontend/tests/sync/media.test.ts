@@ -21,7 +21,7 @@ async function setUpRefusedPhoto() {
   return scenario;
 }
 
-test('uploads a photo after the cache directory is emptied and the documents path changes', async () => {
+it('uploads a photo after the cache directory is emptied and the documents path changes', async () => {
   const { app, manager, task } = await setUpAssignedTask();
   app.setOnline(false);
   await takeItemPhoto(app, task);
@@ -37,7 +37,7 @@ test('uploads a photo after the cache directory is emptied and the documents pat
   expect(app.device.files.listDescendants(app.runtime.directories.uploads)).toEqual([]);
 });
 
-test('delivers exactly 10 photos when the connection drops after the fourth', async () => {
+it('delivers exactly 10 photos when the connection drops after the fourth', async () => {
   const { app, manager, task } = await setUpAssignedTask();
   app.setOnline(false);
   for (let index = 0; index < 10; index += 1) {
@@ -64,7 +64,7 @@ test('delivers exactly 10 photos when the connection drops after the fourth', as
   expect(submittedTask.status).toBe('submitted');
 });
 
-test("gives a size message for a proxy's 413, holds the submission and does not retry", async () => {
+it("gives a size message for a proxy's 413, holds the submission and does not retry", async () => {
   const { app, task } = await setUpRefusedPhoto();
 
   await app.restart();
@@ -76,7 +76,7 @@ test("gives a size message for a proxy's 413, holds the submission and does not 
   expect((await app.readTask(task.id)).status).toBe('in_progress');
 });
 
-test('sends a refused photo again on retry', async () => {
+it('sends a refused photo again on retry', async () => {
   const { app, manager, task } = await setUpRefusedPhoto();
   app.proxy.injectFaults(null);
 
@@ -86,7 +86,7 @@ test('sends a refused photo again on retry', async () => {
   expect((await fetchTask(manager, task.id)).checklistItems[2]!.photoKey).not.toBeNull();
 });
 
-test('replaces a refused photo with a new one and deletes the refused file', async () => {
+it('replaces a refused photo with a new one and deletes the refused file', async () => {
   const { app, manager, task } = await setUpRefusedPhoto();
   app.proxy.injectFaults(null);
 

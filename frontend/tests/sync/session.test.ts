@@ -33,7 +33,7 @@ describe.each([
     return scenario;
   }
 
-  test("the next member sees none of the previous member's cache", async () => {
+  it("the next member sees none of the previous member's cache", async () => {
     const { app, task } = await setUpSharedPhone();
 
     expect(app.listTasks()).toEqual([]);
@@ -41,7 +41,7 @@ describe.each([
     expect(await readAllFiles(app)).not.toContain('Private check');
   });
 
-  test('the phone gets no push for the previous member', async () => {
+  it('the phone gets no push for the previous member', async () => {
     const { app, colleague, employee, manager } = await setUpSharedPhone();
     await registerPushToken(app);
 
@@ -53,7 +53,7 @@ describe.each([
   });
 });
 
-test('keeps an outbox through sign-out and sends it only as its own member', async () => {
+it('keeps an outbox through sign-out and sends it only as its own member', async () => {
   const { app, admin, employee, task } = await setUpAssignedTask();
   app.setOnline(false);
   await submitWithNumber(app, task, 42);
@@ -70,7 +70,7 @@ test('keeps an outbox through sign-out and sends it only as its own member', asy
   expect((await app.readTask(task.id)).status).toBe('submitted');
 });
 
-test('erases the cache at the next start when the app is killed during sign-out', async () => {
+it('erases the cache at the next start when the app is killed during sign-out', async () => {
   const { app } = await setUpAssignedTask({ title: 'Private check' });
   app.session.dependencies.device.files.deleteDirectory = () => new Promise(() => {});
   void app.session.signOut();
@@ -83,7 +83,7 @@ test('erases the cache at the next start when the app is killed during sign-out'
   expect(await readAllFiles(app)).toBe('');
 });
 
-test('signs out on a 401 and sends the outbox after the next sign-in', async () => {
+it('signs out on a 401 and sends the outbox after the next sign-in', async () => {
   const { app, employee, manager, task } = await setUpAssignedTask();
   app.setOnline(false);
   await submitWithNumber(app, task, 42);
@@ -97,7 +97,7 @@ test('signs out on a 401 and sends the outbox after the next sign-in', async () 
   expect((await fetchTask(manager, task.id)).status).toBe('submitted');
 });
 
-test('signs a removed member out at once and erases their data', async () => {
+it('signs a removed member out at once and erases their data', async () => {
   const { app, admin, employee } = await setUpAssignedTask();
 
   await admin.api.delete(`/members/${employee.id}`);
@@ -106,7 +106,7 @@ test('signs a removed member out at once and erases their data', async () => {
   await waitUntil(async () => expect(await readAllFiles(app)).toBe(''));
 });
 
-test('tells a member who was removed while offline that unsent work is deleted', async () => {
+it('tells a member who was removed while offline that unsent work is deleted', async () => {
   const { app, admin, employee, task } = await setUpAssignedTask();
   app.setOnline(false);
   await submitWithNumber(app, task, 42);

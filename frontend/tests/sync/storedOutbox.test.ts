@@ -46,13 +46,13 @@ async function writeStoredOutbox({ device }: HeadlessApp, uuids: Record<string, 
   await device.files.copyFile(device.photos.createPhoto().uri, photoName);
 }
 
-test('has a stored operation of every type', () => {
+it('has a stored operation of every type', () => {
   const storedTypes = Object.values(storedFiles).map(({ change }) => change.type);
 
   expect(new Set(storedTypes)).toEqual(new Set(Object.keys(CHANGE_TYPES)));
 });
 
-test('delivers the stored operations, and keeps the one that was refused', async () => {
+it('delivers the stored operations, and keeps the one that was refused', async () => {
   const { admin, employee } = await createTestWorkspace();
   const app = await startHeadlessApp(admin);
   const { data: asset } = await admin.api.post('/assets', { name: 'Forklift 1', type: 'vehicle' });

@@ -11,7 +11,7 @@ import {
 
 const VALUES = createItemFormValues({ ...NEW_CHECKLIST_ITEM, label: 'Fridge' });
 
-test.each([
+it.each([
   [{ label: ' ' }, ['label']],
   [{ kind: 'number', expectedMin: 0, expectedMax: 5, min: -30, max: 40 }, []],
   [{ kind: 'number', expectedMin: 5, expectedMax: 0 }, ['expectedMax']],
@@ -26,7 +26,7 @@ test.each([
   expect(issues.map((issue) => v.getDotPath(issue))).toEqual(expectedPaths);
 });
 
-test('keeps only the fields of the chosen kind', () => {
+it('keeps only the fields of the chosen kind', () => {
   const definition = buildItemDefinition({
     ...VALUES,
     kind: 'choice',

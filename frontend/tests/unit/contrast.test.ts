@@ -10,7 +10,7 @@ const hexColorArbitrary = fc
   .integer({ min: 0, max: 0xffffff })
   .map((value) => `#${value.toString(16).padStart(6, '0')}`);
 
-test.each([
+it.each([
   [BLACK, WHITE, 21],
   ['#767676', WHITE, 4.54],
   ['#0A7F5A', '#1E293B', 2.92],
@@ -18,7 +18,7 @@ test.each([
   expect(calculateContrastRatio(firstColor, secondColor)).toBeCloseTo(expectedRatio, 2);
 });
 
-test.each([
+it.each([
   ['#0A7F5A', WHITE],
   ['#949494', WHITE],
   ['#959595', BLACK],
@@ -27,7 +27,7 @@ test.each([
   expect(selectForegroundColor(accentColor)).toBe(expectedColor);
 });
 
-test.each(['#FFD400', '#0A7F5A'])('keeps header text at 4.5:1 along the %s gradient', (accent) => {
+it.each(['#FFD400', '#0A7F5A'])('keeps header text at 4.5:1 along the %s gradient', (accent) => {
   const { gradient, foreground } = createTheme(accent, 'dark').header;
 
   expect(gradient[0]).toBe(accent);
@@ -36,11 +36,11 @@ test.each(['#FFD400', '#0A7F5A'])('keeps header text at 4.5:1 along the %s gradi
   }
 });
 
-test('leaves an accent unchanged when it already has 4.5:1 as text', () => {
+it('leaves an accent unchanged when it already has 4.5:1 as text', () => {
   expect(createTheme('#FFD400', 'dark').tones.accent.text).toBe('#FFD400');
 });
 
-test.each(['dark', 'light'] as const)('keeps tone text at 4.5:1 on %s surfaces', (colorScheme) => {
+it.each(['dark', 'light'] as const)('keeps tone text at 4.5:1 on %s surfaces', (colorScheme) => {
   fc.assert(
     fc.property(hexColorArbitrary, (accentColor) => {
       const { tones, colors } = createTheme(accentColor, colorScheme);

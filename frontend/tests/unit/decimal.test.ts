@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { formatDecimal, getNumberError, parseDecimal } from '../../src/utils/decimal';
 
 describe.each(['.', ','])('parseDecimal with the decimal separator "%s"', (separator) => {
-  test.each([
+  it.each([
     ['12,5', 12.5],
     ['12.5', 12.5],
     ['-18', -18],
@@ -25,14 +25,14 @@ describe.each(['.', ','])('parseDecimal with the decimal separator "%s"', (separ
     expect(parseDecimal(text, separator)).toBe(expectedValue);
   });
 
-  test.each(['12abc', '-', '.', '1e5', '0x10', '1.2.3', '1,2,3', '1 2', 'Infinity'])(
+  it.each(['12abc', '-', '.', '1e5', '0x10', '1.2.3', '1,2,3', '1 2', 'Infinity'])(
     'returns NaN for "%s"',
     (text) => {
       expect(parseDecimal(text, separator)).toBeNaN();
     },
   );
 
-  test('reads back every formatted value', () => {
+  it('reads back every formatted value', () => {
     fc.assert(
       fc.property(fc.integer(), fc.constantFrom(1, 10, 1e3, 1e9), (numerator, denominator) => {
         const value = numerator / denominator;
@@ -43,12 +43,12 @@ describe.each(['.', ','])('parseDecimal with the decimal separator "%s"', (separ
   });
 });
 
-test('resolves "1,250" by the decimal separator of the locale', () => {
+it('resolves "1,250" by the decimal separator of the locale', () => {
   expect(parseDecimal('1,250', '.')).toBe(1250);
   expect(parseDecimal('1,250', ',')).toBe(1.25);
 });
 
-test.each([
+it.each([
   ['12,5', 12.5, undefined],
   ['100,5', 100.5, 'Enter a number from 0 to 100.'],
   ['12abc', NaN, 'Enter a number.'],
@@ -64,7 +64,7 @@ test.each([
   },
 );
 
-test('names the only bound of a half-open range', () => {
+it('names the only bound of a half-open range', () => {
   expect(getNumberError(0, { min: 0.5 }, ',')).toBe('Enter 0,5 or more.');
   expect(getNumberError(9, { max: 5 }, ',')).toBe('Enter 5 or less.');
 });

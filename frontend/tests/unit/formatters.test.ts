@@ -9,11 +9,11 @@ import { formatClockTime, formatDate, formatDay, formatTimeAgo } from '../../src
 
 const NOW = new Date('2027-01-08T23:30:00-08:00');
 
-test('reads a date without a time as a local date', () => {
+it('reads a date without a time as a local date', () => {
   expect(formatDate('2027-03-01')).toBe('1 Mar 2027');
 });
 
-test.each([
+it.each([
   ['2027-01-09T07:59:00Z', 'Today'],
   ['2027-01-09T08:00:00Z', 'Tomorrow'],
   ['2027-01-07', 'Yesterday'],
@@ -23,7 +23,7 @@ test.each([
   expect(formatDay(input, NOW)).toBe(expectedText);
 });
 
-test.each([
+it.each([
   ['2027-01-09T07:35:00Z', 'Just now'],
   ['2027-01-09T06:31:00Z', '59 min ago'],
   ['2027-01-09T06:30:00Z', '1 h ago'],
@@ -32,7 +32,7 @@ test.each([
   expect(formatTimeAgo(input, NOW)).toBe(expectedText);
 });
 
-test("follows the phone's clock format", () => {
+it("follows the phone's clock format", () => {
   expect(formatClockTime(NOW, true)).toBe('23:30');
   expect(formatClockTime(NOW, false)).toBe('11:30 PM');
 });

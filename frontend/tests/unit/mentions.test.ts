@@ -1,6 +1,14 @@
 /** Mention tracking in a comment draft, and the members who can be mentioned. */
 import type { Member } from '../../src/api';
-import { applyTextChange, EMPTY_COMMENT_DRAFT, findMentionSearchText, insertMention, listMentionableMembers, splitByMentions, type CommentDraft } from '../../src/utils/mentions';
+import {
+  applyTextChange,
+  EMPTY_COMMENT_DRAFT,
+  findMentionSearchText,
+  insertMention,
+  listMentionableMembers,
+  splitByMentions,
+  type CommentDraft,
+} from '../../src/utils/mentions';
 import { buildTask } from '../support/taskFixtures';
 
 function appendText(draft: CommentDraft, text: string) {
@@ -15,7 +23,10 @@ function listMentions({ text, mentions }: CommentDraft) {
   return mentions.map(({ memberId, start, end }) => `${memberId}: ${text.slice(start, end)}`);
 }
 
-const DRAFT_WITH_NAMESAKES = appendMention(appendMention(EMPTY_COMMENT_DRAFT, 'first'), 'second');
+const DRAFT_WITH_DUPLICATE_NAMES = appendMention(
+  appendMention(EMPTY_COMMENT_DRAFT, 'first'),
+  'second',
+);
 
 it.each([
   ['@', ''],
@@ -27,11 +38,11 @@ it.each([
 });
 
 it('finds no search text after a picked mention', () => {
-  expect(findMentionSearchText(DRAFT_WITH_NAMESAKES)).toBeNull();
+  expect(findMentionSearchText(DRAFT_WITH_DUPLICATE_NAMES)).toBeNull();
 });
 
 it('keeps the mentions when text is inserted before them', () => {
-  const draft = applyTextChange(DRAFT_WITH_NAMESAKES, 'Hi @Sam Test @Sam Test ');
+  const draft = applyTextChange(DRAFT_WITH_DUPLICATE_NAMES, 'Hi @Sam Test @Sam Test ');
 
   expect(listMentions(draft)).toEqual(['first: @Sam Test', 'second: @Sam Test']);
 });
@@ -41,11 +52,13 @@ it.each([
   ['@Sam Test @Sam Tes ', 'first: @Sam Test'],
   ['@Sam Test ', 'first: @Sam Test'],
 ])('drops only the edited one of two equal names in %p', (text, expectedMention) => {
-  expect(listMentions(applyTextChange(DRAFT_WITH_NAMESAKES, text))).toEqual([expectedMention]);
+  expect(listMentions(applyTextChange(DRAFT_WITH_DUPLICATE_NAMES, text))).toEqual([
+    expectedMention,
+  ]);
 });
 
 it('inserts a mention in the middle of the text', () => {
-  const draft = applyTextChange(DRAFT_WITH_NAMESAKES, '@Sam Test and @z@Sam Test ');
+  const draft = applyTextChange(DRAFT_WITH_DUPLICATE_NAMES, '@Sam Test and @z@Sam Test ');
 
   const result = insertMention(draft, { id: 'third', displayName: 'Zoë' });
 
@@ -54,7 +67,13 @@ it('inserts a mention in the middle of the text', () => {
 });
 
 it('splits a comment at the longest matching name, taken literally', () => {
-  expect(splitByMentions('Hi @Sam (nights), @Sam', ['Sam', 'Sam (nights)'])).toEqual(['Hi ', '@Sam (nights)', ', ', '@Sam', '']);
+  expect(splitByMentions('Hi @Sam (nights), @Sam', ['Sam', 'Sam (nights)'])).toEqual([
+    'Hi ',
+    '@Sam (nights)',
+    ', ',
+    '@Sam',
+    '',
+  ]);
 });
 
 it("offers only the participants and the assignee's managers on a private task", () => {
@@ -68,5 +87,10 @@ it("offers only the participants and the assignee's managers on a private task",
   ] as Member[];
   const task = buildTask({ isPrivate: true, assigneeId: 'assignee', creatorId: 'assignee' });
 
-  expect(listMentionableMembers(members, task).map(({ id }) => id)).toEqual(['assignee', 'manager', 'director', 'admin']);
+  expect(listMentionableMembers(members, task).map(({ id }) => id)).toEqual([
+    'assignee',
+    'manager',
+    'director',
+    'admin',
+  ]);
 });

@@ -29,7 +29,7 @@ async function openOutbox(files?: FakeFiles) {
 }
 
 describe('an outbox of format version 1', () => {
-  test('opens with its work, photo and refusal', async () => {
+  it('opens with its work, photo and refusal', async () => {
     const outbox = await openOutbox();
     const operations = outbox.getTaskOperations('task-1');
 
@@ -49,7 +49,7 @@ describe('an outbox of format version 1', () => {
     expect(outbox.getTaskOperations('task-2')).toMatchObject([{ failure: { code: 'FORBIDDEN' } }]);
   });
 
-  test('sends each operation with what was entered', async () => {
+  it('sends each operation with what was entered', async () => {
     const requests: string[] = [];
     const api = createAxios({
       adapter: (config) => {
@@ -88,7 +88,7 @@ describe('an outbox of format version 1', () => {
   });
 });
 
-test('deletes an upload that no operation uses', async () => {
+it('deletes an upload that no operation uses', async () => {
   const files = await createStoredFiles();
   await files.writeText('members/member-1/uploads/photo-2.jpg', 'photo');
 
@@ -97,7 +97,7 @@ test('deletes an upload that no operation uses', async () => {
   expect(files.listDescendants('members/member-1/uploads')).toEqual([PHOTO_FILE_NAME]);
 });
 
-test.each(['{"formatVersion":2}', '{"formatVer'])(
+it.each(['{"formatVersion":2}', '{"formatVer'])(
   'opens and deletes nothing when one file holds %s',
   async (content) => {
     const files = await createStoredFiles();
@@ -112,7 +112,7 @@ test.each(['{"formatVersion":2}', '{"formatVer'])(
   },
 );
 
-test('completes the replacement of a refused value that a crash interrupted', async () => {
+it('completes the replacement of a refused value that a crash interrupted', async () => {
   const files = await createStoredFiles();
   const answer = storedFiles[ANSWER_FILE_NAME];
   const failure = { code: 'NUMBER_OUT_OF_RANGE' };
@@ -129,7 +129,7 @@ test('completes the replacement of a refused value that a crash interrupted', as
 });
 
 describe('the overlay', () => {
-  test('adds nothing twice to a task that already has the result', async () => {
+  it('adds nothing twice to a task that already has the result', async () => {
     const operations = (await openOutbox()).getTaskOperations('task-1');
     const task = overlayTask(null, operations, AUTHOR);
     const comments = overlayComments([], operations, AUTHOR);
@@ -138,7 +138,7 @@ describe('the overlay', () => {
     expect(overlayComments(comments, operations, AUTHOR)).toEqual(comments);
   });
 
-  test('shows held values and leaves out held transitions', async () => {
+  it('shows held values and leaves out held transitions', async () => {
     const outbox = await openOutbox();
     await outbox.setFailure(outbox.getTaskOperations('task-1')[9]!, { code: 'FORBIDDEN' });
     const operations = outbox.getTaskOperations('task-1');

@@ -3,7 +3,7 @@
 import type { Recurrence, RecurrenceRule } from '../../src/api';
 import { describeRecurrence } from '../../src/utils/recurrence';
 
-test.each<[Recurrence, RecurrenceRule | null, string]>([
+it.each<[Recurrence, RecurrenceRule | null, string]>([
   ['none', null, 'Does not repeat'],
   ['daily', null, 'Every day'],
   ['daily', { weekdays: [1, 2, 3, 4, 5] }, 'Monday to Friday'],

@@ -26,7 +26,7 @@ const WEEKLY_VALUES = createEditedTaskValues(
   }),
 );
 
-test.each([
+it.each([
   [2, false],
   [3, true],
   [120, true],
@@ -37,19 +37,19 @@ test.each([
   );
 });
 
-test('requires a weekday only while the task repeats daily', () => {
+it('requires a weekday only while the task repeats daily', () => {
   expect(v.is(TASK_FORM_SCHEMA, { ...NEW_VALUES, weekdays: [], recurrence: 'daily' })).toBe(false);
   expect(v.is(TASK_FORM_SCHEMA, { ...NEW_VALUES, weekdays: [] })).toBe(true);
 });
 
-test('defaults dueAt to 17:00, or to the end of the day in the evening', () => {
+it('defaults dueAt to 17:00, or to the end of the day in the evening', () => {
   const eveningValues = createNewTaskValues('assignee', undefined, new Date(2027, 2, 10, 16, 30));
 
   expect(NEW_VALUES.dueAt).toEqual(new Date(2027, 2, 10, 17));
   expect(eveningValues.dueAt).toEqual(new Date(2027, 2, 10, 23, 59));
 });
 
-test.each([
+it.each([
   ['weekly', { weekday: 3, interval: 1 }],
   ['monthly', { dayOfMonth: 10, interval: 1 }],
 ] as const)('takes the day of a %s rule from dueAt by default', (recurrence, expectedRule) => {
@@ -58,7 +58,7 @@ test.each([
   );
 });
 
-test.each<[Partial<TaskFormValues>, Date]>([
+it.each<[Partial<TaskFormValues>, Date]>([
   [{ recurrence: 'weekly', weekday: 3 }, new Date(2027, 1, 10, 17)],
   [{ recurrence: 'weekly', weekday: 1 }, new Date(2027, 1, 15, 17)],
   [{ recurrence: 'daily', weekdays: [6, 7] }, new Date(2027, 1, 13, 17)],
@@ -74,7 +74,7 @@ test.each<[Partial<TaskFormValues>, Date]>([
   expect(input?.dueAt).toBe(expectedDueAt.toISOString());
 });
 
-test('builds one series for each chosen asset', () => {
+it('builds one series for each chosen asset', () => {
   const inputs = buildNewTaskInputs({
     ...NEW_VALUES,
     recurrence: 'daily',
@@ -87,20 +87,20 @@ test('builds one series for each chosen asset', () => {
   ]);
 });
 
-test('builds an edit from the changed fields only', () => {
+it('builds an edit from the changed fields only', () => {
   const values = { ...WEEKLY_VALUES, title: 'New title', assetIds: [], followerIds: ['b', 'a'] };
 
   expect(buildTaskChanges(WEEKLY_VALUES, values)).toEqual({ title: 'New title', assetId: null });
 });
 
-test('sends recurrence together with a changed rule', () => {
+it('sends recurrence together with a changed rule', () => {
   expect(buildTaskChanges(WEEKLY_VALUES, { ...WEEKLY_VALUES, interval: 2 })).toEqual({
     recurrence: 'weekly',
     recurrenceRule: { weekday: 1, interval: 2 },
   });
 });
 
-test('leaves the rule unchanged when one occurrence moves to another weekday', () => {
+it('leaves the rule unchanged when one occurrence moves to another weekday', () => {
   const dueAt = new Date('2027-03-04T09:00:00.000Z');
 
   expect(buildTaskChanges(WEEKLY_VALUES, { ...WEEKLY_VALUES, dueAt })).toEqual({

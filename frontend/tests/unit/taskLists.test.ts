@@ -28,7 +28,7 @@ function getRowIds(rows: TaskListRow[]) {
   return rows.map((row) => (typeof row === 'string' ? row : row.id));
 }
 
-test("derives Today from the phone's date when the UTC date is the day before", () => {
+it("derives Today from the phone's date when the UTC date is the day before", () => {
   const lists = deriveLists([
     buildDueTask('today', '10T17:00'),
     buildDueTask('tomorrow', '11T08:00'),
@@ -38,7 +38,7 @@ test("derives Today from the phone's date when the UTC date is the day before", 
   expect(lists.week.map((task) => task.status)).toEqual(['open', 'open']);
 });
 
-test('orders Today with overdue and returned tasks first and finished tasks last', () => {
+it('orders Today with overdue and returned tasks first and finished tasks last', () => {
   const { today } = deriveLists([
     buildDueTask('approved', '10T06:00', { status: 'approved' }),
     buildDueTask('submitted', '10T07:00', { status: 'submitted' }),
@@ -50,7 +50,7 @@ test('orders Today with overdue and returned tasks first and finished tasks last
   expect(getRowIds(today)).toEqual(['overdue', 'returned', 'open', 'submitted', 'approved']);
 });
 
-test('rolls Today over at midnight without new server data', () => {
+it('rolls Today over at midnight without new server data', () => {
   const tasks = [
     buildDueTask('finished', '10T17:00', { status: 'submitted' }),
     buildDueTask('missed', '10T17:00'),
@@ -63,7 +63,7 @@ test('rolls Today over at midnight without new server data', () => {
   ]);
 });
 
-test('groups This week from Monday to Sunday, between Earlier and Later', () => {
+it('groups This week from Monday to Sunday, between Earlier and Later', () => {
   const { week } = deriveLists([
     buildDueTask('nextMonday', '15T00:00'),
     buildDueTask('sunday', '14T23:59'),
@@ -82,7 +82,7 @@ test('groups This week from Monday to Sunday, between Earlier and Later', () => 
   ]);
 });
 
-test('lists the newest task of each series and KPI under Recurring', () => {
+it('lists the newest task of each series and KPI under Recurring', () => {
   const { recurring } = deriveLists([
     buildDueTask('older', '09T17:00', { recurrence: 'daily', seriesId: 'a' }),
     buildDueTask('newest', '10T17:00', { recurrence: 'daily', seriesId: 'a' }),
@@ -98,7 +98,7 @@ test('lists the newest task of each series and KPI under Recurring', () => {
   expect(getRowIds(recurring)).toEqual(['newest', 'createdForOther', 'kpi']);
 });
 
-test("lists another member's task under Delegated by me only", () => {
+it("lists another member's task under Delegated by me only", () => {
   const task = buildDueTask('delegated', '10T17:00', {
     assigneeId: 'other',
     isDelegatedByMe: true,
@@ -107,7 +107,7 @@ test("lists another member's task under Delegated by me only", () => {
   expect(deriveLists([task])).toEqual({ today: [], week: [], recurring: [], delegated: [task] });
 });
 
-test('applies the status and asset filters together', () => {
+it('applies the status and asset filters together', () => {
   const tasks = [
     buildTask({ id: 'match', assetId: 'van' }),
     buildTask({ id: 'otherStatus', assetId: 'van', status: 'approved' }),

@@ -27,7 +27,7 @@ export function createFakeScanner() {
   };
 }
 
-/** Confirm with `fireEvent(screen.getByTestId('date-time-picker'), 'confirm', date)`. */
+/** `pickDate` confirms it. */
 export function FakeDateTimePicker({ title }: DateTimePickerProps) {
   return <View testID="date-time-picker" accessibilityHint={title} />;
 }

@@ -3,7 +3,7 @@ import axios, { isAxiosError } from 'axios';
 
 import { extractSmsCode, waitForLine, type ListLines } from './serverOutput';
 
-/** An axios instance whose errors name the request and include the server's answer. */
+/** An axios instance whose errors name the request and include the response body. */
 function createApiClient(apiUrl: string, token?: string) {
   const headers = { Connection: 'close', Authorization: token && `Bearer ${token}` };
   const api = axios.create({ baseURL: apiUrl, headers });
@@ -11,7 +11,7 @@ function createApiClient(apiUrl: string, token?: string) {
     if (!isAxiosError(error) || !error.response) throw error;
     const { config, status, data } = error.response;
     throw new Error(
-      `${config.method!.toUpperCase()} ${config.url!} answered ${status}: ${JSON.stringify(data)}`,
+      `${config.method!.toUpperCase()} ${config.url!} returned ${status}: ${JSON.stringify(data)}`,
     );
   });
   return api;

@@ -119,7 +119,7 @@ it('takes a new phone number to a depot with 25 daily checks and an approved tas
   await waitUntilOutboxEmpty(adminApp);
   await pressButton('Back');
   await screen.findByRole('button', { name: 'Starter packs' });
-  await waitFor(() => expect(screen.queryByText('Getting started')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Getting started')).not.toBeOnTheScreen());
 
   const { api } = await signInThroughApi(phone);
   const tasks: TaskSummary[] = (await api.get('/tasks?limit=200')).data.items;

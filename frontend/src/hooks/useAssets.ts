@@ -1,7 +1,7 @@
 /** The workspace's assets, held whole so that scanning and searching work offline. */
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { QueryClient, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 
 import type { Asset, CreateAssetInput, UpdateAssetInput } from '../api';
 import { useDevice } from '../context/DeviceContext';
@@ -12,6 +12,7 @@ import type { QueryDefinition } from '../sync/cache/queryClient';
 import type { PrefetchContext } from '../sync/cache/ReferencePrefetcher';
 import { indexById } from '../utils/indexById';
 import { useApi } from './useApi';
+import { useRecordLookup } from './useRecordLookup';
 
 export const ASSETS_KEY = ['assets'] as const;
 
@@ -63,17 +64,9 @@ export function useAssets(): UseQueryResult<Asset[]> {
   return useQuery({ ...useAssetsDefinition(), select: selectUnarchivedAssets });
 }
 
-/** Covers archived assets too. Mounting it sends no request, so every list row can use it. */
+/** Covers archived assets too. */
 export function useAssetLookup(): (assetId: string | null) => Asset | undefined {
-  const { data: assets } = useQuery({
-    ...useAssetsDefinition(),
-    refetchOnMount: false,
-    retryOnMount: false,
-  });
-  return useCallback(
-    (assetId) => (assets && assetId ? indexById(assets).get(assetId) : undefined),
-    [assets],
-  );
+  return useRecordLookup(useAssetsDefinition());
 }
 
 /** Creates an asset when `assetId` is undefined. */

@@ -8,8 +8,8 @@ import { listMembers } from '../services/memberService';
 import { fetchAllPages } from '../services/pagination';
 import type { QueryDefinition } from '../sync/cache/queryClient';
 import type { PrefetchContext } from '../sync/cache/ReferencePrefetcher';
-import { indexById } from '../utils/indexById';
 import { useApi } from './useApi';
+import { useRecordLookup } from './useRecordLookup';
 import { useCurrentMember } from './useSession';
 
 interface MemberLookup {
@@ -39,21 +39,17 @@ export function useMembers(): UseQueryResult<Member[]> {
   return useQuery({ ...createMembersQuery(useApi()), select: selectActiveMembers });
 }
 
-/** Covers former members too. Mounting it sends no request, so every list row can use it. */
+/** Covers former members too. */
 export function useMemberLookup(): MemberLookup {
   const currentMember = useCurrentMember();
-  const { data: members } = useQuery({
-    ...createMembersQuery(useApi()),
-    refetchOnMount: false,
-    retryOnMount: false,
-  });
+  const findRecord = useRecordLookup(createMembersQuery(useApi()));
 
   return useMemo(() => {
     const findMember = (memberId: string): Member | undefined =>
-      memberId === currentMember.id ? currentMember : members && indexById(members).get(memberId);
+      memberId === currentMember.id ? currentMember : findRecord(memberId);
     return {
       findMember,
       getMemberName: (memberId) => findMember(memberId)?.displayName ?? 'Team member',
     };
-  }, [currentMember, members]);
+  }, [currentMember, findRecord]);
 }

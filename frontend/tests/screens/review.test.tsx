@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { assignTask, completeTask, fetchTask } from '../support/assignedTasks';
 import { openMenuItem, pressButton, pressControl } from '../support/interactions';
 import { setOnline, signInAs, waitUntilOutboxEmpty } from '../support/renderApp';
-import { createTestWorkspace, type TestMember } from '../support/workspace';
+import { addTestMember, createTestWorkspace, type TestMember } from '../support/workspace';
 
 const checklistItems = [{ label: 'Fridge', kind: 'number', unit: '°C', expectedMax: 5 } as const];
 
@@ -70,4 +70,16 @@ it('opens the task of a query addressed to the reviewer', async () => {
   await pressButton(/Which truck/);
 
   expect(await screen.findByRole('header', { name: 'Forklift check' })).toBeOnTheScreen();
+});
+
+it('names a member and an asset that were added after the app started', async () => {
+  const { admin, manager } = await createTestWorkspace();
+  await openReview(manager);
+  await screen.findByText('Nothing to review');
+
+  const newMember = await addTestMember(admin, { displayName: 'Nia New', managerId: manager.id });
+  const { data: asset } = await admin.api.post('/assets', { name: 'Van 7', type: 'vehicle' });
+  await completeTask(newMember, await assignTask(manager, newMember, { assetId: asset.id }), []);
+
+  expect(await screen.findByText(/^Van 7 · Nia New · /)).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ReviewTask } from '../../api';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAssetLookup } from '../../hooks/useAssets';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMemberLookup } from '../../hooks/useMembers';
 import { SPACING } from '../../styles/tokens';
@@ -81,9 +82,11 @@ export default function ReviewTaskCard({
 }: ReviewTaskCardProps): ReactElement {
   const navigation = useAppNavigation();
   const { formatDateTime, formatNumber } = useFormatters();
+  const findAsset = useAssetLookup();
   const assigneeName = useMemberLookup().getMemberName(task.assigneeId);
   const title = [task.title, describeReportedPeriod(task)].filter(Boolean).join(' ');
-  const byline = `${assigneeName} · ${formatDateTime(task.submittedAt ?? task.dueAt)}`;
+  const names = [findAsset(task.assetId)?.name, assigneeName].filter(Boolean);
+  const byline = [...names, formatDateTime(task.submittedAt ?? task.dueAt)].join(' · ');
   const badges = getBadges(task);
   const hiddenValueCount = task.valueCount - task.values.length;
   const spokenValues = task.values.map((item) =>
@@ -94,7 +97,7 @@ export default function ReviewTaskCard({
     <Card tone={isSelected ? 'accent' : undefined} style={styles.card}>
       <SelectionControl
         task={task}
-        label={`Select ${title}, ${assigneeName}`}
+        label={`Select ${title}, ${names.join(', ')}`}
         isSelected={isSelected}
         onToggle={onToggle}
       />

@@ -3,6 +3,7 @@ import { defineRoute } from '../http/defineRoute.js';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '../schemas/common.js';
 import {
   createInviteSchema,
+  inviteListQuerySchema,
   inviteParamsSchema,
   inviteSchema,
   memberSchema,
@@ -58,7 +59,7 @@ export const memberRoutes = [
       operationId: 'listInvites',
       summary: 'List the invites that can still be used, newest first',
       access: 'admin',
-      query: pageQuerySchema,
+      query: inviteListQuerySchema,
       response: createPageSchema(inviteSchema),
     },
     (context, { query }) => listInvites(context, query),

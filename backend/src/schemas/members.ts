@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { formattedPhoneSchema } from './auth.js';
-import { createTextSchema, idSchema, nameSchema, timestampSchema } from './common.js';
+import { createTextSchema, idSchema, nameSchema, pageQuerySchema, timestampSchema } from './common.js';
 
 const appRoleSchema = z.enum(['admin', 'manager', 'employee']).meta({ id: 'AppRole' });
 
@@ -59,6 +59,7 @@ export const inviteSchema = z
     displayName: z.string().nullable(),
     jobRoleId: z.string().nullable(),
     managerId: z.string().nullable(),
+    managerInviteCode: z.string().nullable(),
     expiresAt: timestampSchema,
   })
   .meta({ id: 'Invite' });
@@ -69,12 +70,23 @@ export const createInviteSchema = z
     displayName: optionalNameSchema,
     jobRoleId: idSchema.nullable().default(null),
     managerId: idSchema.nullable().default(null),
+    managerInviteCode: inviteCodeSchema.nullish().meta({
+      description: 'In place of `managerId`: the invite of a Manager or Admin who has not joined.',
+    }),
   })
   .meta({ id: 'CreateInviteInput' });
+
+export const inviteListQuerySchema = pageQuerySchema.extend({
+  scope: z
+    .enum(['all', 'managers'])
+    .default('all')
+    .meta({ description: '`managers` lists the invites of Managers and Admins.' }),
+});
 
 export const inviteParamsSchema = z.object({ code: inviteCodeSchema });
 
 export type Member = z.output<typeof memberSchema>;
 export type UpdateMemberInput = z.output<typeof updateMemberSchema>;
 export type Invite = z.output<typeof inviteSchema>;
+export type InviteListQuery = z.output<typeof inviteListQuerySchema>;
 export type CreateInviteInput = z.output<typeof createInviteSchema>;

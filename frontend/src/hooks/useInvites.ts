@@ -2,6 +2,7 @@
 import {
   useInfiniteQuery,
   useMutation,
+  useQuery,
   useQueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
@@ -11,7 +12,7 @@ import type { CreateInviteInput, Invite } from '../api';
 import { useDevice } from '../context/DeviceContext';
 import { getErrorMessage } from '../services/errorMessages';
 import { createInvite, getInvitesCsv, listInvites, revokeInvite } from '../services/inviteService';
-import { CURSOR_PAGINATION, flattenPages } from '../services/pagination';
+import { CURSOR_PAGINATION, fetchAllPages, flattenPages } from '../services/pagination';
 import { createCsvFile } from '../utils/exportFiles';
 import { formatInviteCode } from '../utils/invites';
 import { showToast } from '../utils/toast';
@@ -29,6 +30,16 @@ export function useInvites(): UseInfiniteQueryResult<Invite[]> {
     queryFn: ({ pageParam }) => listInvites(api, { cursor: pageParam }),
     select: flattenPages<Invite>,
   });
+}
+
+/** The open invites of Managers and Admins, to whom another invite can report. */
+export function useManagerInvites(): Invite[] {
+  const api = useApi();
+  const { data: invites = [] } = useQuery({
+    queryKey: [...INVITES_KEY, 'managers'],
+    queryFn: () => fetchAllPages((page) => listInvites(api, { ...page, scope: 'managers' })),
+  });
+  return invites;
 }
 
 export function useCreateInvite(): UseMutationResult<Invite, Error, CreateInviteInput> {

@@ -1,10 +1,12 @@
 /** The columns, values and duplicate rule of an invite import. */
 import { APP_ROLE_LABELS, type AppRole } from '../../policies/members.js';
-import { findAmbiguousNames, getNameKey, indexByName } from '../../policies/names.js';
+import { getNameKey, indexByName } from '../../policies/names.js';
 import type { CreateInviteInput } from '../../schemas/members.js';
 import type { MemberContext } from '../context.js';
+import { setManagerInviteCodes } from '../members/invitedManagers.js';
 import { insertInvites } from '../members/invites.js';
 import type { CsvFormat } from './csvHeader.js';
+import { getImportManagers, type ImportManager } from './importManagers.js';
 import {
   findTextError,
   planImport,
@@ -20,8 +22,12 @@ type InviteCells = CsvRow<InviteColumn>['cells'];
 /** The records that a row can name, by name key. */
 interface References {
   jobRoles: Map<string, { id: string; name: string }>;
-  managers: Map<string, { id: string; name: string }>;
-  ambiguousManagerNames: Set<string>;
+  managers: Map<string, ImportManager>;
+}
+
+interface InviteRow extends CreateInviteInput {
+  displayName: string;
+  managerKey: string;
 }
 
 const INVITE_FORMAT: CsvFormat<InviteColumn> = {
@@ -71,7 +77,7 @@ function resolveRoleCell({ role, ...cells }: InviteCells, { jobRoles }: Referenc
 function parseInviteCells(
   cells: InviteCells,
   references: References,
-): RowResult<CreateInviteInput> {
+): RowResult<InviteRow> {
   const name = getFullName(cells);
   const textError = findTextError(name);
   if (textError) return textError;
@@ -88,10 +94,11 @@ function parseInviteCells(
   const jobRole = references.jobRoles.get(jobRoleKey);
   if (jobRoleKey && !jobRole) return { code: 'UNKNOWN_JOB_ROLE', value: jobRoleName };
 
-  const managerKey = getOptionalKey(managerName);
+  // Staff lists give the most senior person as their own manager.
+  const managerKey = getNameKey(managerName) === getNameKey(name) ? '' : getOptionalKey(managerName);
   const manager = references.managers.get(managerKey);
   if (managerKey && !manager) return { code: 'UNKNOWN_MANAGER', value: managerName };
-  if (references.ambiguousManagerNames.has(managerKey))
+  if (manager?.isAmbiguous)
     return { code: 'AMBIGUOUS_MANAGER', value: managerName };
 
   return {
@@ -105,30 +112,22 @@ function parseInviteCells(
       displayName: name,
       appRole,
       jobRoleId: jobRole?.id ?? null,
-      managerId: manager?.id ?? null,
+      managerId: manager?.memberId ?? null,
+      managerInviteCode: manager?.inviteCode,
+      managerKey,
     },
   };
 }
 
-async function getReferences({ db, caller }: MemberContext): Promise<References> {
+async function getReferences(context: MemberContext): Promise<References> {
+  const { db, caller } = context;
   const jobRoles = await db
     .selectFrom('jobRoles')
     .select(['id', 'name'])
     .where('workspaceId', '=', caller.workspaceId)
     .where('deletedAt', 'is', null)
     .execute();
-  const managers = await db
-    .selectFrom('members')
-    .select(['id', 'displayName as name'])
-    .where('workspaceId', '=', caller.workspaceId)
-    .where('active', '=', true)
-    .where('appRole', '<>', 'employee')
-    .execute();
-  return {
-    jobRoles: indexByName(jobRoles),
-    managers: indexByName(managers),
-    ambiguousManagerNames: findAmbiguousNames(managers, (manager) => manager.id),
-  };
+  return { jobRoles: indexByName(jobRoles), managers: await getImportManagers(context) };
 }
 
 /** The names of members, those under which they were invited, and those on open invites. */
@@ -149,15 +148,45 @@ async function getExistingNameKeys({ db, caller, clock }: MemberContext): Promis
   return new Set(rows.map((row) => getNameKey(row.displayName ?? '')));
 }
 
+/** Adds the Managers and Admins whom the file itself invites. */
+function addFileManagers(
+  references: References,
+  rows: CsvRow<InviteColumn>[],
+  existingKeys: Set<string>,
+): References {
+  const fileManagers = rows.flatMap(({ cells }) => {
+    const name = getFullName(cells);
+    const appRoleKey = getOptionalKey(resolveRoleCell(cells, references).appRole);
+    const isManager = APP_ROLES_BY_WORD.get(appRoleKey) !== 'employee';
+    return name && isManager && !existingKeys.has(getNameKey(name)) ? { name } : [];
+  });
+  return { ...references, managers: new Map([...references.managers, ...indexByName(fileManagers)]) };
+}
+
+async function insertInviteRows(context: MemberContext, rows: InviteRow[]): Promise<void> {
+  const invites = await insertInvites(context, rows);
+  const codesByNameKey = new Map(
+    invites.map(({ code, displayName }) => [getNameKey(displayName ?? ''), code]),
+  );
+  // A manager from the same file has no code until the insert.
+  const links = rows.flatMap(({ displayName, managerKey }) => {
+    const code = codesByNameKey.get(getNameKey(displayName));
+    const managerInviteCode = managerKey && codesByNameKey.get(managerKey);
+    return code && managerInviteCode ? { code, managerInviteCode } : [];
+  });
+  await setManagerInviteCodes(context, links);
+}
+
 export async function planInviteImport(context: MemberContext, file: Buffer): Promise<ImportPlan> {
   const table = readCsv(file, INVITE_FORMAT);
-  const references = await getReferences(context);
+  const existingKeys = await getExistingNameKeys(context);
+  const references = addFileManagers(await getReferences(context), table.rows, existingKeys);
   return planImport(
     validateRows(table, (cells) => parseInviteCells(cells, references)),
     {
       getKey: (row) => getNameKey(row.name),
-      existingKeys: await getExistingNameKeys(context),
-      insertRecords: (invites) => insertInvites(context, invites),
+      existingKeys,
+      insertRecords: (rows) => insertInviteRows(context, rows),
     },
   );
 }

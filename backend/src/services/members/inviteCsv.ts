@@ -26,13 +26,15 @@ export async function getInviteCsvRows({
         .onRef('members.workspaceId', '=', 'invites.workspaceId')
         .onRef('members.id', '=', 'invites.managerId'),
     )
-    .select(['invites.displayName', 'code', 'invites.appRole', 'expiresAt'])
+    .leftJoin('invites as managerInvites', 'managerInvites.code', 'invites.managerInviteCode')
+    .select(['invites.displayName', 'invites.code', 'invites.appRole', 'invites.expiresAt'])
+    .select('managerInvites.displayName as invitedManagerName')
     .select(['jobRoles.name as jobRoleName', 'members.displayName as managerName'])
     .where('invites.workspaceId', '=', caller.workspaceId)
-    .where('usedBy', 'is', null)
-    .where('expiresAt', '>', clock.now())
+    .where('invites.usedBy', 'is', null)
+    .where('invites.expiresAt', '>', clock.now())
     .orderBy('invites.displayName')
-    .orderBy('code')
+    .orderBy('invites.code')
     .execute();
   // An import gives all of its invites one expiry, so each distinct time is formatted once.
   const expiryTexts = new Map(
@@ -47,7 +49,7 @@ export async function getInviteCsvRows({
     `${invite.code.slice(0, 4)}-${invite.code.slice(4)}`,
     APP_ROLE_LABELS[invite.appRole],
     invite.jobRoleName,
-    invite.managerName,
+    invite.managerName ?? invite.invitedManagerName,
     expiryTexts.get(invite.expiresAt.getTime()) ?? null,
   ]);
   return [HEADER, ...rows];

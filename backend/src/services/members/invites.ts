@@ -8,14 +8,14 @@ import { z } from 'zod';
 import { toJsonb } from '../../db/expressions.js';
 import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
 import { ApiError, createFieldError } from '../../errors.js';
-import { timestampInputSchema, type PageQuery } from '../../schemas/common.js';
-import { inviteCodeSchema, type CreateInviteInput, type Invite } from '../../schemas/members.js';
+import { timestampInputSchema } from '../../schemas/common.js';
+import { inviteCodeSchema, type CreateInviteInput, type Invite, type InviteListQuery } from '../../schemas/members.js';
 import type { JoinWorkspaceInput, Workspace } from '../../schemas/workspaces.js';
 import type { AccountContext, Dependencies, MemberContext } from '../context.js';
 import { runTransaction } from '../transaction.js';
 import { lockWorkspace } from '../workspaces/workspaces.js';
 import { addMember } from './addMember.js';
-import { getChainThroughManager } from './managerChains.js';
+import { assignInvitedReports, resolveInviteManager } from './invitedManagers.js';
 import { lockJobRole, lockWorkspaceAsAdmin } from './membershipLocks.js';
 
 /** Leaves out the look-alikes 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V. */
@@ -43,10 +43,12 @@ export async function insertInvites(
   const rows = [...codes].map((code, index) => ({ ...inputs[index], code }));
   const { rows: invites } = await sql<Invite>`
     insert into invites
-      (workspace_id, created_by, expires_at, code, app_role, display_name, job_role_id, manager_id)
+      (workspace_id, created_by, expires_at,
+       code, app_role, display_name, job_role_id, manager_id, manager_invite_code)
     select ${caller.workspaceId}, ${caller.id}, ${addHours(clock.now(), INVITE_LIFETIME_HOURS)}, invite.*
     from jsonb_to_recordset(${toJsonb(rows)})
-      as invite (code text, "appRole" app_role, "displayName" text, "jobRoleId" uuid, "managerId" uuid)
+      as invite (code text, "appRole" app_role, "displayName" text, "jobRoleId" uuid,
+        "managerId" uuid, "managerInviteCode" text)
     on conflict do nothing
     returning *`.execute(db);
 
@@ -58,15 +60,10 @@ export async function insertInvites(
 
 export function createInvite(context: MemberContext, input: CreateInviteInput): Promise<Invite> {
   return runTransaction(context, async (transaction) => {
-    const { db, caller } = transaction;
     await lockWorkspaceAsAdmin(transaction);
     if (input.jobRoleId) await lockJobRole(transaction, input.jobRoleId);
-    const [managerId = null] = await getChainThroughManager(
-      db,
-      caller.workspaceId,
-      input.managerId,
-    );
-    const [invite] = await insertInvites(transaction, [{ ...input, managerId }]);
+    const manager = await resolveInviteManager(transaction, input);
+    const [invite] = await insertInvites(transaction, [{ ...input, ...manager }]);
     if (!invite) throw new Error('insertInvites returned no row for one input');
     return invite;
   });
@@ -75,7 +72,7 @@ export function createInvite(context: MemberContext, input: CreateInviteInput): 
 /** Lists the invites that can still be used, newest first. */
 export async function listInvites(
   { db, caller, clock }: MemberContext,
-  { cursor, limit }: PageQuery,
+  { scope, cursor, limit }: InviteListQuery,
 ): Promise<Page<Invite>> {
   let query = db
     .selectFrom('invites')
@@ -86,6 +83,7 @@ export async function listInvites(
     .orderBy('expiresAt', 'desc')
     .orderBy('code', 'desc')
     .limit(limit + 1);
+  if (scope === 'managers') query = query.where('appRole', '<>', 'employee');
   if (cursor) {
     const [expiresAt, code] = decodeCursor(cursor, cursorSchema);
     query = query.where(sql<boolean>`(expires_at, code) < (${expiresAt}, ${code})`);
@@ -149,6 +147,7 @@ export async function joinWorkspace(
       displayName: displayName ?? invite.displayName,
     });
     await db.updateTable('invites').set({ usedBy: member.id }).where('code', '=', code).execute();
+    await assignInvitedReports({ ...transaction, caller: member }, code);
     return workspace;
   });
 }

@@ -1,8 +1,9 @@
 /** The app role, job role and manager of a member or an invite. */
-import type { AppRole } from '../../api';
+import type { AppRole, Invite } from '../../api';
 import { useJobRoles } from '../../hooks/useJobRoles';
 import { useMembers } from '../../hooks/useMembers';
 import { APP_ROLE_LABELS } from '../../utils/appRoles';
+import { getInviteeName } from '../../utils/invites';
 import { DEFAULT_POSITION, POSITION_SCHEMA } from '../../utils/memberForm';
 import { NONE_OPTION } from '../common/selectOption';
 import { withFieldGroup } from '../forms/useAppForm';
@@ -11,6 +12,8 @@ import { createMemberOption } from '../tasks/taskOptions';
 interface PositionFieldsProps {
   /** The edited member, who is not offered as their own manager. */
   memberId?: string;
+  /** Managers who have not joined. Choosing one sets `managerId` to their invite code. */
+  managerInvites?: Invite[];
 }
 
 const DEFAULT_PROPS: PositionFieldsProps = {};
@@ -29,13 +32,18 @@ const APP_ROLE_HINTS: Record<AppRole, string> = {
 export default withFieldGroup({
   defaultValues: DEFAULT_POSITION,
   props: DEFAULT_PROPS,
-  render: function PositionFields({ group, memberId }) {
+  render: function PositionFields({ group, memberId, managerInvites = [] }) {
     const jobRolesQuery = useJobRoles();
     const membersQuery = useMembers();
     const jobRoles = jobRolesQuery.data ?? [];
     const managers = (membersQuery.data ?? []).filter(
       ({ id, appRole }) => appRole !== 'employee' && id !== memberId,
     );
+    const inviteOptions = managerInvites.map((invite) => ({
+      value: invite.code,
+      label: getInviteeName(invite),
+      description: 'Invited, not joined yet',
+    }));
     return (
       <>
         <group.AppField name="appRole">
@@ -66,8 +74,8 @@ export default withFieldGroup({
             <field.SelectField
               label="Reports to"
               icon="git-network-outline"
-              hint="The Manager or Admin who reviews their work."
-              options={[NONE_OPTION, ...managers.map(createMemberOption)]}
+              hint="Who gives them tasks and reviews their work. With None, the Admins do."
+              options={[NONE_OPTION, ...managers.map(createMemberOption), ...inviteOptions]}
               optionsQuery={membersQuery}
             />
           )}

@@ -35,7 +35,7 @@ export const IMPORT_TEXTS: Record<ImportKind, ImportTexts> = {
       { title: 'Name', subtitle: 'Or First name and Last name', value: 'Required' },
       { title: 'App role', subtitle: 'Manager or Admin. Empty means Employee' },
       { title: 'Job role', subtitle: 'One of this workspace’s job roles' },
-      { title: 'Manager', subtitle: 'A Manager or Admin who has joined' },
+      { title: 'Manager', subtitle: 'A Manager or Admin in this file or workspace' },
     ],
     exampleCsv:
       'Name,App role,Job role,Manager\r\nAlex Moreno,Manager,,\r\nKim Osei,Employee,,\r\n',
@@ -54,7 +54,7 @@ export function describeImportError({ code, value }: ImportError): string {
     TYPE_MISSING: 'The type is empty. Use Vehicle, Machine or Place.',
     UNKNOWN_APP_ROLE: `“${value}” is not an app role. Use Employee, Manager or Admin.`,
     UNKNOWN_JOB_ROLE: `There is no job role “${value}”. Add it first, or leave this empty.`,
-    UNKNOWN_MANAGER: `No Manager or Admin called “${value}” has joined. Invite them first, or leave this empty.`,
+    UNKNOWN_MANAGER: `No Manager or Admin called “${value}” is in this file or workspace. Give them a row with the app role Manager, or leave this empty.`,
     UNKNOWN_TYPE: `“${value}” is not a type. Use Vehicle, Machine or Place.`,
   };
   return messages[code];

@@ -3,12 +3,13 @@ import { useSelector } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import * as v from 'valibot';
 
+import type { CreateInviteInput } from '../../api';
 import PositionFields from '../../components/admin/PositionFields';
 import FormContent from '../../components/common/FormContent';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import { createValidationOptions, useAppForm } from '../../components/forms/useAppForm';
-import { useCreateInvite } from '../../hooks/useInvites';
+import { useCreateInvite, useManagerInvites } from '../../hooks/useInvites';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '../../navigation/types';
 import { DEFAULT_POSITION, POSITION_SCHEMA } from '../../utils/memberForm';
@@ -19,15 +20,26 @@ const SCHEMA = v.object({
   position: POSITION_SCHEMA,
 });
 
+const MEMBER_ID_SCHEMA = v.pipe(v.string(), v.uuid());
+
+function buildInviteInput({
+  displayName,
+  position: { managerId, ...roles },
+}: v.InferInput<typeof SCHEMA>): CreateInviteInput {
+  const manager = v.is(MEMBER_ID_SCHEMA, managerId) ? { managerId } : { managerInviteCode: managerId };
+  return { displayName, ...roles, ...manager };
+}
+
 export default function InviteEditorScreen({
   navigation,
 }: ScreenProps<'InviteEditor'>): ReactElement {
   const createMutation = useCreateInvite();
+  const managerInvites = useManagerInvites();
   const form = useAppForm({
     defaultValues: { displayName: '', position: DEFAULT_POSITION },
     ...createValidationOptions(SCHEMA),
-    onSubmit: ({ value: { displayName, position } }) =>
-      createMutation.mutate({ displayName, ...position }, { onSuccess: showInvites }),
+    onSubmit: ({ value }) =>
+      createMutation.mutate(buildInviteInput(value), { onSuccess: showInvites }),
   });
   const { disableGuard } = useUnsavedChangesGuard(
     useSelector(form.store, (state) => !state.isDefaultValue),
@@ -58,7 +70,7 @@ export default function InviteEditorScreen({
             />
           )}
         </form.AppField>
-        <PositionFields form={form} fields="position" />
+        <PositionFields form={form} fields="position" managerInvites={managerInvites} />
       </FormContent>
     </Screen>
   );

@@ -10,12 +10,13 @@ import OfflineBanner from '../../components/common/OfflineBanner';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
-import { useExportInvites, useInvites, useRevokeInvite } from '../../hooks/useInvites';
+import { useExportInvites, useInvites, useManagerInvites, useRevokeInvite } from '../../hooks/useInvites';
 import { usePositionFormatter } from '../../hooks/usePositionFormatter';
 import type { ScreenProps } from '../../navigation/types';
 
 export default function InvitesScreen({ navigation }: ScreenProps<'Invites'>): ReactElement {
   const invitesQuery = useInvites();
+  const managerInvites = useManagerInvites();
   const { confirmDelete } = useRevokeInvite();
   const formatPosition = usePositionFormatter();
   const inviteExport = useExportInvites();
@@ -58,7 +59,7 @@ export default function InvitesScreen({ navigation }: ScreenProps<'Invites'>): R
             renderItem={({ item }) => (
               <InviteCard
                 invite={item}
-                positionText={formatPosition(item)}
+                positionText={formatPosition(item, managerInvites.find(({ code }) => code === item.managerInviteCode))}
                 onRevoke={confirmDelete}
               />
             )}

@@ -2,7 +2,13 @@
 import { z } from 'zod';
 
 import { formattedPhoneSchema } from './auth.js';
-import { createTextSchema, idSchema, nameSchema, pageQuerySchema, timestampSchema } from './common.js';
+import {
+  createTextSchema,
+  idSchema,
+  nameSchema,
+  pageQuerySchema,
+  timestampSchema,
+} from './common.js';
 
 const appRoleSchema = z.enum(['admin', 'manager', 'employee']).meta({ id: 'AppRole' });
 

@@ -48,7 +48,11 @@ it('assigns a manager who joined before their report', async () => {
 
 it('assigns managers who join after their reports', async () => {
   const { joinAs } = await importStaff('Ann,,Max\nMax,Manager,Zoe\nZoe,Manager,Zoe');
-  const [employee, manager, director] = [await joinAs('Ann'), await joinAs('Max'), await joinAs('Zoe')];
+  const [employee, manager, director] = [
+    await joinAs('Ann'),
+    await joinAs('Max'),
+    await joinAs('Zoe'),
+  ];
 
   expect(await getManagerChainIds(employee)).toEqual([manager.id, director.id]);
 });
@@ -101,7 +105,9 @@ it('exports the name of an invited manager', async () => {
 it('lists no Employee invite when scope is managers', async () => {
   const { admin } = await importStaff();
 
-  expect((await getBody(admin, '/invites?scope=managers')).items).toMatchObject([{ displayName: 'Max' }]);
+  expect((await getBody(admin, '/invites?scope=managers')).items).toMatchObject([
+    { displayName: 'Max' },
+  ]);
 });
 
 it('resolves a used managerInviteCode to its member', async () => {

@@ -15,7 +15,9 @@ export function usePositionFormatter(): (position: Position, managerInvite?: Inv
     const jobRoleText = jobRoleId
       ? jobRoles && indexById(jobRoles).get(jobRoleId)?.name
       : 'No job role';
-    const managerName = managerId ? getMemberName(managerId) : managerInvite && getInviteeName(managerInvite);
+    const managerName = managerId
+      ? getMemberName(managerId)
+      : managerInvite && getInviteeName(managerInvite);
     const managerText = managerName && `Reports to ${managerName}`;
     return [jobRoleText, managerText].filter(Boolean).join('\n');
   };

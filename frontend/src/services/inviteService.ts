@@ -3,7 +3,10 @@ import type { CreateInviteInput, Invite } from '../api';
 import type { ApiClient } from './apiClient';
 import type { Page, PageQuery } from './pagination';
 
-export async function listInvites(api: ApiClient, params: PageQuery & { scope?: 'managers' }): Promise<Page<Invite>> {
+export async function listInvites(
+  api: ApiClient,
+  params: PageQuery & { scope?: 'managers' },
+): Promise<Page<Invite>> {
   return (await api.get<Page<Invite>>('/invites', { params })).data;
 }
 

@@ -45,7 +45,7 @@ async function exportInviteCode({ device }: TestApp) {
 
 async function scheduleDailyChecks() {
   await pressButton('Schedule a check');
-  await pressButton('Use template');
+  await pressButton('Start from a template');
   await pressControl('radio', 'Van walk-around check');
   await pressButton('Assignee');
   await pressControl('radio', 'Nia Driver');

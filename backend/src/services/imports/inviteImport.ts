@@ -74,10 +74,7 @@ function resolveRoleCell({ role, ...cells }: InviteCells, { jobRoles }: Referenc
   return isAppRole ? { appRole: role, ...cells } : { jobRole: role, ...cells };
 }
 
-function parseInviteCells(
-  cells: InviteCells,
-  references: References,
-): RowResult<InviteRow> {
+function parseInviteCells(cells: InviteCells, references: References): RowResult<InviteRow> {
   const name = getFullName(cells);
   const textError = findTextError(name);
   if (textError) return textError;
@@ -95,11 +92,11 @@ function parseInviteCells(
   if (jobRoleKey && !jobRole) return { code: 'UNKNOWN_JOB_ROLE', value: jobRoleName };
 
   // Staff lists give the most senior person as their own manager.
-  const managerKey = getNameKey(managerName) === getNameKey(name) ? '' : getOptionalKey(managerName);
+  const managerKey =
+    getNameKey(managerName) === getNameKey(name) ? '' : getOptionalKey(managerName);
   const manager = references.managers.get(managerKey);
   if (managerKey && !manager) return { code: 'UNKNOWN_MANAGER', value: managerName };
-  if (manager?.isAmbiguous)
-    return { code: 'AMBIGUOUS_MANAGER', value: managerName };
+  if (manager?.isAmbiguous) return { code: 'AMBIGUOUS_MANAGER', value: managerName };
 
   return {
     name,
@@ -160,7 +157,10 @@ function addFileManagers(
     const isManager = APP_ROLES_BY_WORD.get(appRoleKey) !== 'employee';
     return name && isManager && !existingKeys.has(getNameKey(name)) ? { name } : [];
   });
-  return { ...references, managers: new Map([...references.managers, ...indexByName(fileManagers)]) };
+  return {
+    ...references,
+    managers: new Map([...references.managers, ...indexByName(fileManagers)]),
+  };
 }
 
 async function insertInviteRows(context: MemberContext, rows: InviteRow[]): Promise<void> {

@@ -9,7 +9,12 @@ import { toJsonb } from '../../db/expressions.js';
 import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
 import { ApiError, createFieldError } from '../../errors.js';
 import { timestampInputSchema } from '../../schemas/common.js';
-import { inviteCodeSchema, type CreateInviteInput, type Invite, type InviteListQuery } from '../../schemas/members.js';
+import {
+  inviteCodeSchema,
+  type CreateInviteInput,
+  type Invite,
+  type InviteListQuery,
+} from '../../schemas/members.js';
 import type { JoinWorkspaceInput, Workspace } from '../../schemas/workspaces.js';
 import type { AccountContext, Dependencies, MemberContext } from '../context.js';
 import { runTransaction } from '../transaction.js';

@@ -4,6 +4,8 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import type { ReviewScope, ReviewTask } from '../../api';
+import { useMembers } from '../../hooks/useMembers';
+import { useCurrentMember } from '../../hooks/useSession';
 import Chip from '../common/Chip';
 import ChipBar from '../common/ChipBar';
 import EmptyState from '../common/EmptyState';
@@ -24,21 +26,30 @@ export default function SubmissionsTab({
   onScopeChange,
 }: SubmissionsTabProps): ReactElement {
   const isDirect = scope === 'direct';
+  const isManager = useCurrentMember().appRole === 'manager';
+  const hasNoTeam = useMembers().data?.every((member) => !member.isInMyTeam);
 
-  const emptyState = (
-    <EmptyState
-      icon="checkmark-done-circle-outline"
-      title="Nothing to review"
-      hint={
-        isDirect
-          ? 'Your direct reports have nothing waiting.'
-          : 'Submitted tasks appear here, oldest first.'
-      }
-      action={
-        isDirect ? { label: 'Show everyone', onPress: () => onScopeChange('all') } : undefined
-      }
-    />
-  );
+  const emptyState =
+    isManager && hasNoTeam ? (
+      <EmptyState
+        icon="people-outline"
+        title="Nobody reports to you yet"
+        hint="Ask an Admin to add your team. Their submitted tasks will appear here."
+      />
+    ) : (
+      <EmptyState
+        icon="checkmark-done-circle-outline"
+        title="Nothing to review"
+        hint={
+          isDirect
+            ? 'Your direct reports have nothing waiting.'
+            : 'Submitted tasks appear here, oldest first.'
+        }
+        action={
+          isDirect ? { label: 'Show everyone', onPress: () => onScopeChange('all') } : undefined
+        }
+      />
+    );
 
   return (
     <>

@@ -1,4 +1,4 @@
-/** The steps from an empty workspace to its first approved task. Hidden once all are done. */
+/** The steps from an empty workspace to its first approved task. Hidden once none is required. */
 import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -18,6 +18,7 @@ interface SetupStep {
   field: keyof SetupProgress;
   title: string;
   hint: string;
+  isOptional?: true;
   icon: IconName;
   route: MenuRouteName;
   params?: RootStackParamList['TaskEditor'];
@@ -34,7 +35,8 @@ const SETUP_STEPS: SetupStep[] = [
   {
     field: 'hasAsset',
     title: 'Add your assets',
-    hint: 'Vehicles, machines or places',
+    hint: 'Optional: vehicles, machines or places',
+    isOptional: true,
     icon: 'cube-outline',
     route: 'Assets',
   },
@@ -70,9 +72,9 @@ export default function GettingStarted(): ReactElement | null {
       <ErrorBanner error={error} onRetry={() => void refetch()} />
     );
   }
-  const doneCount = SETUP_STEPS.filter(({ field }) => progress[field]).length;
-  if (doneCount === SETUP_STEPS.length) return null;
+  if (SETUP_STEPS.every(({ field, isOptional }) => progress[field] || isOptional)) return null;
 
+  const doneCount = SETUP_STEPS.filter(({ field }) => progress[field]).length;
   const progressText = `${doneCount} of ${SETUP_STEPS.length} done`;
   return (
     <Section title="Getting started" detail={progressText}>

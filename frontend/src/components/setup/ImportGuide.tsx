@@ -39,7 +39,10 @@ export default function ImportGuide({ kind, error, onRetry }: ImportGuideProps):
       ) : (
         <ErrorBanner error={error} onRetry={isFileInvalid ? undefined : onRetry} />
       )}
-      <AppText tone="secondary">{introduction} A file can have up to 10,000 rows. You see a preview before anything is added.</AppText>
+      <AppText tone="secondary">
+        {introduction} A file can have up to 10,000 rows. You see a preview before anything is
+        added.
+      </AppText>
       <SettingsGroup title="Columns">
         {columns.map((column) => (
           <SettingsRow key={column.title} {...column} />

@@ -18,6 +18,12 @@ interface TaskAssetFieldProps {
 
 const FIELD_APPEARANCE = { label: 'Asset', icon: 'cube-outline', placeholder: 'None' } as const;
 
+function getHint(optionCount: number, selectedCount: number): string | undefined {
+  if (selectedCount > 1)
+    return 'One task for each. Whoever scans an asset can take its task, unless it is private.';
+  return optionCount > 1 ? 'Choose several to make one task for each.' : undefined;
+}
+
 export default function TaskAssetField({ task }: TaskAssetFieldProps): ReactElement {
   const assetsQuery = useAllAssets();
   const assets = assetsQuery.data;
@@ -50,7 +56,7 @@ export default function TaskAssetField({ task }: TaskAssetFieldProps): ReactElem
       value={assetIds}
       onChange={onChange}
       error={error}
-      hint={options.length > 1 ? 'Choose several to make one task for each.' : undefined}
+      hint={getHint(options.length, assetIds.length)}
       emptyText="No assets yet. An Admin can add machines, vehicles and places."
     />
   );

@@ -35,13 +35,15 @@ export default function TaskAssigneeField({ task }: TaskAssigneeFieldProps): Rea
     return [author, ...candidates.filter(({ id }) => id !== author.id)].map(createMemberOption);
   }, [author, initialAssigneeId, members]);
 
+  const isTeamEmpty = author.appRole !== 'employee' && members && options.length === 1;
+
   return (
     <BoundSelectField
       label="Assignee"
       icon="person-outline"
       options={options}
       optionsQuery={membersQuery}
-      hint={disabledHint}
+      hint={disabledHint ?? (isTeamEmpty ? 'Your team appears here once they join.' : undefined)}
       isDisabled={Boolean(disabledHint)}
     />
   );

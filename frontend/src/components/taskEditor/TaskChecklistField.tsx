@@ -6,13 +6,11 @@ import type { ReactElement } from 'react';
 import type { ChecklistTemplate } from '../../api';
 import { useDevice } from '../../context/DeviceContext';
 import type { ChoiceDialog } from '../../device/dialogs';
-import { useChecklistTemplates } from '../../hooks/useChecklistTemplates';
 import type { ChecklistItemDraft } from '../../utils/checklistItemForm';
 import { copyItemDefinition } from '../../utils/checklistRules';
-import { formatCount } from '../../utils/formatters';
 import ChecklistEditor from '../checklists/ChecklistEditor';
-import PickerSheet from '../common/PickerSheet';
 import { useFieldBinding } from '../forms/formContext';
+import TemplatePicker from './TemplatePicker';
 
 interface TaskChecklistFieldProps {
   onTemplateApplied: (template: ChecklistTemplate) => void;
@@ -30,15 +28,12 @@ export default function TaskChecklistField({
   onTemplateApplied,
 }: TaskChecklistFieldProps): ReactElement {
   const { dialogs } = useDevice();
-  const templatesQuery = useChecklistTemplates();
-  const templates = templatesQuery.data ?? [];
   const { value: items, onChange, error } = useFieldBinding<ChecklistItemDraft[]>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  async function applyTemplate(templateId: string): Promise<void> {
-    const template = templates.find(({ id }) => id === templateId);
+  async function applyTemplate(template: ChecklistTemplate): Promise<void> {
     const mergeMode = items.length > 0 ? await dialogs.chooseOption(MERGE_DIALOG) : 'append';
-    if (!template || !mergeMode) return;
+    if (!mergeMode) return;
 
     const keptItems = mergeMode === 'append' ? items : items.filter((item) => item.isKpiSource);
     onChange([...keptItems, ...template.items.map(copyItemDefinition)]);
@@ -57,19 +52,10 @@ export default function TaskChecklistField({
           onPress: () => setIsPickerOpen(true),
         }}
       />
-      <PickerSheet
+      <TemplatePicker
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        title="Checklist template"
-        options={templates.map((template) => ({
-          value: template.id,
-          label: template.name,
-          description: formatCount(template.items.length, 'item'),
-        }))}
-        optionsQuery={templatesQuery}
-        selectedValues={[]}
-        onSelect={(templateId) => void applyTemplate(templateId)}
-        emptyText="No templates yet. An Admin can build them."
+        onSelect={(template) => void applyTemplate(template)}
       />
     </>
   );

@@ -26,7 +26,9 @@ function buildInviteInput({
   displayName,
   position: { managerId, ...roles },
 }: v.InferInput<typeof SCHEMA>): CreateInviteInput {
-  const manager = v.is(MEMBER_ID_SCHEMA, managerId) ? { managerId } : { managerInviteCode: managerId };
+  const manager = v.is(MEMBER_ID_SCHEMA, managerId)
+    ? { managerId }
+    : { managerInviteCode: managerId };
   return { displayName, ...roles, ...manager };
 }
 

@@ -10,7 +10,12 @@ import OfflineBanner from '../../components/common/OfflineBanner';
 import QueryBoundary from '../../components/common/QueryBoundary';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
-import { useExportInvites, useInvites, useManagerInvites, useRevokeInvite } from '../../hooks/useInvites';
+import {
+  useExportInvites,
+  useInvites,
+  useManagerInvites,
+  useRevokeInvite,
+} from '../../hooks/useInvites';
 import { usePositionFormatter } from '../../hooks/usePositionFormatter';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -59,7 +64,10 @@ export default function InvitesScreen({ navigation }: ScreenProps<'Invites'>): R
             renderItem={({ item }) => (
               <InviteCard
                 invite={item}
-                positionText={formatPosition(item, managerInvites.find(({ code }) => code === item.managerInviteCode))}
+                positionText={formatPosition(
+                  item,
+                  managerInvites.find(({ code }) => code === item.managerInviteCode),
+                )}
                 onRevoke={confirmDelete}
               />
             )}

@@ -12,6 +12,7 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import StatStrip from '../../components/common/StatStrip';
 import TopTabs from '../../components/common/TopTabs';
+import ReviewBanner from '../../components/review/ReviewBanner';
 import IdleSeriesList from '../../components/series/IdleSeriesList';
 import SyncBanner from '../../components/sync/SyncBanner';
 import NoMatchingTasks from '../../components/tasks/NoMatchingTasks';
@@ -85,6 +86,7 @@ export default function TasksScreen(): ReactElement {
         />
       </ScreenHeader>
       <SyncBanner />
+      {member.appRole !== 'employee' && <ReviewBanner />}
       <TopTabs tabs={TASK_TABS} value={tab} onChange={setTab} />
       {lists[tab].length > 0 && (
         <TaskFilterBar tasks={lists[tab]} filters={filters} onChange={setFilters} />

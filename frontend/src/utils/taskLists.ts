@@ -62,13 +62,21 @@ function selectCurrentOccurrences(tasks: WorkingSetTask[]): WorkingSetTask[] {
   return [...newestTasks.values()].filter((task) => task.recurrence !== 'none').sort(compareTasks);
 }
 
-/** Each list has overdue and returned tasks first and finished tasks last, then is by due time. */
+/** Orders overdue and returned tasks first and finished ones last, then by due time and asset name. */
 export function deriveTaskLists(
   workingSet: readonly WorkingSetTask[],
   memberId: string,
   now: Date,
+  findAsset: (assetId: string | null) => { name: string } | undefined,
 ): Record<TaskTab, WorkingSetTask[]> {
-  const tasks = workingSet.map((task) => applyOverdueStatus(task, now)).sort(compareTasks);
+  const { compare } = new Intl.Collator(undefined, { numeric: true });
+  const getAssetName = ({ assetId }: WorkingSetTask): string => findAsset(assetId)?.name ?? '';
+  const tasks = workingSet
+    .map((task) => applyOverdueStatus(task, now))
+    .sort(
+      (first, second) =>
+        compareTasks(first, second) || compare(getAssetName(first), getAssetName(second)),
+    );
   const assignedTasks = tasks.filter((task) => task.assigneeId === memberId);
   const [dayStart, dayEnd, weekStart] = [startOfDay(now), endOfDay(now), startOfISOWeek(now)];
   return {

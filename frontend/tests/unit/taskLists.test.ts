@@ -21,7 +21,7 @@ function buildDueTask(id: string, dayAndTime: string, fields: Partial<Task> = {}
 }
 
 function deriveLists(tasks: Task[], now = WEDNESDAY_MORNING) {
-  return deriveTaskLists(tasks, 'assignee', now);
+  return deriveTaskLists(tasks, 'assignee', now, (assetId) => ({ name: assetId ?? '' }));
 }
 
 function getRowIds(rows: TaskListRow[]) {
@@ -36,6 +36,14 @@ it("derives Today from the phone's date when the UTC date is the day before", ()
 
   expect(getRowIds(lists.today)).toEqual(['today']);
   expect(lists.week.map((task) => task.status)).toEqual(['open', 'open']);
+});
+
+it('orders tasks with one due time by asset name', () => {
+  const { today } = deriveLists(
+    ['Van 10', 'Van 2', 'Van 1'].map((assetId) => buildDueTask(assetId, '10T17:00', { assetId })),
+  );
+
+  expect(getRowIds(today)).toEqual(['Van 1', 'Van 2', 'Van 10']);
 });
 
 it('orders Today with overdue and returned tasks first and finished tasks last', () => {

@@ -20,6 +20,7 @@ import TaskFilterBar from '../../components/tasks/TaskFilterBar';
 import TasksEmptyState from '../../components/tasks/TasksEmptyState';
 import TaskTabList from '../../components/tasks/TaskTabList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAssetLookup } from '../../hooks/useAssets';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useCurrentMember } from '../../hooks/useSession';
 import { useWorkingSet } from '../../hooks/useTaskLists';
@@ -39,14 +40,15 @@ export default function TasksScreen(): ReactElement {
   const navigation = useAppNavigation();
   const member = useCurrentMember();
   const now = useCurrentTime();
+  const findAsset = useAssetLookup();
   const workingSetQuery = useWorkingSet();
   const [tab, setTab] = useState<TaskTab>('today');
   const [filters, setFilters] = useState(NO_FILTERS);
 
   const workingSet = workingSetQuery.data;
   const lists = useMemo(
-    () => deriveTaskLists(workingSet ?? [], member.id, now),
-    [workingSet, member.id, now],
+    () => deriveTaskLists(workingSet ?? [], member.id, now, findAsset),
+    [workingSet, member.id, now, findAsset],
   );
   const visibleTasks = filterTasks(lists[tab], filters);
   const counts = workingSet && countTasks(lists[tab]);

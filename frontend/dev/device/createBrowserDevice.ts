@@ -74,6 +74,7 @@ export async function createBrowserDevice(): Promise<DeviceAdapters> {
       subscribeToTaps: () => noop,
     },
     scanner: { ...permission, ScannerView: BrowserScannerView },
+    screenReader: { announceMessage: noop, moveFocus: noop },
     secureStorage,
     sharing,
     splash: { hide: noop },

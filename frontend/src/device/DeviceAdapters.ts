@@ -15,6 +15,7 @@ import type { DeviceLocale } from './locale';
 import type { PhotosAdapter } from './photos';
 import type { PushAdapter } from './push';
 import type { ScannerAdapter } from './scanner';
+import type { ScreenReaderAdapter } from './screenReader';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { SharingAdapter } from './sharing';
 
@@ -31,6 +32,7 @@ export interface DeviceAdapters {
   photos: PhotosAdapter;
   push: PushAdapter;
   scanner: ScannerAdapter;
+  screenReader: ScreenReaderAdapter;
   secureStorage: SecureStorageAdapter;
   sharing: SharingAdapter;
   splash: SplashAdapter;

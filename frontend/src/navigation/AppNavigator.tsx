@@ -6,7 +6,9 @@ import type { Theme as NavigationTheme } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
+import AccessibilityLayer from '../components/common/AccessibilityLayer';
 import { useTheme } from '../context/WorkspaceThemeContext';
 import { useHomeRouteName } from '../hooks/useHomeRouteName';
 import { useIsAdmin, useSessionStatus } from '../hooks/useSession';
@@ -42,6 +44,7 @@ export default function AppNavigator(): ReactElement {
   const sessionStatus = useSessionStatus();
   const isAdmin = useIsAdmin();
   const homeRouteName = useHomeRouteName();
+  const animation = useReducedMotion() ? 'fade' : 'default';
   const linking = useMemo(() => createLinking(homeRouteName), [homeRouteName]);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
@@ -49,18 +52,20 @@ export default function AppNavigator(): ReactElement {
     <NavigationContainer theme={navigationTheme} linking={linking}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       <BottomSheetModalProvider>
-        <RootStack.Navigator screenOptions={{ headerShown: false }}>
-          {sessionStatus === 'signedOut' && SIGNED_OUT_SCREENS}
-          {sessionStatus === 'noWorkspace' && NO_WORKSPACE_SCREENS}
-          {sessionStatus === 'member' && (
-            <>
-              <RootStack.Screen name="Main" component={MainDrawer} />
-              {MEMBER_SCREENS}
-              {isAdmin && ADMIN_SCREENS}
-            </>
-          )}
-          {renderEmailLinkScreens(sessionStatus)}
-        </RootStack.Navigator>
+        <AccessibilityLayer>
+          <RootStack.Navigator screenOptions={{ headerShown: false, animation }}>
+            {sessionStatus === 'signedOut' && SIGNED_OUT_SCREENS}
+            {sessionStatus === 'noWorkspace' && NO_WORKSPACE_SCREENS}
+            {sessionStatus === 'member' && (
+              <>
+                <RootStack.Screen name="Main" component={MainDrawer} />
+                {MEMBER_SCREENS}
+                {isAdmin && ADMIN_SCREENS}
+              </>
+            )}
+            {renderEmailLinkScreens(sessionStatus)}
+          </RootStack.Navigator>
+        </AccessibilityLayer>
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

@@ -1,6 +1,5 @@
 /** Shows a toast from any layer. `ToastHost` renders it. */
 
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 export type ToastTone = 'success' | 'info' | 'warning' | 'error';
@@ -14,5 +13,4 @@ const VISIBILITY_MS: Record<ToastTone, number> = {
 
 export function showToast(tone: ToastTone, title: string, message?: string): void {
   Toast.show({ type: tone, text1: title, text2: message, visibilityTime: VISIBILITY_MS[tone] });
-  AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
 }

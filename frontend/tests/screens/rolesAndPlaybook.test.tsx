@@ -29,13 +29,13 @@ describe('job roles', () => {
     await fillField('Name of activity 1', 'Route');
     await pressButton('Add activity');
     await fillField('Name of activity 2', 'Start of shift');
-    await pressButton('SOPs');
+    await pressButton('SOPs of activity 2');
     await pressControl('checkbox', 'Van inspection');
     await pressButton(/^Done/);
     await pressButton('Move activity 2 up');
     await pressButton('Add skill');
     await fillField('Skill 1', 'Reversing');
-    await pressControl('radio', '5');
+    await pressControl('radio', '5: level of skill 1');
 
     await pressButton('Save job role');
 

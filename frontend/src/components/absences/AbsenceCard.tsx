@@ -55,7 +55,7 @@ export default function AbsenceCard({ absence }: AbsenceCardProps): ReactElement
         canCancel && (
           <IconButton
             icon="trash-outline"
-            label={`Cancel time away for ${name}`}
+            label={`Cancel time away for ${name}, ${formatAbsenceDates(absence)}`}
             onPress={() => void confirmCancellation()}
           />
         )

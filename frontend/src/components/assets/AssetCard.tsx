@@ -21,6 +21,7 @@ export default function AssetCard({ asset }: AssetCardProps): ReactElement {
       title={asset.name}
       subtitle={describeAsset(asset)}
       trailing={asset.isArchived ? <Badge label="Archived" tone="neutral" /> : undefined}
+      spokenDetail={asset.isArchived ? 'Archived' : undefined}
       onPress={() => navigation.navigate('AssetDetail', { assetId: asset.id })}
     />
   );

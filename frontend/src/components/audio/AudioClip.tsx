@@ -5,8 +5,8 @@ import type { ReactElement, ReactNode } from 'react';
 import type { AudioSource } from '../../device/audio';
 import { useAudioPlayback } from '../../hooks/useAudioPlayback';
 import { formatAudioTime } from '../../utils/audioTime';
-import AppText from '../common/AppText';
 import Column from '../common/Column';
+import ErrorText from '../common/ErrorText';
 import IconButton from '../common/IconButton';
 import ProgressBar from '../common/ProgressBar';
 import Row from '../common/Row';
@@ -47,9 +47,7 @@ export default function AudioClip({
           fraction={totalMs > 0 ? status.positionMs / totalMs : 0}
         />
         {status.state === 'failed' && (
-          <AppText accessibilityRole="alert" variant="caption" tone="error">
-            Could not play. Check your signal and try again.
-          </AppText>
+          <ErrorText message="Could not play. Check your signal and try again." />
         )}
       </Column>
       {trailing}

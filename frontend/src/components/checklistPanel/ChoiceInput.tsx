@@ -24,6 +24,7 @@ export default function ChoiceInput({ item, answers }: ItemInputProps): ReactEle
 
   return fitsChips ? (
     <ChipGroup
+      subject={item.label}
       options={options}
       value={item.textValue}
       onChange={(option) => saveChoice(option === item.textValue ? null : option)}
@@ -31,6 +32,7 @@ export default function ChoiceInput({ item, answers }: ItemInputProps): ReactEle
   ) : (
     <SelectField
       label="Answer"
+      accessibilityLabel={`Answer: ${item.label}`}
       options={[{ value: null, label: 'No answer' }, ...options]}
       value={item.textValue}
       onChange={saveChoice}

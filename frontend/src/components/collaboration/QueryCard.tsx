@@ -59,6 +59,7 @@ export default function QueryCard({ task, query }: QueryCardProps): ReactElement
           variant="secondary"
           size="small"
           label="Answer query"
+          accessibilityHint={query.text}
           onPress={() => setIsSheetOpen(true)}
         />
       )}

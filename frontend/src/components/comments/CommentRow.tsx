@@ -29,6 +29,7 @@ export default function CommentRow({ taskId, comment, onReply }: CommentRowProps
           <IconButton
             icon="arrow-undo-outline"
             label={`Reply to ${getMemberName(comment.authorId)}`}
+            accessibilityHint={comment.body}
             onPress={onReply}
           />
         }

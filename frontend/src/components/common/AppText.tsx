@@ -1,7 +1,7 @@
 /** Text in the theme's type scale and colours. */
 
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { PixelRatio, Text } from 'react-native';
 import type { TextProps } from 'react-native';
 
 import { useTheme } from '../../context/WorkspaceThemeContext';
@@ -17,6 +17,15 @@ interface AppTextProps extends TextProps {
   color?: string;
   weight?: '400' | '500' | '600' | '700';
   align?: 'center' | 'right';
+  ref?: Ref<Text>;
+}
+
+const MAX_FONT_SCALE = 2;
+
+/** Raises a line limit with the font scale, so that large text is truncated at about the same word. */
+function scaleLineCount(lineCount: number): number {
+  const fontScale = Math.min(Math.max(PixelRatio.getFontScale(), 1), MAX_FONT_SCALE);
+  return Math.round(lineCount * fontScale);
 }
 
 export default function AppText({
@@ -25,13 +34,15 @@ export default function AppText({
   color,
   weight = TYPOGRAPHY[variant].fontWeight,
   align,
+  numberOfLines,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const theme = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      numberOfLines={numberOfLines && scaleLineCount(numberOfLines)}
       style={[
         TYPOGRAPHY[variant],
         { color: color ?? getForegroundColor(theme, tone), fontWeight: weight, textAlign: align },

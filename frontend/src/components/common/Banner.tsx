@@ -1,9 +1,10 @@
-/** An inline notice on its tint, with an optional action. */
+/** An inline notice on its tint, with an optional action. Errors and warnings are announced. */
 
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../context/WorkspaceThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import AppText from './AppText';
 import Button from './Button';
@@ -33,13 +34,14 @@ export default function Banner({
   variant = 'card',
 }: BannerProps): ReactElement {
   const { tones } = useTheme();
+  const isAnnounced = tone === 'error' || tone === 'warning';
+  useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <Row gap="md" style={[styles[variant], { backgroundColor: tones[tone].tint }]}>
       <Icon name={icon} tone={tone} />
       <Column
         accessible
         accessibilityRole={tone === 'error' ? 'alert' : 'text'}
-        aria-live="polite"
         flex={1}
         gap="none"
       >

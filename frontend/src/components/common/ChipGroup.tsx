@@ -11,6 +11,8 @@ import type { SelectOption } from './selectOption';
 
 interface ChipGroupProps<Value> extends FieldMessages {
   label?: string;
+  /** What the choice is about, as part of each accessibility label. For groups that repeat. */
+  subject?: string;
   options: readonly SelectOption<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
@@ -18,6 +20,7 @@ interface ChipGroupProps<Value> extends FieldMessages {
 }
 
 export default function ChipGroup<Value extends string | number>({
+  subject,
   options,
   value,
   onChange,
@@ -32,6 +35,7 @@ export default function ChipGroup<Value extends string | number>({
             key={option.value}
             accessibilityRole="radio"
             label={option.label}
+            accessibilityLabel={subject ? `${option.label}: ${subject}` : option.label}
             icon={option.icon}
             isSelected={option.value === value}
             isDisabled={isDisabled}

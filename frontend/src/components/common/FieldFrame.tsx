@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import AppText from './AppText';
 import Column from './Column';
+import ErrorText from './ErrorText';
 
 export interface FieldMessages {
   hint?: string;
@@ -13,28 +14,27 @@ export interface FieldMessages {
 
 interface FieldFrameProps extends FieldMessages {
   label?: string;
+  /** Keeps `label` for the announcement of `error` only. */
+  isLabelHidden?: boolean;
   children: ReactNode;
 }
 
 export default function FieldFrame({
   label,
+  isLabelHidden = false,
   hint,
   error,
   children,
 }: FieldFrameProps): ReactElement {
   return (
     <Column gap="xs">
-      {label ? (
+      {label && !isLabelHidden ? (
         <AppText variant="bodySmall" weight="500" tone="secondary">
           {label}
         </AppText>
       ) : null}
       {children}
-      {error ? (
-        <AppText accessibilityRole="alert" aria-live="polite" variant="bodySmall" tone="error">
-          {error}
-        </AppText>
-      ) : null}
+      {error ? <ErrorText message={error} subject={label} /> : null}
       {hint && !error ? (
         <AppText variant="caption" tone="secondary">
           {hint}

@@ -19,6 +19,7 @@ interface IconButtonProps {
   variant?: 'plain' | 'tinted' | 'solid' | 'header' | 'media';
   tone?: Tone;
   isDisabled?: boolean;
+  accessibilityHint?: string;
 }
 
 export default function IconButton({
@@ -28,6 +29,7 @@ export default function IconButton({
   variant = 'plain',
   tone = variant === 'plain' ? 'neutral' : 'accent',
   isDisabled = false,
+  accessibilityHint,
 }: IconButtonProps): ReactElement {
   const { tones, header, media } = useTheme();
   const { color, backgroundColor } = {
@@ -41,6 +43,7 @@ export default function IconButton({
   return (
     <PressableScale
       accessibilityLabel={label}
+      accessibilityHint={accessibilityHint}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.target}

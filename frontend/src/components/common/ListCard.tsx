@@ -21,6 +21,8 @@ interface ListCardProps {
   trailing?: ReactNode;
   onPress?: () => void;
   accessibilityLabel?: string;
+  /** Spoken after the label. A pressable card is one element, so `trailing` and `children` are not. */
+  spokenDetail?: string;
   children?: ReactNode;
 }
 
@@ -33,10 +35,15 @@ export default function ListCard({
   trailing,
   onPress,
   accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
+  spokenDetail,
   children,
 }: ListCardProps): ReactElement {
   return (
-    <Card onPress={onPress} accessibilityLabel={onPress && accessibilityLabel}>
+    <Card
+      onPress={onPress}
+      accessibilityLabel={onPress && accessibilityLabel}
+      aria-valuetext={spokenDetail}
+    >
       <Row gap="md">
         {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
         <RowText variant="title" numberOfLines={2} title={title} subtitle={subtitle} />

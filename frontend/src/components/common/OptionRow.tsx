@@ -33,7 +33,7 @@ export default function OptionRow({
     <PressableScale
       accessibilityRole={variant}
       accessibilityLabel={option.label}
-      accessibilityHint={option.description ?? undefined}
+      aria-valuetext={option.description ?? undefined}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.row, isSelected && styles.selectedRow]}

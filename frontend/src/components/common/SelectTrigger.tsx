@@ -14,6 +14,7 @@ import PressableScale from './PressableScale';
 
 export interface SelectAppearance extends FieldMessages {
   label: string;
+  accessibilityLabel?: string;
   placeholder?: string;
   icon?: IconName;
   isDisabled?: boolean;
@@ -27,6 +28,7 @@ interface SelectTriggerProps extends SelectAppearance {
 
 export default function SelectTrigger({
   label,
+  accessibilityLabel = label,
   hint,
   error,
   placeholder = 'Choose',
@@ -39,7 +41,8 @@ export default function SelectTrigger({
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <PressableScale
-        accessibilityLabel={label}
+        accessibilityLabel={accessibilityLabel}
+        accessibilityHint={error ?? hint}
         aria-valuetext={valueText ?? placeholder}
         aria-expanded={isOpen}
         disabled={isDisabled}

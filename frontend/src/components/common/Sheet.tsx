@@ -7,11 +7,13 @@
  */
 
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import type { Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDevice } from '../../context/DeviceContext';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { MIN_TARGET_SIZE, SPACING } from '../../styles/tokens';
@@ -40,8 +42,10 @@ export default function Sheet({
   variant = 'content',
   children,
 }: SheetProps): ReactElement | null {
+  const { screenReader } = useDevice();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const titleRef = useRef<Text>(null);
   const [headerHeight, setHeaderHeight] = useState(MIN_HEADER_HEIGHT);
   // A sheet is drawn above the navigator, so it would cover a screen opened from it or by a push.
   const isScreenFocused = useIsScreenFocused();
@@ -53,24 +57,32 @@ export default function Sheet({
     { paddingTop: headerHeight, paddingBottom: insets.bottom + SPACING.lg },
   ];
 
+  function focusTitle(): void {
+    if (titleRef.current) screenReader.moveFocus(titleRef.current);
+  }
+
   return (
-    <SheetModal hasFixedHeight={variant === 'list'} onClose={onClose}>
-      <View aria-modal onAccessibilityEscape={onClose} style={styles.fill}>
-        <Row
-          style={styles.header}
-          onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
-        >
-          <RowText accessibilityRole="header" variant="heading" title={title} subtitle={subtitle} />
-          <IconButton icon="close" label="Close" onPress={onClose} />
-        </Row>
-        {variant === 'list' ? (
-          <View style={[styles.fill, bodyStyle]}>{children}</View>
-        ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={bodyStyle}>{children}</View>
-          </BottomSheetScrollView>
-        )}
-      </View>
+    <SheetModal hasFixedHeight={variant === 'list'} onOpened={focusTitle} onClose={onClose}>
+      <Row
+        style={styles.header}
+        onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+      >
+        <RowText
+          ref={titleRef}
+          accessibilityRole="header"
+          variant="heading"
+          title={title}
+          subtitle={subtitle}
+        />
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </Row>
+      {variant === 'list' ? (
+        <View style={[styles.fill, bodyStyle]}>{children}</View>
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={bodyStyle}>{children}</View>
+        </BottomSheetScrollView>
+      )}
     </SheetModal>
   );
 }

@@ -43,7 +43,7 @@ export default function TextField({
   useSheetKeyboardTarget(focusedTarget);
 
   return (
-    <FieldFrame label={isLabelHidden ? undefined : label} hint={hint} error={error}>
+    <FieldFrame label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <InputBox isFocused={focusedTarget !== null} isInvalid={Boolean(error)}>
         {icon && <Icon name={icon} />}
         <TextInput

@@ -2,14 +2,16 @@
 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ToastConfig } from 'react-native-toast-message';
 
 import { useTheme } from '../../context/WorkspaceThemeContext';
 import { createStylesHook } from '../../hooks/createStylesHook';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { FLOATING_SHADOW } from '../../styles/palette';
-import { RADIUS, SPACING } from '../../styles/tokens';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../styles/tokens';
 import type { ToastTone } from '../../utils/toast';
 import Icon from './Icon';
 import { NOTICE_ICONS } from './noticeIcons';
@@ -23,6 +25,10 @@ interface ToastCardProps {
   text2?: string;
 }
 
+/** A toast is shown below the header's toolbar, so that Back and the actions stay pressable. */
+const TOOLBAR_CLEARANCE = MIN_TARGET_SIZE + 2 * SPACING.sm + SPACING.xs;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 const TOAST_CONFIG: ToastConfig = {
   success: (params) => <ToastCard tone="success" {...params} />,
   info: (params) => <ToastCard tone="info" {...params} />,
@@ -33,6 +39,7 @@ const TOAST_CONFIG: ToastConfig = {
 function ToastCard({ tone, isVisible, text1, text2 }: ToastCardProps): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
+  useAnnouncement(isVisible ? [text1, text2].filter(Boolean).join('. ') : undefined);
   return (
     <PressableScale
       accessibilityRole="alert"
@@ -50,7 +57,14 @@ function ToastCard({ tone, isVisible, text1, text2 }: ToastCardProps): ReactElem
 
 export default function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.xs} />;
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={animationConfig}
+      topOffset={insets.top + TOOLBAR_CLEARANCE}
+    />
+  );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

@@ -1,7 +1,7 @@
 /** Material-style tabs below the header. They scroll when the labels do not fit. */
 
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { MIN_TARGET_SIZE, SPACING } from '../../styles/tokens';
@@ -14,6 +14,9 @@ interface TopTabsProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** VoiceOver has a trait only for `tabbar`, and Android rejects that role. */
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export default function TopTabs<Value extends string | number>({
   tabs,
   value,
@@ -21,7 +24,7 @@ export default function TopTabs<Value extends string | number>({
 }: TopTabsProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View accessibilityRole="tablist" style={styles.bar}>
+    <View collapsable={false} accessibilityRole={TAB_LIST_ROLE} style={styles.bar}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

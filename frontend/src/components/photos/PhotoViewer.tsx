@@ -54,7 +54,11 @@ export default function PhotoViewer({
       onRequestClose={onClose}
     >
       {/* On Android a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.root}>
+      <GestureHandlerRootView
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={styles.root}
+      >
         <StatusBar style="light" />
         <ZoomableView key={getPhotoKey(photo)} onSwipe={moveIndex}>
           <View accessible accessibilityRole="image" accessibilityLabel={title} style={styles.root}>

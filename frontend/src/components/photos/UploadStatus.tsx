@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useUploadState } from '../../hooks/useOutbox';
 import AppText from '../common/AppText';
 import Chip from '../common/Chip';
+import ErrorText from '../common/ErrorText';
 import ProgressBar from '../common/ProgressBar';
 
 interface UploadStatusProps {
@@ -32,9 +33,7 @@ export default function UploadStatus({ mediaKey, label }: UploadStatusProps): Re
   }
   return (
     <>
-      <AppText accessibilityRole="alert" variant="caption" tone="error">
-        {upload.message}
-      </AppText>
+      <ErrorText message={upload.message} subject={label} />
       <Chip
         icon="refresh"
         label="Retry"

@@ -28,6 +28,7 @@ function OpenQueryCard({ taskQuery }: { taskQuery: OpenTaskQuery }): ReactElemen
       title={taskQuery.taskTitle}
       subtitle={`${raiserName} · ${formatTimeAgo(taskQuery.createdAt)}`}
       accessibilityLabel={`${taskQuery.taskTitle}, ${raiserName} asks: ${taskQuery.text}`}
+      spokenDetail={taskQuery.photoKey ? 'Photo attached' : undefined}
       onPress={() => navigation.navigate('TaskDetail', { taskId: taskQuery.taskId })}
     >
       <AppText numberOfLines={4}>{taskQuery.text}</AppText>

@@ -52,6 +52,7 @@ export default withForm({
                   {(field) => (
                     <field.MultiSelectField
                       label="SOPs"
+                      accessibilityLabel={`SOPs of activity ${index + 1}`}
                       options={sopOptions}
                       optionsQuery={sopsQuery}
                       placeholder="None yet"

@@ -47,6 +47,7 @@ export default function ActivityList({ activities, sops }: ActivityListProps): R
                 title={sop.title}
                 subtitle={formatCount(sop.stepCount, 'step')}
                 trailing={sop.isAcknowledgementPending ? <ToReadBadge /> : undefined}
+                aria-valuetext={sop.isAcknowledgementPending ? 'To read' : undefined}
                 onPress={() => navigation.navigate('SopViewer', { sopId: sop.id })}
               />
             ))}

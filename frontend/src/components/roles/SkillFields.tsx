@@ -48,6 +48,7 @@ export default withForm({
                   {(field) => (
                     <field.ChipGroup
                       label={`Level: ${describeSkillLevel(field.state.value)}`}
+                      subject={`level of skill ${index + 1}`}
                       options={LEVEL_OPTIONS}
                     />
                   )}

@@ -30,8 +30,8 @@ function TextList({ texts, heading, isNumbered }: TextListProps): ReactElement {
     <Column gap="sm" style={styles.list}>
       {heading ? <AppText weight="600">{heading}</AppText> : null}
       {texts.map((text, index) => (
-        <Row key={text} align="flex-start">
-          <AppText tone="accent" weight="600">
+        <Row key={text} accessible align="flex-start">
+          <AppText aria-hidden={!isNumbered} tone="accent" weight="600">
             {isNumbered ? `${index + 1}.` : '•'}
           </AppText>
           <AppText style={styles.text}>{text}</AppText>

@@ -43,6 +43,7 @@ export default function DraftStepCard({
       </Row>
       <PressableScale
         accessibilityLabel={`Edit step ${stepNumber}: ${step.text}`}
+        aria-valuetext={error}
         onPress={onPress}
         style={styles.text}
       >

@@ -1,7 +1,7 @@
 /** Run mode: one step at a time, with progress and large Previous and Next buttons. */
 
 import type { ReactElement, ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { SopStep } from '../../api';
 import { useDevice } from '../../context/DeviceContext';
@@ -30,7 +30,7 @@ export default function SopRunner({
   onFinish,
   renderCapture,
 }: SopRunnerProps): ReactElement | null {
-  const { haptics } = useDevice();
+  const { haptics, screenReader } = useDevice();
   const step = steps.find(({ id }) => id === stepId) ?? steps[0];
   if (!step) return null;
 
@@ -41,7 +41,7 @@ export default function SopRunner({
     const targetStep = steps[order];
     if (!targetStep) return;
     haptics.trigger('light');
-    AccessibilityInfo.announceForAccessibility(`Step ${order + 1}. ${targetStep.text}`);
+    screenReader.announceMessage(`Step ${order + 1}. ${targetStep.text}`);
     onStepChange(targetStep.id);
   }
 

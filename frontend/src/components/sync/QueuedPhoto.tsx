@@ -12,7 +12,15 @@ interface QueuedPhotoProps {
 
 export default function QueuedPhoto({ mediaKey }: QueuedPhotoProps): ReactElement {
   const source = useMediaSource(mediaKey, 'thumbnail');
-  return <Image source={source} accessibilityLabel="Unsent photo" style={styles.photo} />;
+  return (
+    <Image
+      source={source}
+      accessible
+      accessibilityRole="image"
+      accessibilityLabel="Unsent photo"
+      style={styles.photo}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ChecklistItem, Task } from '../../api';
 import { useChecklistAnswers } from '../../hooks/useChecklistAnswers';
@@ -24,6 +25,7 @@ export default function TaskDetailContent({
   task,
   onRefresh,
 }: TaskDetailContentProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<ChecklistItem>>(null);
   const confirmStart = useEarlyStartConfirmation(task);
   const answers = useChecklistAnswers(task.id, confirmStart);
@@ -35,7 +37,7 @@ export default function TaskDetailContent({
   }, [isToDo]);
 
   function scrollToItem(item: ChecklistItem): void {
-    listRef.current?.scrollToItem({ item, animated: true, viewPosition: 0.3 });
+    listRef.current?.scrollToItem({ item, animated: !isMotionReduced, viewPosition: 0.3 });
   }
 
   return (

@@ -41,6 +41,8 @@ export default function IosDateTimePicker({
         onPress={onCancel}
       />
       <View
+        accessibilityViewIsModal
+        onAccessibilityEscape={onCancel}
         style={[
           styles.sheet,
           { backgroundColor: appearance.surface, paddingBottom: insets.bottom },

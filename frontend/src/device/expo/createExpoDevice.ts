@@ -23,6 +23,7 @@ import { createNativeGoogleSignIn } from './nativeGoogleSignIn';
 import NativeHtmlEditor from './NativeHtmlEditor';
 import NativeHtmlView from './NativeHtmlView';
 import { createNativeNetwork, nativeAppState } from './nativeLifecycle';
+import { nativeScreenReader } from './nativeScreenReader';
 import { createSentryCrashReporter } from './sentryCrashReporter';
 
 export function createExpoDevice({ sentryDsn, googleClientIds }: BuildSettings): DeviceAdapters {
@@ -42,6 +43,7 @@ export function createExpoDevice({ sentryDsn, googleClientIds }: BuildSettings):
     photos: expoPhotos,
     push: createExpoPush(),
     scanner: expoScanner,
+    screenReader: nativeScreenReader,
     secureStorage: expoSecureStorage,
     sharing: expoSharing,
     splash: { hide: SplashScreen.hide },

@@ -53,6 +53,7 @@ export default function MembersScreen({ navigation }: ScreenProps<'Members'>): R
                   )
                 }
                 accessibilityLabel={`${member.displayName}, ${APP_ROLE_LABELS[member.appRole]}`}
+                spokenDetail={formatPosition(member)}
                 onPress={() => navigation.navigate('MemberEditor', { memberId: member.id })}
               />
             )}

@@ -54,6 +54,7 @@ export default function StarterPacksScreen({
                 title={pack.name}
                 subtitle={pack.isAdded ? 'In your workspace' : pack.summary}
                 trailing={pack.isAdded ? <Badge label="Added" tone="success" /> : undefined}
+                spokenDetail={describeContent(pack)}
                 onPress={() => navigation.navigate('StarterPack', { packId: pack.id })}
               >
                 <AppText variant="bodySmall" tone="secondary">

@@ -43,6 +43,7 @@ export default function SopVersionsScreen({
                 title={`Version ${version}`}
                 subtitle={`${getMemberName(createdBy)} · ${formatDateTime(createdAt)}`}
                 trailing={index === 0 ? <Badge tone="success" label="Current" /> : undefined}
+                spokenDetail={index === 0 ? 'Current' : undefined}
                 onPress={() => openVersion(version)}
               />
             )}

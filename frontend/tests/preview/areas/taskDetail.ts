@@ -47,7 +47,7 @@ async function captureWork(preview: Preview) {
   await preview.saveScreenshots('flagged-reading');
   await preview.setOnline(false);
   await preview.pickFile('Take photo: Load area');
-  await preview.pressControl('radio', 'Half');
+  await preview.pressControl('radio', /^Half:/);
   await preview.fillField('Handed over to', 'Lena');
   await preview.saveScreenshots('offline');
   await preview.setOnline(true);

@@ -57,6 +57,7 @@ export function createFakeDevice() {
     photos: createFakePhotos(files),
     push: createFakePush(),
     scanner: createFakeScanner(),
+    screenReader: { announceMessage: jest.fn(), moveFocus: jest.fn() },
     secureStorage: createFakeSecureStorage(),
     sharing: {
       shareText: createMock<SharingAdapter['shareText']>(() => Promise.resolve()),

@@ -1,5 +1,21 @@
-/** A bottom sheet that renders its content only while presented; the library's mock is always open. */
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+/**
+ * A bottom sheet that renders its content only while presented, and in its provider's portal. The
+ * library's mock is always open and renders inline.
+ */
+import {
+  createContext,
+  Fragment,
+  useContext,
+  useEffect,
+  useId,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type Ref,
+  type SetStateAction,
+} from 'react';
 
 export {
   FlatList as BottomSheetFlatList,
@@ -7,7 +23,6 @@ export {
   TextInput as BottomSheetTextInput,
   View as BottomSheetBackdrop,
   View as BottomSheetFooter,
-  View as BottomSheetModalProvider,
   View as BottomSheetView,
 } from 'react-native';
 
@@ -15,6 +30,33 @@ interface BottomSheetModalProps {
   ref: Ref<{ present: () => void; dismiss: () => void }>;
   children: ReactNode;
   onDismiss?: () => void;
+}
+
+type PortalContents = Record<string, ReactNode>;
+
+const PortalContext = createContext<Dispatch<SetStateAction<PortalContents>> | null>(null);
+
+export function BottomSheetModalProvider({ children }: { children: ReactNode }) {
+  const [contents, setContents] = useState<PortalContents>({});
+  return (
+    <PortalContext value={setContents}>
+      {children}
+      {Object.entries(contents).map(([portalId, content]) => (
+        <Fragment key={portalId}>{content}</Fragment>
+      ))}
+    </PortalContext>
+  );
+}
+
+/** Renders inline in a test that has no provider. */
+function Portal({ children }: { children: ReactNode }) {
+  const setContents = useContext(PortalContext);
+  const portalId = useId();
+  useEffect(() => {
+    setContents?.((contents) => ({ ...contents, [portalId]: children }));
+    return () => setContents?.((contents) => ({ ...contents, [portalId]: null }));
+  }, [setContents, portalId, children]);
+  return setContents ? null : children;
 }
 
 export function BottomSheetModal({ ref, children, onDismiss }: BottomSheetModalProps) {
@@ -34,7 +76,7 @@ export function BottomSheetModal({ ref, children, onDismiss }: BottomSheetModalP
     },
   }));
 
-  return isPresented ? children : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }
 
 export const useBottomSheetInternal = () => null;

@@ -40,16 +40,19 @@ export async function addTestMember(admin: TestMember, { displayName, ...invite 
   return createMember(displayName, '/workspaces/join', { code: data.code });
 }
 
-/** An Admin, a Manager, and two Employees who report to that Manager. */
-export async function createTestWorkspace({
-  timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone,
-} = {}) {
-  const admin = await createMember('Ada Admin', '/workspaces', {
+/** The only member of a new workspace. */
+export function createSoleAdmin(timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone) {
+  return createMember('Ada Admin', '/workspaces', {
     name: 'North Depot',
     contactEmail: 'office@example.com',
     contactPhone: generatePhone(),
     timeZone,
   });
+}
+
+/** An Admin, a Manager, and two Employees who report to that Manager. */
+export async function createTestWorkspace({ timeZone }: { timeZone?: string } = {}) {
+  const admin = await createSoleAdmin(timeZone);
   const manager = await addTestMember(admin, { displayName: 'Max Manager', appRole: 'manager' });
   const [employee, colleague] = await Promise.all([
     addTestMember(admin, { displayName: 'Eve Employee', managerId: manager.id }),

@@ -2,7 +2,7 @@
 import { useCallback, useMemo } from 'react';
 
 import { useDevice } from '../context/DeviceContext';
-import { createTaskActions, type TaskActions } from '../sync/outbox/taskActions';
+import { createTaskActions, ItemNotFoundError, type TaskActions } from '../sync/outbox/taskActions';
 import { showToast } from '../utils/toast';
 import { useMemberRuntime } from './useMemberRuntime';
 import { useCurrentMember } from './useSession';
@@ -24,7 +24,14 @@ export function useTaskActions(): TaskActions {
   const member = useCurrentMember();
   const handleStorageError = useStorageErrorHandler();
   return useMemo(
-    () => createTaskActions(writer, member, handleStorageError),
+    () =>
+      createTaskActions(writer, member, (error) => {
+        if (error instanceof ItemNotFoundError) {
+          showToast('warning', 'Answer not saved', 'This item was removed from the checklist.');
+        } else {
+          handleStorageError(error);
+        }
+      }),
     [handleStorageError, member, writer],
   );
 }

@@ -51,6 +51,16 @@ describe('checklist', () => {
     expect(app.proxy.requests.filter(({ method }) => method === 'PATCH')).toHaveLength(1);
   });
 
+  it('says that an item was removed while its answer was being typed', async () => {
+    const { app, manager, task } = await openAssignedTask({ checklistItems: [PRESSURE_ITEM] });
+    await fireEventAsync.changeText(await screen.findByLabelText('Pressure'), '42');
+
+    await manager.api.patch(`/tasks/${task.id}`, { checklistItems: [] });
+
+    expect(await screen.findByText('This item was removed from the checklist.')).toBeOnTheScreen();
+    expect(app.device.crashReporter.reportError).not.toHaveBeenCalled();
+  });
+
   it('saves a number that is still in its field when the screen is left', async () => {
     const { fetchSyncedTask } = await openAssignedTask({ checklistItems: [PRESSURE_ITEM] });
 

@@ -22,7 +22,7 @@ export type AnswerInput = Omit<ChecklistAnswer, 'photoKey'> & { photo?: PickedPh
 
 type CommentInput = Pick<Comment, 'body'> & Partial<Pick<Comment, 'parentId' | 'mentionIds'>>;
 
-/** False when the phone could not store the operation; `onError` has then been called. */
+/** False when the operation was not stored; `onError` has then been called. */
 type SaveResult = Promise<boolean>;
 
 /** An action that takes the task, and not its id, must receive it as the member saw it. */
@@ -52,6 +52,9 @@ export interface TaskActions {
   raiseQuery: (task: TaskReference, text: string, photo?: PickedPhoto | null) => SaveResult;
   resolveQuery: (task: TaskReference, queryId: string, answer: string) => SaveResult;
 }
+
+/** The checklist item was deleted while its answer was being entered. */
+export class ItemNotFoundError extends Error {}
 
 function completeItem(input: ChecklistItemInput, id: string): TaskChecklistItem {
   const { label, kind, required = false, unit = null, options = [] } = input;
@@ -132,7 +135,7 @@ export function createTaskActions(
         photo === undefined ? values : { ...values, photoKey: uploads[0]?.mediaKey ?? null };
       const createChange = (task: Task): TaskChange => {
         const item = task.checklistItems.find(({ id }) => id === itemId);
-        if (!item) throw new Error(`Task ${taskId} has no checklist item ${itemId}`);
+        if (!item) throw new ItemNotFoundError(`Task ${taskId} has no checklist item ${itemId}`);
         return { type: 'answerItem', item: getItemDefinition(item), answer };
       };
       return awaitSave(writer.enqueueDetailChange(author, taskId, createChange, uploads));

@@ -12,11 +12,12 @@ import { useSynchronize } from './useSynchronize';
 const KPIS_KEY = ['kpis'] as const;
 
 /** By name, archived ones included. */
-export function useKpis(): UseQueryResult<KpiSummary[]> {
+export function useKpis({ isEnabled = true } = {}): UseQueryResult<KpiSummary[]> {
   const api = useApi();
   return useQuery({
     queryKey: KPIS_KEY,
     queryFn: () => fetchAllPages((page) => listKpis(api, page)),
+    enabled: isEnabled,
   });
 }
 

@@ -3,7 +3,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { KpiBand, KpiPoint, KpiSummary, KpiTrend, PeriodType, TaskSummary } from '../api';
+import type { KpiBand, KpiPoint, KpiSummary, KpiTrend, PeriodType } from '../api';
 import type { Tone } from '../styles/theme';
 import { formatDate, formatDay, lowerRelativeDay } from './formatters';
 
@@ -54,16 +54,11 @@ export function formatRelativePeriod(period: PeriodType, periodStart: string): s
   return period === 'daily' ? formatDay(periodStart) : formatPeriod(period, periodStart);
 }
 
-/** "for yesterday", "for the week of 4 Jan" or "for January 2027". Null unless `task` reports a KPI. */
-export function describeReportedPeriod({
-  kpiId,
-  recurrence,
-  periodStart,
-}: Pick<TaskSummary, 'kpiId' | 'recurrence' | 'periodStart'>): string | null {
-  if (!kpiId || !periodStart || recurrence === 'none') return null;
-  return recurrence === 'weekly'
-    ? `for the week of ${formatShortPeriod(recurrence, periodStart)}`
-    : `for ${lowerRelativeDay(formatRelativePeriod(recurrence, periodStart))}`;
+/** "for yesterday", "for the week of 4 Jan" or "for January 2027" */
+export function describeReportedPeriod(period: PeriodType, periodStart: string): string {
+  return period === 'weekly'
+    ? `for the week of ${formatShortPeriod(period, periodStart)}`
+    : `for ${lowerRelativeDay(formatRelativePeriod(period, periodStart))}`;
 }
 
 /** "8 Jan" or "Jan 2027" */

@@ -270,3 +270,14 @@ describe('team performance', () => {
     }
   });
 });
+
+it('names the period of a report whose KPI is archived', async () => {
+  const { admin, employee } = await createWorkspaceWithKpi();
+  const [task] = (await employee.api.get('/tasks')).data.items;
+  await employee.api.post(`/tasks/${task.id}/start`, {});
+  await admin.api.patch(`/kpis/${task.kpiId}`, { isArchived: true });
+
+  await signInAs(employee);
+
+  expect(await screen.findByText('Report for today')).toBeOnTheScreen();
+});

@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 import type { Task } from '../../api';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMemberLookup } from '../../hooks/useMembers';
+import { useReportedPeriod } from '../../hooks/useReportedPeriod';
 import { lowerRelativeDay } from '../../utils/formatters';
-import { describeReportedPeriod } from '../../utils/kpiDisplay';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
 import Badge from '../common/Badge';
@@ -27,6 +27,7 @@ const MAX_HEADER_TITLE_LENGTH = 36;
 export default function TaskFieldsCard({ task }: TaskFieldsCardProps): ReactElement {
   const { formatDateTime } = useFormatters();
   const { getMemberName } = useMemberLookup();
+  const reportedPeriod = useReportedPeriod(task);
   const assigneeName = getMemberName(task.assigneeId);
 
   return (
@@ -59,7 +60,7 @@ export default function TaskFieldsCard({ task }: TaskFieldsCardProps): ReactElem
           </AppText>
           <AppText variant="caption" tone="secondary" numberOfLines={1}>
             {task.kpiId
-              ? `KPI report ${describeReportedPeriod(task) ?? ''}`
+              ? `KPI report ${reportedPeriod ?? ''}`
               : `Created by ${getMemberName(task.creatorId)}`}
           </AppText>
         </Column>

@@ -6,9 +6,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useMemberLookup } from '../../hooks/useMembers';
 import { useTaskSyncStatus } from '../../hooks/useOutbox';
 import type { SyncStatus } from '../../hooks/useOutbox';
+import { useReportedPeriod } from '../../hooks/useReportedPeriod';
 import { useCurrentMember } from '../../hooks/useSession';
 import type { Tone } from '../../styles/theme';
-import { describeReportedPeriod } from '../../utils/kpiDisplay';
 import { describeRecurrence } from '../../utils/recurrence';
 import { ASSET_TYPES } from '../assets/assetTypes';
 import type { IconName } from '../common/Icon';
@@ -53,7 +53,7 @@ export function useTaskCardContent(task: TaskSummary): TaskCardContent {
 
   const asset = findAsset(task.assetId);
   const defaultIcon = task.kpiId ? 'stats-chart-outline' : 'clipboard-outline';
-  const reportedPeriod = describeReportedPeriod(task);
+  const reportedPeriod = useReportedPeriod(task);
   const details: (CardLabel | false)[] = [
     {
       icon: 'time-outline',

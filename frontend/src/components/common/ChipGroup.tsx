@@ -1,7 +1,6 @@
 /** A single choice among a few options, all visible as chips. */
 
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import Chip from './Chip';
 import FieldFrame from './FieldFrame';
@@ -29,7 +28,7 @@ export default function ChipGroup<Value extends string | number>({
 }: ChipGroupProps<Value>): ReactElement {
   return (
     <FieldFrame {...frameProps}>
-      <Row wrap accessibilityRole="radiogroup" style={styles.chips}>
+      <Row wrap rowGap="none" accessibilityRole="radiogroup">
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -46,7 +45,3 @@ export default function ChipGroup<Value extends string | number>({
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
-});

@@ -8,6 +8,8 @@ import { SPACING } from '../../styles/tokens';
 
 interface RowProps extends ViewProps {
   gap?: keyof typeof SPACING;
+  /** Between wrapped lines. Defaults to `gap`. */
+  rowGap?: keyof typeof SPACING;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
   wrap?: boolean;
@@ -15,6 +17,7 @@ interface RowProps extends ViewProps {
 
 export default function Row({
   gap = 'sm',
+  rowGap = gap,
   align = 'center',
   justify,
   wrap = false,
@@ -26,7 +29,8 @@ export default function Row({
     flexWrap: wrap ? 'wrap' : 'nowrap',
     alignItems: align,
     justifyContent: justify,
-    gap: SPACING[gap],
+    columnGap: SPACING[gap],
+    rowGap: SPACING[rowGap],
   };
   return <View style={[layoutStyle, style]} {...viewProps} />;
 }

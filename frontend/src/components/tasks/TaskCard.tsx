@@ -1,6 +1,6 @@
 /** A task in a list: title, status, due time, asset, assignee, sync state and checklist progress. */
 
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { TaskSummary } from '../../api';
@@ -19,11 +19,9 @@ import { useTaskCardContent } from './useTaskCardContent';
 
 interface TaskCardProps {
   task: TaskSummary;
-  /** Further content at the bottom of the card. It must contain no control. */
-  children?: ReactNode;
 }
 
-export default function TaskCard({ task, children }: TaskCardProps): ReactElement {
+export default function TaskCard({ task }: TaskCardProps): ReactElement {
   const navigation = useAppNavigation();
   const { tile, details, badges } = useTaskCardContent(task);
   const hasProgress = task.checklistItemCount > 0 && !task.isNotDone;
@@ -47,29 +45,32 @@ export default function TaskCard({ task, children }: TaskCardProps): ReactElemen
             </AppText>
             <TaskStatusBadge task={task} />
           </Row>
-          <Row wrap gap="md" style={styles.details}>
+          <Row wrap gap="md" rowGap="xs">
             {details.map((detail) => (
               <IconLabel key={detail.icon} {...detail} />
             ))}
+            {badges.map((badge) => (
+              <Badge key={badge.icon} {...badge} />
+            ))}
           </Row>
+          {hasProgress && (
+            <Row style={styles.progress}>
+              <Column flex={1}>
+                <ProgressBar
+                  isLabelHidden
+                  label="Checklist"
+                  valueLabel={progressLabel}
+                  fraction={task.filledItemCount / task.checklistItemCount}
+                  tone={task.filledItemCount === task.checklistItemCount ? 'success' : 'accent'}
+                />
+              </Column>
+              <AppText variant="caption" weight="600" tone="secondary">
+                {progressLabel}
+              </AppText>
+            </Row>
+          )}
         </Column>
       </Row>
-      {badges.length > 0 && (
-        <Row wrap>
-          {badges.map((badge) => (
-            <Badge key={badge.icon} {...badge} />
-          ))}
-        </Row>
-      )}
-      {hasProgress && (
-        <ProgressBar
-          label="Checklist"
-          valueLabel={progressLabel}
-          fraction={task.filledItemCount / task.checklistItemCount}
-          tone={task.filledItemCount === task.checklistItemCount ? 'success' : 'accent'}
-        />
-      )}
-      {children}
     </Card>
   );
 }
@@ -77,5 +78,5 @@ export default function TaskCard({ task, children }: TaskCardProps): ReactElemen
 const styles = StyleSheet.create({
   // With large text the badge no longer fits beside this basis, and wraps below the title.
   title: { flexGrow: 1, flexBasis: '55%', paddingTop: 2 },
-  details: { rowGap: 4 },
+  progress: { paddingTop: 2 },
 });

@@ -6,8 +6,8 @@ import type { TaskSummary } from '../../api';
 import { useAllAssets } from '../../hooks/useAssets';
 import type { TaskFilters } from '../../utils/taskLists';
 import { createAssetOption } from '../assets/assetTypes';
-import ChipBar from '../common/ChipBar';
 import FilterChip from '../common/FilterChip';
+import Row from '../common/Row';
 import { TASK_STATUS_OPTIONS } from './taskStatuses';
 
 interface TaskFilterBarProps {
@@ -26,7 +26,7 @@ export default function TaskFilterBar({
   const assetOptions = assets.filter(({ id }) => assetIds.has(id)).map(createAssetOption);
 
   return (
-    <ChipBar>
+    <Row wrap rowGap="none">
       <FilterChip
         label="Status"
         clearLabel="Any status"
@@ -43,6 +43,6 @@ export default function TaskFilterBar({
           onChange={(assetId) => onChange({ ...filters, assetId })}
         />
       )}
-    </ChipBar>
+    </Row>
   );
 }

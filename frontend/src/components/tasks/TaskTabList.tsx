@@ -1,8 +1,10 @@
 /** The rows of one tab of the Tasks screen, or the empty state that explains why it has none. */
 
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useSynchronize } from '../../hooks/useSynchronize';
+import { SPACING } from '../../styles/tokens';
 import type { TaskListRow } from '../../utils/taskLists';
 import List from '../common/List';
 import Section from '../common/Section';
@@ -11,6 +13,8 @@ import TaskCard from './TaskCard';
 interface TaskTabListProps {
   rows: TaskListRow[];
   now: Date;
+  /** Scrolls with the rows, to leave them room on a small phone. */
+  filterBar: ReactElement | null;
   emptyState: ReactElement | null;
   footer: ReactElement | null;
 }
@@ -26,6 +30,7 @@ function getRowKey(row: TaskListRow): string {
 export default function TaskTabList({
   rows,
   now,
+  filterBar,
   emptyState,
   footer,
 }: TaskTabListProps): ReactElement {
@@ -38,6 +43,8 @@ export default function TaskTabList({
       keyExtractor={getRowKey}
       getItemType={(row) => typeof row}
       renderItem={renderRow}
+      ListHeaderComponent={filterBar}
+      ListHeaderComponentStyle={styles.filterBar}
       ListEmptyComponent={emptyState}
       ListFooterComponent={footer}
       onRefresh={synchronize}
@@ -45,3 +52,7 @@ export default function TaskTabList({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  filterBar: { marginTop: -SPACING.sm, paddingBottom: SPACING.sm },
+});

@@ -63,10 +63,11 @@ export function useTaskCardContent(task: TaskSummary): TaskCardContent {
     reportedPeriod !== null && { icon: 'calendar-outline', label: `Report ${reportedPeriod}` },
     asset !== undefined && { icon: 'cube-outline', label: asset.name },
     !isAssignedToMe && { icon: 'person-outline', label: getMemberName(task.assigneeId) },
-    task.recurrence !== 'none' && {
-      icon: 'repeat',
-      label: describeRecurrence(task.recurrence, task.recurrenceRule),
-    },
+    task.recurrence !== 'none' &&
+      task.kpiId === null && {
+        icon: 'repeat',
+        label: describeRecurrence(task.recurrence, task.recurrenceRule),
+      },
     task.isPrivate && task.kpiId === null && { icon: 'lock-closed-outline', label: 'Private' },
   ];
 

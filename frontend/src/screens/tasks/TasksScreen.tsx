@@ -90,15 +90,17 @@ export default function TasksScreen(): ReactElement {
       <SyncBanner />
       {member.appRole !== 'employee' && <ReviewBanner />}
       <TopTabs tabs={TASK_TABS} value={tab} onChange={setTab} />
-      {lists[tab].length > 0 && (
-        <TaskFilterBar tasks={lists[tab]} filters={filters} onChange={setFilters} />
-      )}
       <QueryBoundary query={workingSetQuery}>
         {() => (
           <TaskTabList
             key={tab}
             rows={tab === 'week' ? groupTasksByDay(visibleTasks, now) : visibleTasks}
             now={now}
+            filterBar={
+              lists[tab].length > 0 ? (
+                <TaskFilterBar tasks={lists[tab]} filters={filters} onChange={setFilters} />
+              ) : null
+            }
             emptyState={isRecurringTabEmpty ? null : emptyState}
             footer={
               tab === 'recurring' ? (

@@ -1,6 +1,6 @@
 /** Derives the theme from the workspace accent colour and the colour scheme. */
 
-import { applyAlpha, mixColors } from '../utils/color';
+import { applyAlpha, maximizeBrightness, mixColors } from '../utils/color';
 import { ensureTextContrast, selectForegroundColor } from '../utils/contrast';
 import { BLACK, STATUS_COLORS, SURFACE_COLORS, WHITE } from './palette';
 
@@ -18,6 +18,8 @@ interface ToneColors {
   onSolid: string;
   /** Translucent fill of badges, tiles and banners. */
   tint: string;
+  /** Border of a highlighted card. */
+  border: string;
   /** Text and icons on the page, a card or `tint`, with a contrast of at least 4.5:1. */
   text: string;
 }
@@ -39,16 +41,24 @@ export interface Theme {
 
 const TINT_ALPHA = 0.125;
 
-function createToneColors(color: string, surfaces: SurfaceColors): ToneColors {
+function createToneColors(color: string, colorScheme: ColorScheme): ToneColors {
+  const surfaces = SURFACE_COLORS[colorScheme];
+  const isDark = colorScheme === 'dark';
+  const brightnessLimit = isDark ? maximizeBrightness(color) : BLACK;
+  // The tint of a dark tone would be invisible on a dark card.
+  const tintColor = isDark ? ensureTextContrast(color, [surfaces.card], brightnessLimit) : color;
   const backgrounds = [surfaces.page, surfaces.card].flatMap((surface) => [
     surface,
-    mixColors(surface, color, TINT_ALPHA),
+    mixColors(surface, tintColor, TINT_ALPHA),
   ]);
+  // Brightness changes first, because mixing with the text colour desaturates the tone.
+  const adjustedColor = ensureTextContrast(color, backgrounds, brightnessLimit);
   return {
     solid: color,
     onSolid: selectForegroundColor(color),
-    tint: applyAlpha(color, TINT_ALPHA),
-    text: ensureTextContrast(color, backgrounds, surfaces.text),
+    tint: applyAlpha(tintColor, TINT_ALPHA),
+    border: mixColors(surfaces.card, color, 0.55),
+    text: ensureTextContrast(adjustedColor, backgrounds, surfaces.text),
   };
 }
 
@@ -66,18 +76,17 @@ function createHeaderColors(accentColor: string): Theme['header'] {
 }
 
 export function createTheme(accentColor: string, colorScheme: ColorScheme): Theme {
-  const colors = SURFACE_COLORS[colorScheme];
   return {
     isDark: colorScheme === 'dark',
-    colors,
+    colors: SURFACE_COLORS[colorScheme],
     tones: {
-      accent: createToneColors(accentColor, colors),
-      neutral: createToneColors(STATUS_COLORS.neutral, colors),
-      success: createToneColors(STATUS_COLORS.success, colors),
-      warning: createToneColors(STATUS_COLORS.warning, colors),
-      error: createToneColors(STATUS_COLORS.error, colors),
-      info: createToneColors(STATUS_COLORS.info, colors),
-      violet: createToneColors(STATUS_COLORS.violet, colors),
+      accent: createToneColors(accentColor, colorScheme),
+      neutral: createToneColors(STATUS_COLORS.neutral, colorScheme),
+      success: createToneColors(STATUS_COLORS.success, colorScheme),
+      warning: createToneColors(STATUS_COLORS.warning, colorScheme),
+      error: createToneColors(STATUS_COLORS.error, colorScheme),
+      info: createToneColors(STATUS_COLORS.info, colorScheme),
+      violet: createToneColors(STATUS_COLORS.violet, colorScheme),
     },
     header: createHeaderColors(accentColor),
     media: { background: BLACK, foreground: WHITE, scrim: applyAlpha(BLACK, 0.6) },

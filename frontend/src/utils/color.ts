@@ -18,6 +18,13 @@ export function mixColors(startColor: string, endColor: string, ratio: number): 
   return `#${mixChannel(0)}${mixChannel(1)}${mixChannel(2)}`;
 }
 
+/** Scales the channels until the highest is 255, which keeps hue and saturation. Black stays black. */
+export function maximizeBrightness(color: string): string {
+  const channels = parseHexColor(color);
+  const scale = 255 / Math.max(...channels, 1);
+  return `#${channels.map((channel) => formatChannel(channel * scale)).join('')}`;
+}
+
 /** Returns `#RRGGBBAA` for an `alpha` in 0..1. */
 export function applyAlpha(color: string, alpha: number): string {
   return `${color}${formatChannel(alpha * 255)}`;

@@ -52,7 +52,9 @@ export default function Banner({
         ) : null}
         <AppText variant="bodySmall">{message}</AppText>
       </Column>
-      {action && <Button variant="ghost" size="small" style={styles.action} {...action} />}
+      {action && (
+        <Button variant="ghost" tone={tone} size="small" style={styles.action} {...action} />
+      )}
     </Row>
   );
 }

@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useTheme } from '../../context/WorkspaceThemeContext';
-import type { Theme } from '../../styles/theme';
+import type { Theme, Tone } from '../../styles/theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../styles/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -23,6 +23,8 @@ export interface ButtonAction {
 
 interface ButtonProps extends ButtonAction {
   variant?: ButtonVariant;
+  /** The text colour of the `ghost` variant. */
+  tone?: Tone;
   size?: 'small' | 'medium';
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -36,13 +38,18 @@ interface ButtonColors {
   borderColor?: string;
 }
 
-function getButtonColors({ tones, colors }: Theme, variant: ButtonVariant): ButtonColors {
+function getButtonColors(
+  { tones, colors }: Theme,
+  variant: ButtonVariant | 'disabled',
+  tone: Tone,
+): ButtonColors {
   return {
     primary: { color: tones.accent.onSolid, backgroundColor: tones.accent.solid },
     secondary: { color: tones.accent.text, backgroundColor: tones.accent.tint },
     outline: { color: colors.text, borderColor: colors.border },
-    ghost: { color: tones.accent.text },
+    ghost: { color: tones[tone].text },
     danger: { color: tones.error.text, backgroundColor: tones.error.tint },
+    disabled: { color: colors.text, backgroundColor: colors.border },
   }[variant];
 }
 
@@ -50,6 +57,7 @@ export default function Button({
   label,
   onPress,
   variant = 'primary',
+  tone = 'accent',
   size = 'medium',
   icon,
   isBusy = false,
@@ -58,7 +66,8 @@ export default function Button({
   accessibilityHint,
   style,
 }: ButtonProps): ReactElement {
-  const { color, ...fillStyle } = getButtonColors(useTheme(), variant);
+  const appearance = isDisabled && variant === 'primary' ? 'disabled' : variant;
+  const { color, ...fillStyle } = getButtonColors(useTheme(), appearance, tone);
   return (
     <PressableScale
       accessibilityLabel={accessibilityLabel}

@@ -19,7 +19,7 @@ interface CardProps extends ViewProps {
 export default function Card({ onPress, tone, style, ...viewProps }: CardProps): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
-  const cardStyle = [styles.card, tone && { borderColor: tones[tone].text }, style];
+  const cardStyle = [styles.card, tone && { borderColor: tones[tone].border }, style];
 
   return onPress ? (
     <PressableScale onPress={() => onPress()} style={cardStyle} {...viewProps} />

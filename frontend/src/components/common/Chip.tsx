@@ -31,7 +31,7 @@ export default function Chip({
 }: ChipProps): ReactElement {
   const { colors, tones } = useTheme();
   const styles = useStyles();
-  const color = isSelected ? tones.accent.onSolid : colors.textSecondary;
+  const color = isSelected ? tones.accent.onSolid : colors.text;
 
   return (
     <PressableScale

@@ -37,6 +37,7 @@ function getNumberFormat(languageTag: string): Intl.NumberFormat {
 function createFormatters({ languageTag, uses24HourClock }: DeviceLocale): Formatters {
   const formatNumber: Formatters['formatNumber'] = (value, unit) => {
     const text = getNumberFormat(languageTag).format(value);
+    if (unit === '%') return `${text}%`;
     return unit ? `${text} ${unit}` : text;
   };
 

@@ -30,6 +30,7 @@ export default function MainTabs(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarAllowFontScaling: false,
+        tabBarBadgeStyle: styles.badge,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
@@ -60,6 +61,8 @@ export default function MainTabs(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // At its default offset, a count of two digits covers the icon.
+  badge: { end: -11, fontSize: TYPOGRAPHY.caption.fontSize, fontWeight: '600' },
   // The negative margin cancels the item's padding, so that "Notifications" fits a 360 wide phone.
   label: {
     ...TYPOGRAPHY.caption,

@@ -18,6 +18,9 @@ interface SectionProps {
   children?: ReactNode;
 }
 
+/** "KPIs" and "SOPs" keep their lower-case s. */
+const PLURAL_ACRONYM_PATTERN = /^[A-Z]+s$/;
+
 export default function Section({ title, detail, action, children }: SectionProps): ReactElement {
   return (
     <Column style={styles.section}>
@@ -26,7 +29,7 @@ export default function Section({ title, detail, action, children }: SectionProp
           accessibilityRole="header"
           variant="overline"
           tone="secondary"
-          style={styles.title}
+          style={[styles.title, PLURAL_ACRONYM_PATTERN.test(title) && styles.acronym]}
         >
           {title}
         </AppText>
@@ -45,6 +48,7 @@ export default function Section({ title, detail, action, children }: SectionProp
 const styles = StyleSheet.create({
   section: { paddingTop: SPACING.sm },
   title: { flex: 1 },
+  acronym: { textTransform: 'none' },
   // The touch target overflows the row, so that titles align with and without an action.
   action: { marginVertical: -SPACING.lg, marginRight: -SPACING.md },
 });

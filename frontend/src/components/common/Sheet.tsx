@@ -32,7 +32,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-const MIN_HEADER_HEIGHT = MIN_TARGET_SIZE + SPACING.sm;
+const MIN_HEADER_HEIGHT = MIN_TARGET_SIZE + SPACING.md;
 
 export default function Sheet({
   isOpen,
@@ -98,7 +98,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     zIndex: 1,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
-    paddingBottom: SPACING.sm,
+    paddingBottom: SPACING.md,
     backgroundColor: colors.page,
   },
 }));

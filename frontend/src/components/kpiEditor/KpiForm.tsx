@@ -92,7 +92,7 @@ export default function KpiForm({ kpi }: KpiFormProps): ReactElement {
               <field.DecimalField
                 label="Target"
                 min={0}
-                hint={kpi ? 'Past values keep theirs.' : undefined}
+                hint={kpi ? 'Past values keep their target.' : undefined}
               />
             )}
           </form.AppField>

@@ -47,7 +47,7 @@ export default function BulkApprovalBar({
     <ScreenFooter>
       {excludedCount > 0 && (
         <AppText variant="caption" tone="secondary" align="center">
-          {`Flagged and not-done tasks (${excludedCount}) are approved one by one.`}
+          {`Review ${formatCount(excludedCount, 'flagged or not-done task')} separately.`}
         </AppText>
       )}
       <Row align="stretch">

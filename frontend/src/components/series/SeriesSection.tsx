@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSeries } from '../../hooks/useSeries';
 import { describePause, describeRecurrence } from '../../utils/recurrence';
 import ListCard from '../common/ListCard';
+import Section from '../common/Section';
 import SeriesSheet from './SeriesSheet';
 
 interface SeriesSectionProps {
@@ -24,7 +25,7 @@ export default function SeriesSection({ task, seriesId }: SeriesSectionProps): R
   const { recurrence, recurrenceRule } = task;
   const editHint = series?.canEdit ? 'Pause or stop repeating' : null;
   return (
-    <>
+    <Section title="Repeats">
       <ListCard
         icon="repeat"
         tone="violet"
@@ -41,6 +42,6 @@ export default function SeriesSection({ task, seriesId }: SeriesSectionProps): R
           onPaused={navigation.goBack}
         />
       )}
-    </>
+    </Section>
   );
 }

@@ -32,6 +32,9 @@ export default function TaskFieldsCard({ task }: TaskFieldsCardProps): ReactElem
 
   return (
     <Card>
+      {task.title.length > MAX_HEADER_TITLE_LENGTH && (
+        <AppText variant="title">{task.title}</AppText>
+      )}
       <Row wrap>
         <AppText
           weight="600"
@@ -43,9 +46,6 @@ export default function TaskFieldsCard({ task }: TaskFieldsCardProps): ReactElem
         {task.isPrivate && <Badge icon="lock-closed" label="Private" />}
         <TaskStatusBadge task={task} />
       </Row>
-      {task.title.length > MAX_HEADER_TITLE_LENGTH && (
-        <AppText variant="title">{task.title}</AppText>
-      )}
       {task.description ? <AppText selectable>{task.description}</AppText> : null}
       {/* Single lines keep the height constant, so the sync badge never moves the checklist. */}
       <Row gap="md">

@@ -5,6 +5,7 @@ async function captureDiscussion(preview: Preview) {
   await preview.openApp('employee');
   await preview.page.getByLabel(/^Notifications/).click();
   await preview.saveScreenshots('notifications');
+  await preview.page.getByText('Mentions', { exact: true }).last().click();
   await preview.pressButton(/mentioned you/);
   await preview.pressButton(/^Reply to/);
   await preview.fillField('Comment', 'Thanks @');

@@ -40,6 +40,10 @@ it('leaves an accent unchanged when it already has 4.5:1 as text', () => {
   expect(createTheme('#FFD400', 'dark').tones.accent.text).toBe('#FFD400');
 });
 
+it('brightens a dark accent without desaturating it', () => {
+  expect(createTheme('#005000', 'dark').tones.accent.text).toMatch(/^#00[0-9A-F]{2}00$/);
+});
+
 it.each(['dark', 'light'] as const)('keeps tone text at 4.5:1 on %s surfaces', (colorScheme) => {
   fc.assert(
     fc.property(hexColorArbitrary, (accentColor) => {

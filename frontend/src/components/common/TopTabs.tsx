@@ -58,14 +58,14 @@ export default function TopTabs<Value extends string | number>({
 
 const useStyles = createStylesHook(({ colors, tones }) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  tabs: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  tabs: { flexGrow: 1, paddingHorizontal: SPACING.xs },
   tab: {
     flexGrow: 1,
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: 6,
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },

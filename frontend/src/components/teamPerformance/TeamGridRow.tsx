@@ -52,7 +52,7 @@ export default function TeamGridRow({
         onPress={() => onMemberPress(member.id)}
       />
     ) : (
-      <View key={index} style={[styles.heading, { width: cellWidth }]}>
+      <View key={index} style={[styles.heading, styles.kpiHeading, { width: cellWidth }]}>
         <AppText variant="caption" weight="600" align="center" numberOfLines={3}>
           {kpi.name}
         </AppText>
@@ -98,6 +98,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   headerRow: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   heading: { justifyContent: 'flex-end' },
+  kpiHeading: { paddingHorizontal: SPACING.xs },
   name: {
     zIndex: 1,
     justifyContent: 'center',

@@ -57,7 +57,7 @@ function createToneColors(color: string, colorScheme: ColorScheme): ToneColors {
     solid: color,
     onSolid: selectForegroundColor(color),
     tint: applyAlpha(tintColor, TINT_ALPHA),
-    border: mixColors(surfaces.card, color, 0.55),
+    border: mixColors(surfaces.card, tintColor, 0.55),
     text: ensureTextContrast(adjustedColor, backgrounds, surfaces.text),
   };
 }

@@ -1,4 +1,4 @@
-/** One notification. An unread one is bold and marked with a dot. */
+/** One notification. An unread one is tinted, bold and marked with a dot. */
 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -33,6 +33,7 @@ export default function NotificationRow({
     <Card
       accessibilityLabel={`${read ? '' : 'Unread, '}${title}, ${body}, ${timeText}`}
       onPress={onPress}
+      style={!read && styles.unreadCard}
     >
       <Row gap="md" align="flex-start">
         <IconTile icon={icon} tone={tone} />
@@ -54,6 +55,7 @@ export default function NotificationRow({
 }
 
 const useStyles = createStylesHook(({ tones }) => ({
+  unreadCard: { backgroundColor: tones.accent.tint },
   unreadDot: {
     width: 10,
     height: 10,

@@ -30,7 +30,7 @@ interface ReviewTaskCardProps {
 
 function getBadges(task: ReviewTask): { label: string; tone: 'error' | 'warning' }[] {
   const badges = [
-    { label: 'Not done', tone: 'warning', isShown: task.isNotDone },
+    { label: 'Not done', tone: 'violet', isShown: task.isNotDone },
     {
       label: `${task.flaggedItemCount} flagged`,
       tone: 'error',

@@ -54,20 +54,12 @@ export default function TaskCard({ task }: TaskCardProps): ReactElement {
             ))}
           </Row>
           {hasProgress && (
-            <Row style={styles.progress}>
-              <Column flex={1}>
-                <ProgressBar
-                  isLabelHidden
-                  label="Checklist"
-                  valueLabel={progressLabel}
-                  fraction={task.filledItemCount / task.checklistItemCount}
-                  tone={task.filledItemCount === task.checklistItemCount ? 'success' : 'accent'}
-                />
-              </Column>
-              <AppText variant="caption" weight="600" tone="secondary">
-                {progressLabel}
-              </AppText>
-            </Row>
+            <ProgressBar
+              label="Checklist"
+              valueLabel={progressLabel}
+              fraction={task.filledItemCount / task.checklistItemCount}
+              tone={task.filledItemCount === task.checklistItemCount ? 'success' : 'accent'}
+            />
           )}
         </Column>
       </Row>
@@ -78,5 +70,4 @@ export default function TaskCard({ task }: TaskCardProps): ReactElement {
 const styles = StyleSheet.create({
   // With large text the badge no longer fits beside this basis, and wraps below the title.
   title: { flexGrow: 1, flexBasis: '55%', paddingTop: 2 },
-  progress: { paddingTop: 2 },
 });

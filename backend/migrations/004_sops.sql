@@ -6,6 +6,8 @@ create table sops (
   -- The title and number of the current version.
   title text not null,
   version integer not null default 1,
+  -- The client's id of the edit that saved the current version.
+  edit_id text,
   -- The newest version that members were asked to acknowledge.
   required_version integer,
   updated_at timestamptz not null default now(),

@@ -10,6 +10,8 @@ create table playbook_pages (
   -- Position in the whole playbook. Sections are ordered by their first page.
   "order" integer not null,
   version integer not null default 1,
+  -- The client's id of the edit that saved the current version.
+  edit_id text,
   updated_at timestamptz not null,
   primary key (workspace_id, id)
 );

@@ -42,23 +42,27 @@ const activityInputSchema = z.object({
     .meta({ description: 'Without it, an existing activity keeps its SOPs.' }),
 });
 
-export const createJobRoleSchema = z
-  .object({
-    name: nameSchema,
-    responsibilities: z.array(createTextSchema(1, 1000)).max(MAX_ENTRY_COUNT).optional(),
-    skills: z.array(skillSchema).max(MAX_ENTRY_COUNT).optional(),
-    activities: z
-      .array(activityInputSchema)
-      .max(MAX_ENTRY_COUNT)
-      .refine(
-        (activities) => hasUniqueValues(activities.flatMap(({ id }) => id ?? [])),
-        'ids must be unique',
-      )
-      .optional(),
-  })
+const editableFieldsSchema = z.object({
+  name: nameSchema,
+  responsibilities: z.array(createTextSchema(1, 1000)).max(MAX_ENTRY_COUNT).optional(),
+  skills: z.array(skillSchema).max(MAX_ENTRY_COUNT).optional(),
+  activities: z
+    .array(activityInputSchema)
+    .max(MAX_ENTRY_COUNT)
+    .refine(
+      (activities) => hasUniqueValues(activities.flatMap(({ id }) => id ?? [])),
+      'ids must be unique',
+    )
+    .optional(),
+});
+
+export const createJobRoleSchema = editableFieldsSchema
+  .extend({ id: idSchema.optional() })
   .meta({ id: 'CreateJobRoleInput' });
 
-export const updateJobRoleSchema = createJobRoleSchema.partial().meta({ id: 'UpdateJobRoleInput' });
+export const updateJobRoleSchema = editableFieldsSchema
+  .partial()
+  .meta({ id: 'UpdateJobRoleInput' });
 
 export type Skill = z.output<typeof skillSchema>;
 export type Activity = z.output<typeof activitySchema>;

@@ -8,6 +8,7 @@ import {
   nameSchema,
   timestampSchema,
 } from './common.js';
+import { baseVersionSchema, editIdInputSchema, editIdSchema } from './versions.js';
 
 export const MAX_PAGE_BYTES = 500 * 1024;
 const MAX_PAGE_COUNT = 10_000;
@@ -28,7 +29,7 @@ export const playbookPageSummarySchema = z
   .meta({ id: 'PlaybookPageSummary' });
 
 export const playbookPageSchema = playbookPageSummarySchema
-  .extend({ bodyHtml: z.string() })
+  .extend({ bodyHtml: z.string(), editId: editIdSchema })
   .meta({ id: 'PlaybookPage' });
 
 const editableFieldsSchema = z.object({
@@ -36,6 +37,7 @@ const editableFieldsSchema = z.object({
   title: nameSchema,
   bodyHtml: createTextSchema(0, MAX_PAGE_BYTES),
   order: pageOrderSchema.max(MAX_PAGE_COUNT).optional(),
+  editId: editIdInputSchema,
 });
 
 export const createPlaybookPageSchema = editableFieldsSchema
@@ -44,12 +46,7 @@ export const createPlaybookPageSchema = editableFieldsSchema
 
 export const updatePlaybookPageSchema = editableFieldsSchema
   .partial()
-  .extend({
-    baseVersion: z
-      .int32()
-      .optional()
-      .meta({ description: 'The version that was edited. Any but the current one answers 409.' }),
-  })
+  .extend({ baseVersion: baseVersionSchema })
   .meta({ id: 'UpdatePlaybookPageInput' });
 
 export const playbookOutlineSchema = z

@@ -2,10 +2,10 @@
 import { z } from 'zod';
 
 import { timestampSchema } from './common.js';
-import { sopVersionNumberSchema } from './sops.js';
+import { versionNumberSchema } from './versions.js';
 
 export const sopVersionInputSchema = z
-  .object({ version: sopVersionNumberSchema })
+  .object({ version: versionNumberSchema })
   .meta({ id: 'SopVersionInput' });
 
 export const sopAcknowledgementSchema = z

@@ -9,10 +9,14 @@ import {
   timestampSchema,
 } from './common.js';
 import { mediaSchema } from './media.js';
+import {
+  baseVersionSchema,
+  editIdInputSchema,
+  editIdSchema,
+  versionNumberSchema,
+} from './versions.js';
 
 const MAX_STEP_COUNT = 200;
-
-export const sopVersionNumberSchema = z.int32().min(1);
 
 const sopStepSchema = z
   .object({
@@ -51,6 +55,7 @@ export const sopSummarySchema = z
       .nullable()
       .meta({ description: 'The newest version that the caller acknowledged.' }),
     isAcknowledgementPending: z.boolean(),
+    editId: editIdSchema,
   })
   .meta({ id: 'SopSummary' });
 
@@ -79,7 +84,7 @@ export const sopVersionSchema = sopVersionSummarySchema
 
 export const sopVersionParamsSchema = z.object({
   id: idSchema,
-  version: z.coerce.number().pipe(sopVersionNumberSchema),
+  version: z.coerce.number().pipe(versionNumberSchema),
 });
 
 export const sopUsageSchema = z
@@ -103,6 +108,7 @@ const editableFieldsSchema = z.object({
     .max(MAX_STEP_COUNT)
     .refine((steps) => hasUniqueValues(steps.flatMap(({ id }) => id ?? [])), 'ids must be unique'),
   requestAcknowledgement: z.boolean().optional(),
+  editId: editIdInputSchema,
 });
 
 export const createSopSchema = editableFieldsSchema
@@ -111,11 +117,7 @@ export const createSopSchema = editableFieldsSchema
 
 export const updateSopSchema = editableFieldsSchema
   .partial()
-  .extend({
-    baseVersion: sopVersionNumberSchema.optional().meta({
-      description: 'The version that was edited. Any but the current one answers 409.',
-    }),
-  })
+  .extend({ baseVersion: baseVersionSchema })
   .meta({ id: 'UpdateSopInput' });
 
 export type SopStep = z.output<typeof sopStepSchema>;

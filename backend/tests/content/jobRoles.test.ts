@@ -1,4 +1,6 @@
 /** Job roles, their activities and their deletion. */
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, it } from 'vitest';
 
 import { createTestJobRole, createTestSop, getBody } from '../support/content.js';
@@ -53,6 +55,16 @@ describe('job roles', () => {
     await createTestJobRole(admin);
 
     await admin.api.post('/job-roles').send({ name: ' DRIVER ' }).expect(409);
+  });
+
+  it('keeps a client-generated id, and returns 409 when it is repeated', async () => {
+    const { admin } = await createTestWorkspace(server);
+    const id = randomUUID();
+    await createTestJobRole(admin, { id });
+
+    await admin.api.post('/job-roles').send({ id, name: 'Courier' }).expect(409);
+
+    expect((await getBody(admin, '/job-roles')).items).toMatchObject([{ id, name: 'Driver' }]);
   });
 
   it('returns 403 when a Manager edits a role', async () => {

@@ -1,4 +1,4 @@
-/** Chooses between create and update for a versioned document whose id the app generates. */
+/** Chooses between create and update for a document whose id the app generates. */
 import { hasErrorCode } from '../services/ApiError';
 
 interface DocumentRequests<Result> {
@@ -17,8 +17,10 @@ export async function saveDocument<Result>(
   try {
     return await create();
   } catch (error) {
-    // An earlier attempt was committed, and its reply was lost.
-    if (hasErrorCode(error, 'ALREADY_EXISTS')) return update(FIRST_VERSION);
-    throw error;
+    if (!hasErrorCode(error, 'ALREADY_EXISTS')) throw error;
+    // Either the reply to an earlier attempt was lost, or another record has the same name.
+    return update(FIRST_VERSION).catch((updateError: unknown) => {
+      throw hasErrorCode(updateError, 'NOT_FOUND') ? error : updateError;
+    });
   }
 }

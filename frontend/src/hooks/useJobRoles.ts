@@ -19,6 +19,7 @@ import {
 import { fetchAllPages } from '../services/pagination';
 import { describeJobRoleUsage } from '../utils/usageDescriptions';
 import { invalidateRolesAndSops, JOB_ROLES_KEY } from './contentQueryKeys';
+import { saveDocument } from './saveDocument';
 import { useApi } from './useApi';
 import { useConfirmedDelete, type ConfirmedDelete } from './useConfirmedDelete';
 import { useCurrentMember } from './useSession';
@@ -41,15 +42,21 @@ export function useMyRole(): UseQueryResult<MyRole> {
   });
 }
 
-/** Creates a job role when `jobRoleId` is undefined. */
+/** Creates a job role with `newId` when `jobRoleId` is undefined. */
 export function useSaveJobRole(
   jobRoleId: string | undefined,
+  newId: string,
 ): UseMutationResult<JobRole, Error, CreateJobRoleInput> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (input) =>
-      jobRoleId ? updateJobRole(api, jobRoleId, input) : createJobRole(api, input),
+      jobRoleId
+        ? updateJobRole(api, jobRoleId, input)
+        : saveDocument(null, {
+            create: () => createJobRole(api, { ...input, id: newId }),
+            update: () => updateJobRole(api, newId, input),
+          }),
     onSuccess: () => invalidateRolesAndSops(queryClient),
   });
 }

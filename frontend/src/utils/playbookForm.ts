@@ -9,6 +9,7 @@ const MAX_PAGE_KILOBYTES = 500;
 export const PLAYBOOK_PAGE_SCHEMA = v.object({
   /** Null for a new page. */
   baseVersion: v.nullable(v.number()),
+  editId: v.string(),
   title: createNameSchema('Enter a title.'),
   section: createNameSchema('Enter or choose a section.'),
   bodyHtml: v.pipe(
@@ -22,7 +23,10 @@ export const PLAYBOOK_PAGE_SCHEMA = v.object({
 
 export type PlaybookPageValues = v.InferInput<typeof PLAYBOOK_PAGE_SCHEMA>;
 
-export function createPlaybookPageValues(page: PlaybookPage | undefined): PlaybookPageValues {
+export function createPlaybookPageValues(
+  page: PlaybookPage | undefined,
+  editId: string,
+): PlaybookPageValues {
   const { version = null, title = '', section = '', bodyHtml = '' } = page ?? {};
-  return { baseVersion: version, title, section, bodyHtml };
+  return { baseVersion: version, editId, title, section, bodyHtml };
 }

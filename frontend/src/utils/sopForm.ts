@@ -38,6 +38,7 @@ export function convertToStepInputs(steps: DraftStep[]): CreateSopInput['steps']
 export const SOP_SCHEMA = v.object({
   /** Null for a new SOP. */
   baseVersion: v.nullable(v.number()),
+  editId: v.string(),
   title: createNameSchema('Enter a title.'),
   activityId: v.nullable(v.string()),
   requestAcknowledgement: v.boolean(),
@@ -70,9 +71,10 @@ function convertToDraftStep({
   return { id, text, media };
 }
 
-export function createSopValues(sop: Sop | undefined): SopValues {
+export function createSopValues(sop: Sop | undefined, editId: string): SopValues {
   return {
     baseVersion: sop?.version ?? null,
+    editId,
     title: sop?.title ?? '',
     activityId: sop?.activityId ?? null,
     requestAcknowledgement: false,

@@ -52,6 +52,25 @@ describe('SOP editor', () => {
     ]);
   });
 
+  it('saves a further change after a save whose reply was lost', async () => {
+    const { manager, sop, app } = await openViewer();
+    await pressButton('Edit SOP');
+    await fillField('Title', 'First title');
+    const faults: 'dropReply'[] = ['dropReply'];
+    app.proxy.injectFaults(({ method }) => (method === 'PATCH' ? faults.pop() : undefined));
+    await pressButton('Save SOP');
+    await screen.findByText(/connection/);
+
+    await fillField('Title', 'Second title');
+    await pressButton('Save SOP');
+
+    await screen.findByText('SOP saved');
+    expect((await manager.api.get(`/sops/${sop.id}`)).data).toMatchObject({
+      title: 'Second title',
+      version: 3,
+    });
+  });
+
   it("keeps an edit that is refused because of someone else's newer version", async () => {
     const { admin, sop } = await openViewer();
     await pressButton('Edit SOP');

@@ -10,7 +10,7 @@ function listErrors(stepCount: number, text: string) {
     media: null,
   }));
   const { issues = [] } = v.safeParse(SOP_SCHEMA, {
-    ...createSopValues(undefined),
+    ...createSopValues(undefined, 'edit-id'),
     title: 'Van check',
     steps,
   });

@@ -14,6 +14,7 @@ export function createJobRole(context: MemberContext, input: CreateJobRoleInput)
       .insertInto('jobRoles')
       .values({
         workspaceId: context.caller.workspaceId,
+        id: input.id,
         name,
         responsibilities,
         skills: toJsonb(skills),

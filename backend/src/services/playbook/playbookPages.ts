@@ -21,7 +21,7 @@ import { runTransaction } from '../transaction.js';
 import { sanitizeHtml } from './sanitizeHtml.js';
 
 const SUMMARY_COLUMNS = ['id', 'section', 'title', 'order', 'version', 'updatedAt'] as const;
-const PAGE_COLUMNS = [...SUMMARY_COLUMNS, 'bodyHtml'] as const;
+const PAGE_COLUMNS = [...SUMMARY_COLUMNS, 'bodyHtml', 'editId'] as const;
 const CURSOR_SCHEMA = z.tuple([pageOrderSchema, idSchema]);
 
 /** The limit applies to the stored HTML, so that every stored page can be saved again. */
@@ -87,21 +87,27 @@ export async function createPlaybookPage(
 export async function updatePlaybookPage(
   context: MemberContext,
   id: string,
-  { baseVersion, ...input }: UpdatePlaybookPageInput,
+  { baseVersion, editId, ...input }: UpdatePlaybookPageInput,
 ): Promise<PlaybookPage> {
   const key = { workspaceId: context.caller.workspaceId, id };
   const bodyHtml = input.bodyHtml && prepareBodyHtml(input.bodyHtml);
   return runTransaction(context, async ({ db, clock }) => {
     const page = await db
       .selectFrom('playbookPages')
-      .select(['id', 'version'])
+      .select(['id', 'version', 'editId'])
       .where((eb) => eb.and(key))
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(() => createNotFoundError('playbook page', id));
-    assertCurrentVersion(page, baseVersion ?? page.version);
+    assertCurrentVersion(page, { baseVersion, editId });
     return db
       .updateTable('playbookPages')
-      .set({ ...input, bodyHtml, version: page.version + 1, updatedAt: clock.now() })
+      .set({
+        ...input,
+        bodyHtml,
+        editId: editId ?? null,
+        version: page.version + 1,
+        updatedAt: clock.now(),
+      })
       .where((eb) => eb.and(key))
       .returning(PAGE_COLUMNS)
       .executeTakeFirstOrThrow();

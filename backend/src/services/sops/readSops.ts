@@ -37,6 +37,7 @@ function selectSopSummaries({
     )
     .select(['sops.id', 'sops.title', 'sops.version', 'requiredVersion', 'stepCount', 'updatedAt'])
     .select([
+      'editId',
       'createdBy as updatedBy',
       ACTIVITY_ID.as('activityId'),
       acknowledgedVersion.as('acknowledgedVersion'),

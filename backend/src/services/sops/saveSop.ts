@@ -58,12 +58,18 @@ async function moveToActivity(
 }
 
 export function createSop(context: MemberContext, input: CreateSopInput): Promise<Sop> {
-  const { title, steps, activityId = null } = input;
+  const { title, steps, editId, activityId = null } = input;
   return runTransaction(context, async (transaction) => {
     const { db, caller, clock } = transaction;
     const { id, version } = await db
       .insertInto('sops')
-      .values({ workspaceId: caller.workspaceId, id: input.id, title, updatedAt: clock.now() })
+      .values({
+        workspaceId: caller.workspaceId,
+        id: input.id,
+        title,
+        editId,
+        updatedAt: clock.now(),
+      })
       .returning(['id', 'version'])
       .executeTakeFirstOrThrow();
     await insertSopVersion(transaction, { sopId: id, version, title, steps });
@@ -80,14 +86,14 @@ async function saveContent(
   sop: Sop,
   input: UpdateSopInput,
 ): Promise<number> {
-  const { title = sop.title, steps = sop.steps } = input;
+  const { title = sop.title, steps = sop.steps, editId = null } = input;
   if (title === sop.title && areStepsEqual(sop.steps, steps)) return sop.version;
 
   const version = sop.version + 1;
   await insertSopVersion(context, { sopId: sop.id, version, title, steps });
   await context.db
     .updateTable('sops')
-    .set({ title, version, updatedAt: context.clock.now() })
+    .set({ title, version, editId, updatedAt: context.clock.now() })
     .where('workspaceId', '=', context.caller.workspaceId)
     .where('id', '=', sop.id)
     .execute();
@@ -97,7 +103,7 @@ async function saveContent(
 export function updateSop(context: MemberContext, id: string, input: UpdateSopInput): Promise<Sop> {
   return runTransaction(context, async (transaction) => {
     const sop = await lockSop(transaction, id);
-    assertCurrentVersion(sop, input.baseVersion ?? sop.version);
+    assertCurrentVersion(sop, input);
     const version = await saveContent(transaction, sop, input);
     if (input.activityId !== undefined) await moveToActivity(transaction, sop, input.activityId);
     return input.requestAcknowledgement

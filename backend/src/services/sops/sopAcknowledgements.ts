@@ -59,7 +59,7 @@ export function requestSopAcknowledgement(
 ): Promise<Sop> {
   return runTransaction(context, async (transaction) => {
     const sop = await lockSop(transaction, sopId);
-    assertCurrentVersion(sop, version);
+    assertCurrentVersion(sop, { baseVersion: version });
     if (sop.requiredVersion === version) return sop;
 
     const jobRoleIds = await listJobRoleIds(transaction, sopId);

@@ -8,12 +8,8 @@ import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
 import type { DB } from '../../db/tables.generated.js';
 import { createFieldError, createNotFoundError } from '../../errors.js';
 import type { PageQuery } from '../../schemas/common.js';
-import {
-  sopVersionNumberSchema,
-  type SopStepInput,
-  type SopVersion,
-  type SopVersionSummary,
-} from '../../schemas/sops.js';
+import type { SopStepInput, SopVersion, SopVersionSummary } from '../../schemas/sops.js';
+import { versionNumberSchema } from '../../schemas/versions.js';
 import type { MemberContext } from '../context.js';
 import { IS_READABLE, STEPS } from './sopExpressions.js';
 
@@ -93,7 +89,7 @@ export async function listSopVersions(
     .orderBy('sopVersions.version', 'desc')
     .limit(limit + 1);
   if (cursor) {
-    query = query.where('sopVersions.version', '<', decodeCursor(cursor, sopVersionNumberSchema));
+    query = query.where('sopVersions.version', '<', decodeCursor(cursor, versionNumberSchema));
   }
   const versions = await query.execute();
   if (versions.length === 0) throw createNotFoundError('SOP', sopId);

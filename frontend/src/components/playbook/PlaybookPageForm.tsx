@@ -7,12 +7,14 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { PlaybookPage } from '../../api';
+import { useDevice } from '../../context/DeviceContext';
 import type { HtmlEditorHandle } from '../../device/html';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCloseEditor } from '../../hooks/useCloseEditor';
 import { useSavePlaybookPage } from '../../hooks/usePlaybook';
 import { SPACING } from '../../styles/tokens';
 import { createPlaybookPageValues, PLAYBOOK_PAGE_SCHEMA } from '../../utils/playbookForm';
+import { hasVersionConflict } from '../../utils/versionConflict';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import Column from '../common/Column';
@@ -30,8 +32,9 @@ export default function PlaybookPageForm({ page }: PlaybookPageFormProps): React
   const navigation = useAppNavigation();
   const editorRef = useRef<HtmlEditorHandle>(null);
   const saveMutation = useSavePlaybookPage(page?.id);
+  const [editId] = useState(useDevice().generateUuid);
   const form = useAppForm({
-    defaultValues: createPlaybookPageValues(page),
+    defaultValues: createPlaybookPageValues(page, editId),
     ...createValidationOptions(PLAYBOOK_PAGE_SCHEMA),
     onSubmit: ({ value }) =>
       saveMutation.mutate(value, { onSuccess: () => closeEditor('Page saved') }),
@@ -39,7 +42,9 @@ export default function PlaybookPageForm({ page }: PlaybookPageFormProps): React
   const closeEditor = useCloseEditor(useSelector(form.store, (state) => !state.isDefaultValue));
   const baseVersion = useSelector(form.store, (state) => state.values.baseVersion);
   const hasConflict =
-    page && page.version !== baseVersion && (saveMutation.isIdle || saveMutation.isError);
+    page &&
+    hasVersionConflict(page, baseVersion, editId) &&
+    (saveMutation.isIdle || saveMutation.isError);
 
   // The keyboard leaves too little room for everything, so the fields hide while the body is edited.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);

@@ -1,9 +1,10 @@
 /** The fields of a job role, with Save and Delete. */
 
 import { useSelector } from '@tanstack/react-form';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { JobRole } from '../../api';
+import { useDevice } from '../../context/DeviceContext';
 import { useCloseEditor } from '../../hooks/useCloseEditor';
 import { useDeleteJobRole, useSaveJobRole } from '../../hooks/useJobRoles';
 import { convertToJobRoleInput, createJobRoleValues } from '../../utils/jobRoleForm';
@@ -21,7 +22,8 @@ interface JobRoleFormProps {
 }
 
 export default function JobRoleForm({ jobRole, otherJobRoles }: JobRoleFormProps): ReactElement {
-  const saveMutation = useSaveJobRole(jobRole?.id);
+  const [newId] = useState(useDevice().generateUuid);
+  const saveMutation = useSaveJobRole(jobRole?.id, newId);
   const form = useAppForm({
     ...JOB_ROLE_FORM_OPTIONS,
     defaultValues: createJobRoleValues(jobRole),
@@ -35,7 +37,7 @@ export default function JobRoleForm({ jobRole, otherJobRoles }: JobRoleFormProps
 
   function validateName({ value }: { value: string }): string | undefined {
     const isTaken = otherJobRoles.some(
-      ({ name }) => name.toLowerCase() === value.trim().toLowerCase(),
+      ({ id, name }) => id !== newId && name.toLowerCase() === value.trim().toLowerCase(),
     );
     return isTaken ? 'Another job role has this name.' : undefined;
   }

@@ -1,13 +1,15 @@
 /** The title, activity and steps of an SOP, with Save. */
 
 import { useSelector } from '@tanstack/react-form';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { Sop } from '../../api';
+import { useDevice } from '../../context/DeviceContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCloseEditor } from '../../hooks/useCloseEditor';
 import { useSaveSop } from '../../hooks/useSaveSop';
 import { createSopValues, SOP_SCHEMA } from '../../utils/sopForm';
+import { hasVersionConflict } from '../../utils/versionConflict';
 import Banner from '../common/Banner';
 import Column from '../common/Column';
 import ScreenFooter from '../common/ScreenFooter';
@@ -25,8 +27,9 @@ interface SopFormProps {
 export default function SopForm({ sop }: SopFormProps): ReactElement {
   const navigation = useAppNavigation();
   const saveMutation = useSaveSop(sop?.id);
+  const [editId] = useState(useDevice().generateUuid);
   const form = useAppForm({
-    defaultValues: createSopValues(sop),
+    defaultValues: createSopValues(sop, editId),
     ...createValidationOptions(SOP_SCHEMA),
     onSubmit: ({ value }) =>
       saveMutation.mutate(value, { onSuccess: () => closeEditor('SOP saved') }),
@@ -35,7 +38,9 @@ export default function SopForm({ sop }: SopFormProps): ReactElement {
   const baseVersion = useSelector(form.store, (state) => state.values.baseVersion);
   const hasActivity = useSelector(form.store, (state) => state.values.activityId !== null);
   const hasConflict =
-    sop && sop.version !== baseVersion && (saveMutation.isIdle || saveMutation.isError);
+    sop &&
+    hasVersionConflict(sop, baseVersion, editId) &&
+    (saveMutation.isIdle || saveMutation.isError);
 
   const header = (
     <Column gap="lg">

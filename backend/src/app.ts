@@ -28,10 +28,8 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(helmet());
   app.use(disableCaching);
   if (config.CORS_ORIGINS) {
-    const origin = config.CORS_ORIGINS.includes('*') ? '*' : config.CORS_ORIGINS;
-    app.use(
-      cors({ origin, exposedHeaders: ['Retry-After', 'Content-Disposition', REQUEST_ID_HEADER] }),
-    );
+    const exposedHeaders = ['Retry-After', 'Content-Disposition', REQUEST_ID_HEADER];
+    app.use(cors({ origin: config.CORS_ORIGINS, exposedHeaders }));
   }
   app.use(compression({ threshold: '8kb' }));
   app.post(RATE_LIMITED_PATHS, createSignInRateLimiter(dependencies));

@@ -23,6 +23,11 @@ const trustedProxies = z.union(
   'expected the number of proxies, or a list of their addresses or subnets',
 );
 
+// The cors package reads '*' inside a list as a literal origin.
+const corsOrigins = commaSeparatedList.transform((origins) =>
+  origins.includes('*') ? '*' : origins,
+);
+
 export const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
   SESSION_SECRET: z.string().min(32),
@@ -39,7 +44,7 @@ export const environmentSchema = z.object({
   STATEMENT_TIMEOUT_SECONDS: timeoutSeconds.default(30),
   SHUTDOWN_DELAY_SECONDS: seconds.min(0).default(0),
   SHUTDOWN_TIMEOUT_SECONDS: timeoutSeconds.default(60),
-  CORS_ORIGINS: commaSeparatedList.optional(),
+  CORS_ORIGINS: corsOrigins.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   PUBLIC_URL: httpUrl.optional(),
   WEBHOOK_SECRET: z.string().min(32).optional(),

@@ -33,6 +33,10 @@ export function getInstant(date: string, time: string, timeZone: string): Date {
   return new Date(wallClockMs - (hasLaterOffset ? laterOffsetMs : earlierOffsetMs));
 }
 
+export function getStartOfDay(date: string, timeZone: string): Date {
+  return getInstant(date, '00:00', timeZone);
+}
+
 export function shiftDate(date: string, dayCount: number): string {
   return formatUtcDate(Date.parse(date) + dayCount * millisecondsInDay);
 }

@@ -46,6 +46,11 @@ export function isItemFlagged(item: ChecklistItem): boolean {
   );
 }
 
+/** Returns `numberValue` with its unit, or null for an item without a number. */
+export function formatReading({ numberValue, unit }: ChecklistItem): string | null {
+  return numberValue === null ? null : `${numberValue} ${unit ?? ''}`.trim();
+}
+
 function isNoteMissing(item: ChecklistItem): boolean {
   return (isItemFlagged(item) || item.result === 'not_checked') && !hasValue(item, 'note');
 }

@@ -4,7 +4,8 @@ import { v5 as uuidV5 } from 'uuid';
 import type { ChecklistItem } from '../schemas/checklists.js';
 import type { FaultReport } from '../schemas/faults.js';
 import type { TaskSummary } from '../schemas/tasks.js';
-import { appendExcerpt } from './notificationText.js';
+import { formatReading } from './checklist.js';
+import { appendExcerpt } from './excerpts.js';
 
 type SourceTask = Pick<
   TaskSummary,
@@ -25,9 +26,8 @@ export function calculateFaultKey(task: SourceTask, label: string): string {
 }
 
 export function getReportedAnswer(item: ChecklistItem): ReportedAnswer {
-  const { label, numberValue, unit, note, photoKey } = item;
-  const reading = numberValue === null ? null : `${numberValue} ${unit ?? ''}`.trim();
-  return { label, reading, note: note || null, photoKey };
+  const { label, note, photoKey } = item;
+  return { label, reading: formatReading(item), note: note || null, photoKey };
 }
 
 /** The rest of a sentence that starts with the reporter's name. */

@@ -7,7 +7,7 @@ import type { ChecklistItemDefinition } from '../schemas/checklists.js';
 import type { KpiBand, KpiPoint } from '../schemas/kpiResults.js';
 import type { Kpi } from '../schemas/kpis.js';
 import type { PeriodType } from '../schemas/recurrence.js';
-import { getInstant, getWeekday, shiftPeriod } from './calendar.js';
+import { getStartOfDay, getWeekday, shiftPeriod } from './calendar.js';
 
 const MIN_GREEN_PERCENT = 100;
 const MIN_AMBER_PERCENT = 70;
@@ -56,7 +56,7 @@ export function calculateKpiDueAt(
   periodStart: string,
   timeZone: string,
 ): Date {
-  const nextPeriodStartsAt = getInstant(shiftPeriod(periodStart, period, 1), '00:00', timeZone);
+  const nextPeriodStartsAt = getStartOfDay(shiftPeriod(periodStart, period, 1), timeZone);
   return addHours(subMilliseconds(nextPeriodStartsAt, 1), graceHours);
 }
 

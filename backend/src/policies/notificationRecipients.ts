@@ -13,7 +13,7 @@ export interface TaskParticipants {
   kpiId?: string | null;
 }
 
-export interface NotifiedEvent
+export interface NewTaskEvent
   extends
     Pick<TaskEvent, 'type'>,
     Partial<Pick<TaskEvent, 'subjectId' | 'subjectLabel' | 'note' | 'changes'>> {
@@ -51,13 +51,13 @@ export function getParticipantIds(task: TaskParticipants): string[] {
   return [...new Set([assigneeId, previousAssigneeId, ...creatorIds, ...followerIds])];
 }
 
-export function isKpiCreatorEvent(task: TaskParticipants, event: NotifiedEvent): boolean {
+export function isKpiCreatorEvent(task: TaskParticipants, event: NewTaskEvent): boolean {
   return Boolean(task.kpiId) && KPI_CREATOR_EVENT_TYPES.includes(event.type);
 }
 
 function getCandidateIds(
   task: TaskParticipants,
-  event: NotifiedEvent,
+  event: NewTaskEvent,
   managerIds: string[],
 ): string[] {
   if (event.type === 'follower_removed') return [];
@@ -72,7 +72,7 @@ function getCandidateIds(
 
 function getNotificationType(
   task: TaskParticipants,
-  event: NotifiedEvent,
+  event: NewTaskEvent,
   memberId: string,
 ): NotificationType {
   const { assigneeId, previousAssigneeId = assigneeId } = task;
@@ -88,7 +88,7 @@ function getNotificationType(
  */
 export function getRecipients(
   task: TaskParticipants,
-  event: NotifiedEvent,
+  event: NewTaskEvent,
   { actorId, managerIds = [] }: { actorId?: string; managerIds?: string[] },
 ): Recipient[] {
   const alwaysNotifiedIds =

@@ -1,10 +1,9 @@
 /** The sentence that describes a task event in the notification list and in a push. */
 import type { NotificationType } from '../schemas/notifications.js';
-import type { NotifiedEvent } from './notificationRecipients.js';
+import { appendExcerpt } from './excerpts.js';
+import type { NewTaskEvent } from './notificationRecipients.js';
 
-const MAX_EXCERPT_LENGTH = 160;
-
-const ACTION_TEXTS: Partial<Record<NotifiedEvent['type'], string>> = {
+const ACTION_TEXTS: Partial<Record<NewTaskEvent['type'], string>> = {
   created: 'added you as a follower',
   edited: 'edited this task',
   started: 'started this task',
@@ -20,18 +19,7 @@ const ACTION_TEXTS: Partial<Record<NotifiedEvent['type'], string>> = {
   kpi_value_corrected: 'corrected the KPI value',
 };
 
-/** Shortens `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  const prefix = text.slice(0, maxLength - 1);
-  return `${prefix.isWellFormed() ? prefix : prefix.slice(0, -1)}…`;
-}
-
-export function appendExcerpt(sentence: string, note: string | null | undefined): string {
-  return note ? `${sentence}: ${truncateText(note, MAX_EXCERPT_LENGTH)}` : sentence;
-}
-
-function describeAction(event: NotifiedEvent, type: NotificationType): string {
+function describeAction(event: NewTaskEvent, type: NotificationType): string {
   if (event.type === 'delegated') {
     // Only "Take this task" delegates without a reason.
     if (!event.note) return 'took this task';
@@ -42,7 +30,7 @@ function describeAction(event: NotifiedEvent, type: NotificationType): string {
   return ACTION_TEXTS[event.type] ?? 'updated this task';
 }
 
-function describeAutomaticEvent(event: NotifiedEvent, type: NotificationType): string {
+function describeAutomaticEvent(event: NewTaskEvent, type: NotificationType): string {
   if (event.type === 'overdue') return 'This task is overdue';
   if (event.type === 'delegated') return type === 'new_task' ? 'Delegated to you' : 'Delegated';
   return 'You have a new task';
@@ -50,7 +38,7 @@ function describeAutomaticEvent(event: NotifiedEvent, type: NotificationType): s
 
 /** With an `actorId` in the result, `body` is the rest of a sentence that starts with their name. */
 export function describeEvent(
-  event: NotifiedEvent,
+  event: NewTaskEvent,
   { memberId, type }: { memberId: string; type: NotificationType },
   actorId: string | undefined,
 ): { body: string; actorId?: string } {

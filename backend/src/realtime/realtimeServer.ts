@@ -28,9 +28,7 @@ export function createRealtimeServer(
   const io: SocketServer = new Server({
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
-    cors: config.CORS_ORIGINS && {
-      origin: config.CORS_ORIGINS.includes('*') ? '*' : config.CORS_ORIGINS,
-    },
+    cors: config.CORS_ORIGINS && { origin: config.CORS_ORIGINS },
   });
   const relay = startProcessRelay(io, config.DATABASE_URL, logger);
 

@@ -69,6 +69,9 @@ export const pageQuerySchema = z.object({
 
 export type PageQuery = z.output<typeof pageQuerySchema>;
 
+export const nameCursorSchema = z.tuple([nameSchema, idSchema]);
+export const timestampCursorSchema = z.tuple([timestampInputSchema, idSchema]);
+
 export function createPageSchema<Item extends z.ZodType>(
   itemSchema: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {

@@ -1,8 +1,8 @@
 /** Who is notified of which change, and when notifications collapse or are turned off. */
 import { describe, expect, it } from 'vitest';
 
+import { truncateText } from '../../src/policies/excerpts.js';
 import { getRecipients } from '../../src/policies/notificationRecipients.js';
-import { truncateText } from '../../src/policies/notificationText.js';
 import { notifyChecklistChanges } from '../../src/services/notifications/checklistNotifications.js';
 import { markOverdueTasks } from '../../src/services/tasks/markOverdueTasks.js';
 import { listTestNotifications, listUnreadTypes, markAllRead } from '../support/notifications.js';

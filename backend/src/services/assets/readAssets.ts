@@ -1,13 +1,9 @@
 /** Reads the workspace's assets, archived ones included. */
-import { z } from 'zod';
-
 import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
 import { createNotFoundError } from '../../errors.js';
 import type { Asset, AssetListQuery } from '../../schemas/assets.js';
-import { idSchema, timestampInputSchema } from '../../schemas/common.js';
+import { timestampCursorSchema } from '../../schemas/common.js';
 import type { MemberContext } from '../context.js';
-
-const cursorSchema = z.tuple([timestampInputSchema, idSchema]);
 
 export async function listAssets(
   { db, caller }: MemberContext,
@@ -16,7 +12,7 @@ export async function listAssets(
   let query = db.selectFrom('assets').selectAll().where('workspaceId', '=', caller.workspaceId);
   if (updatedAfter) query = query.where('updatedAt', '>', updatedAfter);
   if (cursor) {
-    const [updatedAt, id] = decodeCursor(cursor, cursorSchema);
+    const [updatedAt, id] = decodeCursor(cursor, timestampCursorSchema);
     query = query.where((eb) => eb(eb.refTuple('updatedAt', 'id'), '>', eb.tuple(updatedAt, id)));
   }
   const assets = await query

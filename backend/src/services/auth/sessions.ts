@@ -91,3 +91,17 @@ export function disconnectAfterCommit(
     transaction.eventPublisher.disconnectSessions(sessions.map(({ id }) => id));
   });
 }
+
+/** Returns the ids of the account's sessions, whose sockets close after the commit. */
+export async function disconnectAccountAfterCommit(
+  transaction: Dependencies & TransactionHooks,
+  accountId: string | null,
+): Promise<string[]> {
+  const sessions = await transaction.db
+    .selectFrom('sessions')
+    .select('id')
+    .where('accountId', '=', accountId)
+    .execute();
+  disconnectAfterCommit(transaction, sessions);
+  return sessions.map(({ id }) => id);
+}

@@ -1,6 +1,4 @@
 /** Reusable checklists. A task holds a copy of the items, so no change here affects a task. */
-import { z } from 'zod';
-
 import { toJsonb } from '../../db/expressions.js';
 import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
 import { createNotFoundError } from '../../errors.js';
@@ -9,12 +7,10 @@ import type {
   ChecklistTemplateInput,
   CreateChecklistTemplateInput,
 } from '../../schemas/checklistTemplates.js';
-import { idSchema, nameSchema, type PageQuery } from '../../schemas/common.js';
+import { nameCursorSchema, type PageQuery } from '../../schemas/common.js';
 import type { MemberContext } from '../context.js';
 
 const TEMPLATE_COLUMNS = ['id', 'name', 'items'] as const;
-
-const cursorSchema = z.tuple([nameSchema, idSchema]);
 
 export async function listChecklistTemplates(
   { db, caller }: MemberContext,
@@ -25,7 +21,7 @@ export async function listChecklistTemplates(
     .select(TEMPLATE_COLUMNS)
     .where('workspaceId', '=', caller.workspaceId);
   if (cursor) {
-    const [name, id] = decodeCursor(cursor, cursorSchema);
+    const [name, id] = decodeCursor(cursor, nameCursorSchema);
     query = query.where((eb) => eb(eb.refTuple('name', 'id'), '>', eb.tuple(name, id)));
   }
   const rows = await query

@@ -4,14 +4,15 @@ import { randomUUID } from 'node:crypto';
 import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
 
-import { truncateText } from '../../policies/notificationText.js';
+import { truncateText } from '../../policies/excerpts.js';
+import type { NewTaskEvent } from '../../policies/notificationRecipients.js';
 import { buildFollowerInsert } from '../collaboration/followers.js';
 import {
   CHANGED_TASK_COLUMNS,
   publishTaskUpdate,
   type ChangedTask,
 } from '../tasks/changedTasks.js';
-import { buildEventInsert, type NewTaskEvent } from '../tasks/recordTaskEvent.js';
+import { buildEventInsert } from '../tasks/recordTaskEvent.js';
 import { IS_UNFINISHED } from '../tasks/taskExpressions.js';
 import type { TaskWrite } from '../tasks/writeTask.js';
 

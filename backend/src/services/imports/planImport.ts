@@ -1,4 +1,5 @@
 /** Sorts the rows of an import into new, duplicate and invalid ones. */
+import { truncateText } from '../../policies/excerpts.js';
 import { getNameKey } from '../../policies/names.js';
 import { nameSchema } from '../../schemas/common.js';
 import {
@@ -36,9 +37,7 @@ interface ImportTarget<Input> {
 const MAX_VALUE_LENGTH = 40;
 
 function truncateValue(value: string): string {
-  return value.length > MAX_VALUE_LENGTH
-    ? `${value.slice(0, MAX_VALUE_LENGTH).toWellFormed()}…`
-    : value;
+  return truncateText(value, MAX_VALUE_LENGTH);
 }
 
 function getContentKey({ rawCells }: { rawCells: string[] }): string {

@@ -12,6 +12,6 @@ export async function lockJobRole({ db, caller }: MemberContext, jobRoleId: stri
     .where('deletedAt', 'is', null)
     .forShare()
     .executeTakeFirstOrThrow(() =>
-      createFieldError('INVALID_REFERENCE', 'jobRoleId', `job role ${jobRoleId} was not found`),
+      createFieldError('INVALID_REFERENCE', 'jobRoleId', `jobRoleId ${jobRoleId} was not found`),
     );
 }

@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 
 import { isAnyOf } from '../../db/expressions.js';
-import { getInstant, shiftDate } from '../../policies/calendar.js';
+import { getStartOfDay, shiftDate } from '../../policies/calendar.js';
 import type { TeamPerformance, TeamPerformanceQuery } from '../../schemas/kpiResults.js';
 import type { MemberContext } from '../context.js';
 import { getCalendar } from '../generation/workspaceCalendar.js';
@@ -23,8 +23,8 @@ function getTeamStats(
     select 100 * count(*) filter (where submitted_at <= due_at) / nullif(count(*), 0)
     from tasks
     where ${isTeamTask} and not_done_reason is null
-      and due_at >= ${getInstant(shiftDate(endDate, 1 - ON_TIME_DAY_COUNT), '00:00', timeZone)}
-      and due_at < ${getInstant(shiftDate(endDate, 1), '00:00', timeZone)}
+      and due_at >= ${getStartOfDay(shiftDate(endDate, 1 - ON_TIME_DAY_COUNT), timeZone)}
+      and due_at < ${getStartOfDay(shiftDate(endDate, 1), timeZone)}
       and (submitted_at is not null or due_at < ${clock.now()})
   )`;
   return db

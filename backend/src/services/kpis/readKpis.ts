@@ -1,16 +1,13 @@
 /** Reads KPI definitions. Every member may read them. */
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { z } from 'zod';
 
 import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
 import type { DB } from '../../db/tables.generated.js';
 import { createNotFoundError } from '../../errors.js';
 import { getPeriodStart } from '../../policies/calendar.js';
-import { idSchema, nameSchema, type PageQuery } from '../../schemas/common.js';
+import { nameCursorSchema, type PageQuery } from '../../schemas/common.js';
 import type { Kpi, KpiSummary } from '../../schemas/kpis.js';
 import type { MemberContext } from '../context.js';
-
-const CURSOR_SCHEMA = z.tuple([nameSchema, idSchema]);
 
 // `max` reads one index entry. For `exists`, the planner expects an early match and scans the table.
 const HAS_TASKS = sql<boolean>`(
@@ -46,7 +43,7 @@ export async function listKpis(
 ): Promise<Page<KpiSummary>> {
   let query = selectKpiSummaries(context).limit(limit + 1);
   if (cursor) {
-    const [name, id] = decodeCursor(cursor, CURSOR_SCHEMA);
+    const [name, id] = decodeCursor(cursor, nameCursorSchema);
     query = query.where(sql<boolean>`(name, id) > (${name}, ${id})`);
   }
   return createPage(await query.execute(), limit, (kpi) => [kpi.name, kpi.id]);

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import type { Caller } from '../../policies/members.js';
 import { handOverAbsences } from '../absences/absences.js';
-import { disconnectAfterCommit } from '../auth/sessions.js';
+import { disconnectAccountAfterCommit } from '../auth/sessions.js';
 import type { MemberContext } from '../context.js';
 import { reconcileMemberKpiTasks } from '../kpis/kpiTasks.js';
 import { handOverSeries } from '../series/handOverSeries.js';
@@ -55,15 +55,9 @@ export async function deactivateMember(
   member: Caller,
   successor: Caller,
 ): Promise<string[]> {
-  const { db } = transaction;
   const accountId = await clearActiveFlag(transaction, member);
-  const sessions = await db
-    .selectFrom('sessions')
-    .select('id')
-    .where('accountId', '=', accountId)
-    .execute();
   // Commit callbacks run in order, so the sockets close before the handover's events are published.
-  disconnectAfterCommit(transaction, sessions);
+  const sessionIds = await disconnectAccountAfterCommit(transaction, accountId);
 
   await handOverReports(transaction, member, successor);
   await handOverSeries(transaction, {
@@ -77,5 +71,5 @@ export async function deactivateMember(
   await handOverAbsences(transaction, member.id, successor.id);
   await revokeMemberInvites(transaction, member.id);
   await eraseInvitedName(transaction, member.id);
-  return sessions.map(({ id }) => id);
+  return sessionIds;
 }

@@ -17,11 +17,12 @@ import {
 } from '../../schemas/members.js';
 import type { JoinWorkspaceInput, Workspace } from '../../schemas/workspaces.js';
 import type { AccountContext, Dependencies, MemberContext } from '../context.js';
+import { lockJobRole } from '../jobRoles/lockJobRole.js';
 import { runTransaction } from '../transaction.js';
 import { lockWorkspace } from '../workspaces/workspaces.js';
 import { addMember } from './addMember.js';
 import { assignInvitedReports, resolveInviteManager } from './invitedManagers.js';
-import { lockJobRole, lockWorkspaceAsAdmin } from './membershipLocks.js';
+import { lockWorkspaceAsAdmin } from './membershipLocks.js';
 
 /** Leaves out the look-alikes 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V. */
 const CODE_ALPHABET = 'ACDEFGHJKMNPRTWXY34679';

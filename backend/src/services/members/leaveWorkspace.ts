@@ -2,7 +2,7 @@
 import { createFieldError } from '../../errors.js';
 import type { LeaveQuery } from '../../schemas/account.js';
 import type { Workspace } from '../../schemas/workspaces.js';
-import { disconnectAfterCommit } from '../auth/sessions.js';
+import { disconnectAccountAfterCommit } from '../auth/sessions.js';
 import type { MemberContext } from '../context.js';
 import { runTransaction, type TransactionHooks } from '../transaction.js';
 import { lockWorkspace } from '../workspaces/workspaces.js';
@@ -39,14 +39,7 @@ async function deleteWorkspace(
   }
   await db.deleteFrom('workspaces').where('id', '=', workspace.id).execute();
   await db.insertInto('deletedWorkspaces').values({ id: workspace.id }).execute();
-  disconnectAfterCommit(
-    transaction,
-    await db
-      .selectFrom('sessions')
-      .select('id')
-      .where('accountId', '=', session.accountId)
-      .execute(),
-  );
+  await disconnectAccountAfterCommit(transaction, session.accountId);
   transaction.afterCommit(() => {
     mediaStore.deleteWorkspaceFiles(workspace.id).catch((error: unknown) => {
       logger.error({ err: error }, `media of deleted workspace ${workspace.id} was not removed`);

@@ -1,5 +1,5 @@
 /** The locks and checks that precede a change of membership. */
-import { ApiError, createFieldError, createNotFoundError } from '../../errors.js';
+import { ApiError, createNotFoundError } from '../../errors.js';
 import type { Caller } from '../../policies/members.js';
 import type { MemberContext } from '../context.js';
 import { lockWorkspace } from '../workspaces/workspaces.js';
@@ -50,18 +50,4 @@ export async function requireOtherAdmin(
     .executeTakeFirst();
   if (!admin) throw new ApiError('LAST_ADMIN', `member ${memberId} is the workspace's only Admin`);
   return admin.id;
-}
-
-/** A deleted job role keeps its row, so the foreign key alone would accept it. */
-export async function lockJobRole({ db, caller }: MemberContext, jobRoleId: string): Promise<void> {
-  await db
-    .selectFrom('jobRoles')
-    .select('id')
-    .where('workspaceId', '=', caller.workspaceId)
-    .where('id', '=', jobRoleId)
-    .where('deletedAt', 'is', null)
-    .forShare()
-    .executeTakeFirstOrThrow(() =>
-      createFieldError('INVALID_REFERENCE', 'jobRoleId', `jobRoleId ${jobRoleId} was not found`),
-    );
 }

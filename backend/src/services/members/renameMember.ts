@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
 import { toJsonb } from '../../db/expressions.js';
+import { appendExcerpt } from '../../policies/excerpts.js';
 import type { Caller } from '../../policies/members.js';
 import { renameMention } from '../../policies/mentions.js';
-import { appendExcerpt } from '../../policies/notificationText.js';
 import type { Dependencies } from '../context.js';
 import { runTransaction } from '../transaction.js';
 

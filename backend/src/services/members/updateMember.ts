@@ -2,17 +2,13 @@
 import { createFieldError } from '../../errors.js';
 import type { Member, UpdateMemberInput } from '../../schemas/members.js';
 import type { MemberContext } from '../context.js';
+import { lockJobRole } from '../jobRoles/lockJobRole.js';
 import { reconcileMemberKpiTasks } from '../kpis/kpiTasks.js';
 import { runTransaction } from '../transaction.js';
 import { getMember } from './directory.js';
 import { updateKpiTaskCreators } from './handOverTasks.js';
 import { getChainThroughManager, moveReports, rewriteManagerChains } from './managerChains.js';
-import {
-  getActiveMember,
-  lockJobRole,
-  lockWorkspaceAsAdmin,
-  requireOtherAdmin,
-} from './membershipLocks.js';
+import { getActiveMember, lockWorkspaceAsAdmin, requireOtherAdmin } from './membershipLocks.js';
 import { renameMember } from './renameMember.js';
 import { revokeMemberInvites } from './revokeMemberInvites.js';
 

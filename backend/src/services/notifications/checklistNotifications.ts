@@ -2,7 +2,7 @@
 import { subSeconds } from 'date-fns/subSeconds';
 import { sql } from 'kysely';
 
-import type { NotifiedEvent } from '../../policies/notificationRecipients.js';
+import type { NewTaskEvent } from '../../policies/notificationRecipients.js';
 import type { Dependencies } from '../context.js';
 import { CHANGED_TASK_COLUMNS, type ChangedTask } from '../tasks/changedTasks.js';
 import { runBatches } from '../batches.js';
@@ -13,20 +13,20 @@ import { buildTaskNotifications } from './taskNotifications.js';
 const DEBOUNCE_SECONDS = 10;
 const BATCH_SIZE = 500;
 
-const ANSWER_EVENT_TYPES: NotifiedEvent['type'][] = [
+const ANSWER_EVENT_TYPES: NewTaskEvent['type'][] = [
   'item_answered',
   'attachment_added',
   'attachment_removed',
 ];
-const SUPERSEDING_EVENT_TYPES: NotifiedEvent['type'][] = ['submitted', 'not_done', 'delegated'];
+const SUPERSEDING_EVENT_TYPES: NewTaskEvent['type'][] = ['submitted', 'not_done', 'delegated'];
 
-export function isAnswerEvent(event: NotifiedEvent): boolean {
+export function isAnswerEvent(event: NewTaskEvent): boolean {
   return ANSWER_EVENT_TYPES.includes(event.type);
 }
 
 /** Returns the task column that schedules the notification, or cancels a superseded one. */
 export function getDebounceValues(
-  event: NotifiedEvent,
+  event: NewTaskEvent,
   actorId: string,
 ): { unnotifiedAnswererId?: string | null } {
   if (isAnswerEvent(event)) return { unnotifiedAnswererId: actorId };

@@ -1,5 +1,5 @@
 /** Builds the notifications of a task event. */
-import { getRecipients, type NotifiedEvent } from '../../policies/notificationRecipients.js';
+import { getRecipients, type NewTaskEvent } from '../../policies/notificationRecipients.js';
 import { describeEvent } from '../../policies/notificationText.js';
 import type { ChangedTask } from '../tasks/changedTasks.js';
 import type { NewNotification } from './createNotifications.js';
@@ -13,7 +13,7 @@ interface EventOrigin {
 
 export function buildTaskNotifications(
   task: ChangedTask,
-  event: NotifiedEvent,
+  event: NewTaskEvent,
   { actorId, managerIds }: EventOrigin = {},
 ): NewNotification[] {
   const recipients = getRecipients(task, event, { actorId, managerIds });

@@ -22,7 +22,7 @@ import { sanitizeHtml } from './sanitizeHtml.js';
 
 const SUMMARY_COLUMNS = ['id', 'section', 'title', 'order', 'version', 'updatedAt'] as const;
 const PAGE_COLUMNS = [...SUMMARY_COLUMNS, 'bodyHtml', 'editId'] as const;
-const CURSOR_SCHEMA = z.tuple([pageOrderSchema, idSchema]);
+const cursorSchema = z.tuple([pageOrderSchema, idSchema]);
 
 /** The limit applies to the stored HTML, so that every stored page can be saved again. */
 function prepareBodyHtml(html: string): string {
@@ -50,7 +50,7 @@ export async function listPlaybookPages(
     .orderBy('id')
     .limit(limit + 1);
   if (cursor) {
-    const [order, id] = decodeCursor(cursor, CURSOR_SCHEMA);
+    const [order, id] = decodeCursor(cursor, cursorSchema);
     query = query.where(sql<boolean>`("order", id) > (${order}, ${id})`);
   }
   return createPage(await query.execute(), limit, (page) => [page.order, page.id]);

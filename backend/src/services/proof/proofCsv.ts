@@ -1,13 +1,13 @@
 /** Lays a proof report out as the rows of a spreadsheet. */
-import { isItemFlagged } from '../../policies/checklist.js';
+import { formatReading, isItemFlagged } from '../../policies/checklist.js';
 import type { ChecklistItem } from '../../schemas/checklists.js';
 import type { ProofReport, ProofRow } from '../../schemas/proof.js';
 
 type Cell = string | number | null;
 
 function formatAnswer(item: ChecklistItem): string {
-  if (item.numberValue === null) return item.result === 'fail' ? 'Fail' : 'Could not check';
-  const reading = `${item.numberValue} ${item.unit ?? ''}`.trim();
+  const reading = formatReading(item);
+  if (reading === null) return item.result === 'fail' ? 'Fail' : 'Could not check';
   return isItemFlagged(item) ? `${reading}, outside the expected range` : reading;
 }
 

@@ -1,15 +1,12 @@
 /** Lists the open queries addressed to the caller, oldest first. */
 import { sql } from 'kysely';
-import { z } from 'zod';
 
 import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
-import { idSchema, timestampInputSchema, type PageQuery } from '../../schemas/common.js';
+import { timestampCursorSchema, type PageQuery } from '../../schemas/common.js';
 import type { OpenTaskQuery } from '../../schemas/review.js';
 import type { MemberContext } from '../context.js';
 import { isVisibleTo } from '../tasks/taskExpressions.js';
 import { isAssignedToDirectReport } from './reviewScopes.js';
-
-const cursorSchema = z.tuple([timestampInputSchema, idSchema]);
 
 /** A query goes to the task's creator. One that the creator raised also goes to the assignee's manager. */
 export async function listOpenTaskQueries(
@@ -41,7 +38,7 @@ export async function listOpenTaskQueries(
       ]),
     );
   if (cursor) {
-    const [createdAt, id] = decodeCursor(cursor, cursorSchema);
+    const [createdAt, id] = decodeCursor(cursor, timestampCursorSchema);
     query = query.where((eb) =>
       eb(eb.refTuple('taskQueries.createdAt', 'taskQueries.id'), '>', eb.tuple(createdAt, id)),
     );

@@ -1,9 +1,8 @@
 /** Lists the submitted tasks that the caller may approve, oldest submission first. */
 import { sql } from 'kysely';
-import { z } from 'zod';
 
 import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
-import { idSchema, timestampInputSchema } from '../../schemas/common.js';
+import { timestampCursorSchema } from '../../schemas/common.js';
 import {
   MAX_REVIEW_EXCERPT_LENGTH,
   MAX_REVIEW_VALUE_COUNT,
@@ -21,8 +20,6 @@ const NOTE_EXCERPT = sql<string | null>`left(
   coalesce(not_done_reason, submitted_note), ${sql.lit(MAX_REVIEW_EXCERPT_LENGTH)}
 )`;
 
-const cursorSchema = z.tuple([timestampInputSchema, idSchema]);
-
 export async function listReviewTasks(
   context: MemberContext,
   { scope, cursor, limit }: ReviewTaskFilters,
@@ -36,7 +33,7 @@ export async function listReviewTasks(
     .where('status', '=', sql.lit('submitted'))
     .where(SCOPE_PREDICATES[scope](context.caller));
   if (cursor) {
-    const [submittedAt, id] = decodeCursor(cursor, cursorSchema);
+    const [submittedAt, id] = decodeCursor(cursor, timestampCursorSchema);
     query = query.where((eb) =>
       eb(eb.refTuple('submittedAt', 'id'), '>', eb.tuple(submittedAt, id)),
     );

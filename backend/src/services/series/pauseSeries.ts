@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import { isAnyOf } from '../../db/expressions.js';
 import { createFieldError } from '../../errors.js';
-import { getInstant, getLocalDate, shiftDate } from '../../policies/calendar.js';
+import { getInstant, getLocalDate, getStartOfDay, shiftDate } from '../../policies/calendar.js';
 import { isDatePaused } from '../../policies/recurrence.js';
 import type { PauseInput, TaskSeries } from '../../schemas/taskSeries.js';
 import type { MemberContext } from '../context.js';
@@ -26,8 +26,8 @@ async function skipPausedTasks(
     context,
     workspaceId,
     sql`series_id = ${id} and ${HAS_NO_ACTIVITY} and due_at >= ${context.clock.now()}
-      and due_at >= ${getInstant(from, '00:00', calendar.timeZone)}
-      and due_at < ${getInstant(shiftDate(until, 1), '00:00', calendar.timeZone)}`,
+      and due_at >= ${getStartOfDay(from, calendar.timeZone)}
+      and due_at < ${getStartOfDay(shiftDate(until, 1), calendar.timeZone)}`,
   );
   await insertSkippedOccurrences(context, tasks, 'paused');
 }
@@ -44,7 +44,7 @@ async function restoreUnpausedTasks(
     .select(['periodStart', 'dueAt'])
     .where(isInSeries)
     .where('reason', '=', 'paused')
-    .where('dueAt', '>=', getInstant(today, '00:00', timeZone))
+    .where('dueAt', '>=', getStartOfDay(today, timeZone))
     .execute();
   const occurrences = pausedOccurrences
     .map(({ periodStart, dueAt }) => ({ periodStart, dueDate: getLocalDate(dueAt, timeZone) }))

@@ -1,11 +1,10 @@
 /** Reads the SOP library and the current version of an SOP. */
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { z } from 'zod';
 
 import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
 import type { DB } from '../../db/tables.generated.js';
 import { createNotFoundError } from '../../errors.js';
-import { idSchema, nameSchema, type PageQuery } from '../../schemas/common.js';
+import { nameCursorSchema, type PageQuery } from '../../schemas/common.js';
 import type { Sop, SopSummary } from '../../schemas/sops.js';
 import type { MemberContext } from '../context.js';
 import {
@@ -15,8 +14,6 @@ import {
   selectAcknowledgedVersion,
   STEPS,
 } from './sopExpressions.js';
-
-const CURSOR_SCHEMA = z.tuple([nameSchema, idSchema]);
 
 function selectSopSummaries({
   db,
@@ -56,7 +53,7 @@ export async function listSops(
     .orderBy('sops.id')
     .limit(limit + 1);
   if (cursor) {
-    const [title, id] = decodeCursor(cursor, CURSOR_SCHEMA);
+    const [title, id] = decodeCursor(cursor, nameCursorSchema);
     query = query.where(sql<boolean>`(lower(sops.title), sops.id) > (lower(${title}), ${id})`);
   }
   return createPage(await query.execute(), limit, (sop) => [sop.title, sop.id]);

@@ -1,9 +1,8 @@
 /** The filtered, paged task list. */
 import { sql, type RawBuilder } from 'kysely';
-import { z } from 'zod';
 
 import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
-import { idSchema, timestampInputSchema } from '../../schemas/common.js';
+import { timestampCursorSchema } from '../../schemas/common.js';
 import type { TaskListQuery } from '../../schemas/taskLists.js';
 import type { TaskSummary } from '../../schemas/tasks.js';
 import type { MemberContext } from '../context.js';
@@ -11,8 +10,6 @@ import { buildTaskTextFilter } from '../search/searchTasks.js';
 import { IS_UNFINISHED, isTakeableBy } from './taskExpressions.js';
 import { buildScopeFilter } from './taskScopes.js';
 import { addPermissions, selectTaskSummaries } from './taskSummaries.js';
-
-const cursorSchema = z.tuple([timestampInputSchema, idSchema]);
 
 function buildFilter(
   context: MemberContext,
@@ -30,7 +27,7 @@ function buildFilter(
   if (dueFrom) conditions.push(sql`due_at >= ${dueFrom}`);
   if (dueBefore) conditions.push(sql`due_at < ${dueBefore}`);
   if (cursor) {
-    const [dueAt, id] = decodeCursor(cursor, cursorSchema);
+    const [dueAt, id] = decodeCursor(cursor, timestampCursorSchema);
     conditions.push(sql`(due_at, id) ${order === 'asc' ? sql`>` : sql`<`} (${dueAt}, ${id})`);
   }
   return sql`${sql.join(conditions, sql` and `)}`;

@@ -3,15 +3,13 @@ import { sql, type RawBuilder } from 'kysely';
 
 import { toJsonb } from '../../db/expressions.js';
 import type { Statement } from '../../db/statements.js';
-import { isKpiCreatorEvent, type NotifiedEvent } from '../../policies/notificationRecipients.js';
+import { isKpiCreatorEvent, type NewTaskEvent } from '../../policies/notificationRecipients.js';
 import type { MemberContext } from '../context.js';
 import { isAnswerEvent } from '../notifications/checklistNotifications.js';
 import { createNotifications } from '../notifications/createNotifications.js';
 import { buildTaskNotifications } from '../notifications/taskNotifications.js';
 import type { TransactionHooks } from '../transaction.js';
 import { publishTaskUpdate, type ChangedTask } from './changedTasks.js';
-
-export type NewTaskEvent = NotifiedEvent;
 
 type EventContext = MemberContext & TransactionHooks & { performedAt: Date };
 

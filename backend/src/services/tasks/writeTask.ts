@@ -5,6 +5,7 @@ import { sql, type Selectable, type SelectQueryBuilder, type Updateable } from '
 import type { Bind } from '../../db/compiledQueries.js';
 import type { Statement } from '../../db/statements.js';
 import type { DB, Tasks } from '../../db/tables.generated.js';
+import type { NewTaskEvent } from '../../policies/notificationRecipients.js';
 import type { Task } from '../../schemas/tasks.js';
 import type { TaskVersions, TaskWriteInput } from '../../schemas/taskWrites.js';
 import type { MemberContext } from '../context.js';
@@ -15,7 +16,7 @@ import { getDebounceValues } from '../notifications/checklistNotifications.js';
 import { attemptOptimisticWrite } from '../optimisticWrite.js';
 import { runTransaction, type TransactionHooks } from '../transaction.js';
 import { createTaskNotFoundError, findTask } from './getTask.js';
-import { recordTaskEvent, type NewTaskEvent } from './recordTaskEvent.js';
+import { recordTaskEvent } from './recordTaskEvent.js';
 import { FOLLOWER_IDS, isVisibleTo } from './taskExpressions.js';
 import { IS_SNAPSHOT_CURRENT } from './taskSnapshot.js';
 

@@ -1,10 +1,10 @@
 /** Runs the jobs on graphile-worker, which executes each one once across all processes. */
 import { once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
 
 import type { Dependencies } from '../services/context.js';
+import { startBackgroundLoop, type BackgroundLoop } from './backgroundLoop.js';
 import { JOBS } from './schedule.js';
 
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
@@ -38,28 +38,13 @@ function startWorkers(dependencies: Dependencies): Promise<Runner> {
 }
 
 /** The workers stop by themselves after a long database outage, so they are started again. */
-async function superviseWorkers(dependencies: Dependencies, signal: AbortSignal): Promise<void> {
-  const abortEvent = once(signal, 'abort');
-  while (!signal.aborted) {
-    try {
-      const runner = await startWorkers(dependencies);
-      const isAborted = await Promise.race([runner.promise, abortEvent.then(() => true)]);
-      if (isAborted) await runner.stop();
-    } catch (error) {
-      dependencies.logger.error({ err: error }, 'job runner failed');
-    }
-    // An abort rejects the timer.
-    await sleep(RESTART_DELAY_MS, undefined, { signal }).catch(() => undefined);
-  }
-}
-
-export function startJobRunner(dependencies: Dependencies): { stop(): Promise<void> } {
-  const controller = new AbortController();
-  const supervision = superviseWorkers(dependencies, controller.signal);
-  return {
-    async stop() {
-      controller.abort();
-      await supervision;
-    },
-  };
+export function startJobRunner(dependencies: Dependencies): BackgroundLoop {
+  const options = { name: 'job runner', delayMs: RESTART_DELAY_MS, logger: dependencies.logger };
+  let abortEvent: Promise<unknown> | undefined;
+  return startBackgroundLoop(options, async (signal) => {
+    abortEvent ??= once(signal, 'abort');
+    const runner = await startWorkers(dependencies);
+    const isAborted = await Promise.race([runner.promise, abortEvent.then(() => true)]);
+    if (isAborted) await runner.stop();
+  });
 }

@@ -103,3 +103,7 @@ export function createFieldError(code: ErrorCode, field: string, message: string
 export function createNotFoundError(resourceName: string, id: string): ApiError {
   return new ApiError('NOT_FOUND', `${resourceName} ${id} was not found`);
 }
+
+export function createTaskNotFoundError(taskId: string): ApiError {
+  return new ApiError('TASK_NOT_FOUND', `task ${taskId} was not found`);
+}

@@ -1,10 +1,10 @@
 /** Seeds the demo's SOPs, job roles and playbook. */
-import { createJobRole } from '../../src/services/jobRoles/saveJobRole.js';
+import { createJobRole } from '../../src/services/jobRoles/writeJobRoles.js';
 import { updateMember } from '../../src/services/members/updateMember.js';
 import { createPlaybookPage } from '../../src/services/playbook/playbookPages.js';
 import { getSop } from '../../src/services/sops/readSops.js';
-import { createSop, updateSop } from '../../src/services/sops/saveSop.js';
 import { acknowledgeSop } from '../../src/services/sops/sopAcknowledgements.js';
+import { createSop, updateSop } from '../../src/services/sops/writeSops.js';
 import { DEMO_JOB_ROLES } from './demoJobRoles.js';
 import { DEMO_PLAYBOOK_PAGES } from './demoPlaybook.js';
 import { DEMO_SOPS, type DemoSop } from './demoSops.js';

@@ -11,7 +11,8 @@ import {
   createSession,
 } from '../../src/services/auth/sessions.js';
 import type { AccountContext, Dependencies, MemberContext } from '../../src/services/context.js';
-import { createInvite, joinWorkspace } from '../../src/services/members/invites.js';
+import { createInvite } from '../../src/services/invites/invites.js';
+import { joinWorkspace } from '../../src/services/invites/joinWorkspace.js';
 import type { TransactionHooks } from '../../src/services/transaction.js';
 import { createWorkspace } from '../../src/services/workspaces/createWorkspace.js';
 import {

@@ -3,7 +3,7 @@ import { ApiError } from '../errors.js';
 import { idSchema } from '../schemas/common.js';
 import { authenticateMember } from '../services/auth/sessions.js';
 import type { Dependencies } from '../services/context.js';
-import { canSeeTask } from '../services/tasks/taskAccess.js';
+import { canSeeTask } from '../services/tasks/taskVisibility.js';
 import { getMemberRoom, getSessionRoom, getTaskRoom } from './rooms.js';
 import type { MemberSocket, SocketServer } from './socketTypes.js';
 

@@ -10,7 +10,7 @@ import {
 } from '../schemas/jobRoles.js';
 import { deleteJobRole, getJobRoleUsage } from '../services/jobRoles/deleteJobRole.js';
 import { findCallerJobRole, getJobRole, listJobRoles } from '../services/jobRoles/readJobRoles.js';
-import { createJobRole, updateJobRole } from '../services/jobRoles/saveJobRole.js';
+import { createJobRole, updateJobRole } from '../services/jobRoles/writeJobRoles.js';
 
 export const jobRoleRoutes = [
   defineRoute(

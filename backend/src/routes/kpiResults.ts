@@ -13,8 +13,9 @@ import {
   teamPerformanceSchema,
 } from '../schemas/kpiResults.js';
 import { getKpiDashboard } from '../services/kpis/getKpiDashboard.js';
+import { getKpiReport } from '../services/kpis/getKpiReport.js';
 import { getTeamPerformance } from '../services/kpis/getTeamPerformance.js';
-import { getKpiReport, getKpiReportRows } from '../services/kpis/kpiReports.js';
+import { getKpiReportRows } from '../services/kpis/kpiReportCsv.js';
 import { correctKpiValue, getTaskKpiPoint } from '../services/kpis/kpiValues.js';
 
 export const kpiResultRoutes = [

@@ -10,8 +10,8 @@ import {
   removeMemberQuerySchema,
   updateMemberSchema,
 } from '../schemas/members.js';
+import { createInvite, listInvites, revokeInvite } from '../services/invites/invites.js';
 import { listMembers } from '../services/members/directory.js';
-import { createInvite, listInvites, revokeInvite } from '../services/members/invites.js';
 import { removeMember } from '../services/members/removeMember.js';
 import { updateMember } from '../services/members/updateMember.js';
 

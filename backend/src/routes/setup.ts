@@ -9,7 +9,7 @@ import {
   starterPackSchema,
 } from '../schemas/setup.js';
 import { commitImport, previewImport } from '../services/imports/importCsv.js';
-import { getInviteCsvRows } from '../services/members/inviteCsv.js';
+import { getInviteCsvRows } from '../services/invites/inviteCsv.js';
 import { addStarterPack } from '../services/starterPacks/addStarterPack.js';
 import { listStarterPacks } from '../services/starterPacks/listStarterPacks.js';
 import { getSetupProgress } from '../services/workspaces/getSetupProgress.js';

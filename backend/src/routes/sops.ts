@@ -17,8 +17,8 @@ import {
 import { listCapturedSteps } from '../services/sops/capturedSteps.js';
 import { deleteSop, getSopUsage } from '../services/sops/deleteSop.js';
 import { getSop, listSops } from '../services/sops/readSops.js';
-import { createSop, updateSop } from '../services/sops/saveSop.js';
 import { getSopVersion, listSopVersions } from '../services/sops/sopVersions.js';
+import { createSop, updateSop } from '../services/sops/writeSops.js';
 
 export const sopRoutes = [
   defineRoute(

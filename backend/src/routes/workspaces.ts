@@ -8,7 +8,7 @@ import {
   updateWorkspaceSchema,
   workspaceSchema,
 } from '../schemas/workspaces.js';
-import { joinWorkspace } from '../services/members/invites.js';
+import { joinWorkspace } from '../services/invites/joinWorkspace.js';
 import { createWorkspace } from '../services/workspaces/createWorkspace.js';
 import { listTimeZones } from '../services/workspaces/listTimeZones.js';
 import { updateWorkspace } from '../services/workspaces/updateWorkspace.js';

@@ -6,8 +6,8 @@ import { ApiError, createFieldError, createNotFoundError } from '../../errors.js
 import type { Absence, AbsenceInput } from '../../schemas/absences.js';
 import { idSchema, type PageQuery } from '../../schemas/common.js';
 import type { MemberContext } from '../context.js';
-import { reconcileMemberKpiTasks } from '../kpis/kpiTasks.js';
-import { lockAssignee } from '../tasks/taskAccess.js';
+import { reconcileMemberKpiTasks } from '../kpis/reconcileMemberKpiTasks.js';
+import { lockAssignee } from '../tasks/assignees.js';
 import { runTransaction } from '../transaction.js';
 import { lockWorkspace } from '../workspaces/workspaces.js';
 import { MAX_BACKDATED_DAY_COUNT } from './absenceExpressions.js';
@@ -123,20 +123,4 @@ export function cancelAbsence(context: MemberContext, id: string): Promise<void>
     await returnCoveredTasks(transaction, absence);
     await reconcileMemberKpiTasks(transaction, { workspaceId, id: absence.memberId });
   });
-}
-
-/** Deletes a departing member's absences. The successor becomes the cover wherever they are present. */
-export async function handOverAbsences(
-  { db, caller }: MemberContext,
-  memberId: string,
-  successorId: string,
-): Promise<void> {
-  await db.deleteFrom('absences').where('memberId', '=', memberId).execute();
-  await sql`
-    update absences set cover_id = ${successorId}
-    where workspace_id = ${caller.workspaceId} and cover_id = ${memberId} and not exists (
-      select from absences other
-      where other.member_id = ${successorId}
-        and other.start_date <= absences.end_date and other.end_date >= absences.start_date
-    )`.execute(db);
 }

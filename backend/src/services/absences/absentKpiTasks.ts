@@ -2,13 +2,13 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Dependencies } from '../context.js';
-import { HAS_NO_ACTIVITY } from '../generation/retireTasks.js';
 import {
   CHANGED_TASK_COLUMNS,
   publishTaskDeletion,
   publishTaskUpdate,
   type ChangedTask,
 } from '../tasks/changedTasks.js';
+import { HAS_NO_ACTIVITY } from '../tasks/taskExpressions.js';
 import type { TransactionHooks } from '../transaction.js';
 import { IS_DUE_DURING_ABSENCE, IS_UNSUBMITTED_TASK_OF_ABSENTEE } from './absenceExpressions.js';
 

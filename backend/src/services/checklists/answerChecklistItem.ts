@@ -18,9 +18,8 @@ import type { MemberContext } from '../context.js';
 import { reportFault } from '../faults/reportFault.js';
 import { getReferencedMedia } from '../media/readMedia.js';
 import { compilePerAppRole } from '../members/viewerQueries.js';
-import { CHECKLIST_ITEM_COLUMNS } from '../tasks/getTask.js';
+import { findOverwrittenFields } from '../tasks/findOverwrittenFields.js';
 import { getStartValues } from '../tasks/startTask.js';
-import { findOverwrittenFields } from '../tasks/taskHistory.js';
 import {
   applyTaskChange,
   attemptTaskWrite,
@@ -31,6 +30,7 @@ import {
   type TaskKey,
   type TaskWrite,
 } from '../tasks/writeTask.js';
+import { CHECKLIST_ITEM_COLUMNS } from './checklistItems.js';
 
 interface ItemIds {
   taskId: string;

@@ -9,6 +9,13 @@ import { EMPTY_ANSWER } from '../../policies/checklist.js';
 import type { ChecklistItem, ChecklistItemInput } from '../../schemas/checklists.js';
 import type { TaskKey } from '../tasks/writeTask.js';
 
+/** The columns of a checklist item inside a JSON aggregate, where names are not converted. */
+export const CHECKLIST_ITEM_COLUMNS = sql`
+  id, "order", label, kind, required, min, max, unit, options, checked, result, note,
+  expected_min as "expectedMin", expected_max as "expectedMax", is_kpi_source as "isKpiSource",
+  number_value as "numberValue", text_value as "textValue", photo_key as "photoKey",
+  photo_source as "photoSource"`;
+
 export function createUnansweredItem(input: ChecklistItemInput, order: number): ChecklistItem {
   return {
     ...input,

@@ -2,7 +2,7 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import type { ChecklistItem } from '../../schemas/checklists.js';
-import { CHECKLIST_ITEM_COLUMNS } from '../tasks/getTask.js';
+import { CHECKLIST_ITEM_COLUMNS } from './checklistItems.js';
 
 const VALUE_ITEMS = sql`checklist_items
   where workspace_id = tasks.workspace_id and task_id = tasks.id

@@ -10,7 +10,7 @@ import type { TaskVersions } from '../../schemas/taskWrites.js';
 import type { MemberContext } from '../context.js';
 import { generateResourceId } from '../idempotency.js';
 import { getTaskAudience } from '../tasks/changedTasks.js';
-import { assertTaskVisible, canSeeTask } from '../tasks/taskAccess.js';
+import { assertTaskVisible, canSeeTask } from '../tasks/taskVisibility.js';
 import {
   applyTaskChange,
   attemptTaskWrite,

@@ -5,8 +5,8 @@ import { assertStatusAllows } from '../../policies/taskStatus.js';
 import type { DelegateTaskInput, TakeTaskInput } from '../../schemas/taskActions.js';
 import type { Task } from '../../schemas/tasks.js';
 import type { MemberContext } from '../context.js';
+import { lockAssignee } from '../tasks/assignees.js';
 import { findTask } from '../tasks/getTask.js';
-import { lockAssignee } from '../tasks/taskAccess.js';
 import { applyTaskChange, writeTask, type LockedTaskWrite } from '../tasks/writeTask.js';
 import { buildFollowerInsert } from './followers.js';
 

@@ -7,13 +7,13 @@ import { assertTaskPermission } from '../../policies/taskPermissions.js';
 import type { FieldChange } from '../../schemas/taskEvents.js';
 import { MAX_FOLLOWER_COUNT, type Task } from '../../schemas/tasks.js';
 import type { MemberContext } from '../context.js';
-import { assertActiveMembers } from '../members/team.js';
+import { assertActiveMembers } from '../members/activeMembers.js';
 import { findTask } from '../tasks/getTask.js';
 import {
   applyTaskChange,
   writeTask,
-  type TaskKey,
   type LockedTaskWrite,
+  type TaskKey,
 } from '../tasks/writeTask.js';
 
 export function buildFollowerInsert(

@@ -4,9 +4,9 @@ import { sql } from 'kysely';
 import { toJsonb } from '../../db/expressions.js';
 import type { Task } from '../../schemas/tasks.js';
 import type { Dependencies } from '../context.js';
-import { announceGeneratedTasks } from '../tasks/announceGeneratedTasks.js';
 import type { ChangedTask } from '../tasks/changedTasks.js';
 import type { TransactionHooks } from '../transaction.js';
+import { announceGeneratedTasks } from './announceGeneratedTasks.js';
 
 /** What the tasks of one series or one KPI have in common. */
 type TaskDefinition = Pick<

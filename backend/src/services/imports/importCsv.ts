@@ -2,8 +2,8 @@
 import { ApiError } from '../../errors.js';
 import type { ImportKind, ImportReport } from '../../schemas/imports.js';
 import type { MemberContext } from '../context.js';
-import { lockWorkspaceAsAdmin } from '../members/membershipLocks.js';
 import { runTransaction } from '../transaction.js';
+import { lockWorkspaceAsAdmin } from '../workspaces/workspaces.js';
 import { planAssetImport } from './assetImport.js';
 import { planInviteImport } from './inviteImport.js';
 

@@ -3,8 +3,8 @@ import { APP_ROLE_LABELS, type AppRole } from '../../policies/members.js';
 import { getNameKey, indexByName } from '../../policies/names.js';
 import type { CreateInviteInput } from '../../schemas/members.js';
 import type { MemberContext } from '../context.js';
-import { setManagerInviteCodes } from '../members/invitedManagers.js';
-import { insertInvites } from '../members/invites.js';
+import { setManagerInviteCodes } from '../invites/invitedManagers.js';
+import { insertInvites } from '../invites/invites.js';
 import type { CsvFormat } from './csvHeader.js';
 import { getImportManagers, type ImportManager } from './importManagers.js';
 import {

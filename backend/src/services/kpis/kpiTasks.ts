@@ -9,12 +9,10 @@ import { isAwayThroughout } from '../absences/absenceExpressions.js';
 import { createUnansweredItem } from '../checklists/checklistItems.js';
 import type { Dependencies } from '../context.js';
 import { insertGeneratedTasks } from '../generation/insertGeneratedTasks.js';
-import { HAS_NO_ACTIVITY } from '../generation/retireTasks.js';
 import { runDueWorkspaces } from '../generation/runDueWorkspaces.js';
-import { NO_RECURRENCE, setTaskRecurrence } from '../generation/setTaskRecurrence.js';
+import { setTaskRecurrence } from '../generation/setTaskRecurrence.js';
 import { lockCalendar, type WorkspaceCalendar } from '../generation/workspaceCalendar.js';
 import { DIRECT_MANAGER_OR_ADMIN_ID } from '../members/team.js';
-import { deleteMatchingTasks } from '../tasks/deleteMatchingTasks.js';
 import { runTransaction, type TransactionHooks } from '../transaction.js';
 
 export type KpiRow = Selectable<Kpis>;
@@ -142,41 +140,4 @@ export function generateKpiTasks(dependencies: Dependencies): Promise<void> {
       );
     } while (hasGenerated);
   });
-}
-
-/**
- * Call after a member joins, changes job role or is removed. Deletes the untouched tasks of KPIs
- * that no longer apply, and creates the current tasks of those that do. An active member keeps the
- * reports that are already overdue.
- */
-export async function reconcileMemberKpiTasks(
-  context: Dependencies & TransactionHooks,
-  { workspaceId, id: memberId }: { workspaceId: string; id: string },
-): Promise<void> {
-  const { db, clock } = context;
-  const calendar = await lockCalendar(context, workspaceId);
-  const member = await db
-    .selectFrom('members')
-    .select(['active', 'jobRoleId'])
-    .where('workspaceId', '=', workspaceId)
-    .where('id', '=', memberId)
-    .executeTakeFirstOrThrow();
-  const kpis = await db
-    .selectFrom('kpis')
-    .selectAll()
-    .where('workspaceId', '=', workspaceId)
-    .where('archivedAt', 'is', null)
-    .where('jobRoleId', '=', member.active ? member.jobRoleId : null)
-    .execute();
-
-  const isObsolete = sql<boolean>`assignee_id = ${memberId} and kpi_id is not null
-    and kpi_id <> all(${kpis.map((kpi) => kpi.id)})`;
-  const isDeletable = member.active ? sql`due_at >= ${clock.now()}` : sql`true`;
-  await deleteMatchingTasks(
-    context,
-    workspaceId,
-    sql`${isObsolete} and ${isDeletable} and ${HAS_NO_ACTIVITY}`,
-  );
-  await setTaskRecurrence(context, workspaceId, isObsolete, NO_RECURRENCE);
-  for (const kpi of kpis) await ensureCurrentKpiTasks(context, calendar, kpi, memberId);
 }

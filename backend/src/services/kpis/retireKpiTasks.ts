@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 
 import { isAnyOf } from '../../db/expressions.js';
 import type { MemberContext } from '../context.js';
-import { HAS_NO_ACTIVITY } from '../generation/retireTasks.js';
 import { NO_RECURRENCE, setTaskRecurrence } from '../generation/setTaskRecurrence.js';
 import { deleteMatchingTasks } from '../tasks/deleteMatchingTasks.js';
+import { HAS_NO_ACTIVITY } from '../tasks/taskExpressions.js';
 import type { LockedTaskWrite } from '../tasks/writeTask.js';
 import type { TransactionHooks } from '../transaction.js';
 

@@ -4,7 +4,7 @@ import type { Caller } from '../../policies/members.js';
 import type { CreateInviteInput } from '../../schemas/members.js';
 import { getAccount } from '../account/accounts.js';
 import type { AccountContext } from '../context.js';
-import { reconcileMemberKpiTasks } from '../kpis/kpiTasks.js';
+import { reconcileMemberKpiTasks } from '../kpis/reconcileMemberKpiTasks.js';
 import type { TransactionHooks } from '../transaction.js';
 import { getChainThroughManager } from './managerChains.js';
 

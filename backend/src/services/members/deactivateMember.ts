@@ -2,16 +2,15 @@
 import { sql } from 'kysely';
 
 import type { Caller } from '../../policies/members.js';
-import { handOverAbsences } from '../absences/absences.js';
+import { handOverAbsences } from '../absences/handOverAbsences.js';
 import { disconnectAccountAfterCommit } from '../auth/sessions.js';
 import type { MemberContext } from '../context.js';
-import { reconcileMemberKpiTasks } from '../kpis/kpiTasks.js';
+import { eraseInvitedName, revokeMemberInvites } from '../invites/memberInvites.js';
+import { reconcileMemberKpiTasks } from '../kpis/reconcileMemberKpiTasks.js';
 import { handOverSeries } from '../series/handOverSeries.js';
 import type { TransactionHooks } from '../transaction.js';
 import { handOverTasks, updateKpiTaskCreators } from './handOverTasks.js';
-import { eraseInvitedName } from './invites.js';
 import { moveReports, rewriteManagerChains } from './managerChains.js';
-import { revokeMemberInvites } from './revokeMemberInvites.js';
 
 /** Returns the account's id. `for update` waits for the writes that are assigning to the member. */
 async function clearActiveFlag({ db }: MemberContext, member: Caller): Promise<string | null> {

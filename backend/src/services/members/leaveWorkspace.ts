@@ -6,8 +6,8 @@ import { disconnectAccountAfterCommit } from '../auth/sessions.js';
 import type { MemberContext } from '../context.js';
 import { runTransaction, type TransactionHooks } from '../transaction.js';
 import { lockWorkspace } from '../workspaces/workspaces.js';
+import { getActiveMember, requireOtherAdmin } from './activeMembers.js';
 import { deactivateMember } from './deactivateMember.js';
-import { getActiveMember, requireOtherAdmin } from './membershipLocks.js';
 
 // Keyboards change capitals and apostrophes while the name is typed.
 const NAME_COLLATOR = new Intl.Collator('en', { sensitivity: 'accent', ignorePunctuation: true });

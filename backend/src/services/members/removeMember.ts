@@ -3,9 +3,9 @@ import { isAnyOf } from '../../db/expressions.js';
 import { createFieldError } from '../../errors.js';
 import type { MemberContext } from '../context.js';
 import { runTransaction } from '../transaction.js';
+import { lockWorkspaceAsAdmin } from '../workspaces/workspaces.js';
+import { assertActiveMembers, getActiveMember, requireOtherAdmin } from './activeMembers.js';
 import { deactivateMember } from './deactivateMember.js';
-import { getActiveMember, lockWorkspaceAsAdmin, requireOtherAdmin } from './membershipLocks.js';
-import { assertActiveMembers } from './team.js';
 
 export function removeMember(
   context: MemberContext,

@@ -1,11 +1,8 @@
-/** Who manages whom, and checks on the members that a request names. */
+/** SQL expressions for who manages whom. */
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
 import type { Database } from '../../db/database.js';
-import { isAnyOf } from '../../db/expressions.js';
-import { createFieldError } from '../../errors.js';
 import type { AppRole } from '../../policies/members.js';
-import type { MemberContext } from '../context.js';
 
 /** The member for whom a query decides visibility. In a compiled query the ids are parameters. */
 export interface Viewer {
@@ -38,28 +35,4 @@ export function isManagedBy(
       and managed.id = ${sql.ref(memberIdColumn)}
       and managed.manager_chain_ids @> array[${viewer.id}::uuid]
   )`;
-}
-
-/** Throws a 422 for `field` unless every id is an active member of the caller's workspace. */
-export async function assertActiveMembers(
-  { db, caller }: MemberContext,
-  field: string,
-  memberIds: string[],
-): Promise<void> {
-  if (memberIds.length === 0) return;
-  const members = await db
-    .selectFrom('members')
-    .select('id')
-    .where('workspaceId', '=', caller.workspaceId)
-    .where(isAnyOf('id', memberIds))
-    .where('active', '=', true)
-    .execute();
-  const invalidId = memberIds.find((id) => !members.some((member) => member.id === id));
-  if (invalidId) {
-    throw createFieldError(
-      'MEMBER_NOT_ACTIVE',
-      field,
-      `${field}: ${invalidId} is not an active member`,
-    );
-  }
 }

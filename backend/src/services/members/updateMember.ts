@@ -2,15 +2,16 @@
 import { createFieldError } from '../../errors.js';
 import type { Member, UpdateMemberInput } from '../../schemas/members.js';
 import type { MemberContext } from '../context.js';
+import { revokeMemberInvites } from '../invites/memberInvites.js';
 import { lockJobRole } from '../jobRoles/lockJobRole.js';
-import { reconcileMemberKpiTasks } from '../kpis/kpiTasks.js';
+import { reconcileMemberKpiTasks } from '../kpis/reconcileMemberKpiTasks.js';
 import { runTransaction } from '../transaction.js';
+import { lockWorkspaceAsAdmin } from '../workspaces/workspaces.js';
+import { getActiveMember, requireOtherAdmin } from './activeMembers.js';
 import { getMember } from './directory.js';
 import { updateKpiTaskCreators } from './handOverTasks.js';
 import { getChainThroughManager, moveReports, rewriteManagerChains } from './managerChains.js';
-import { getActiveMember, lockWorkspaceAsAdmin, requireOtherAdmin } from './membershipLocks.js';
 import { renameMember } from './renameMember.js';
-import { revokeMemberInvites } from './revokeMemberInvites.js';
 
 async function assertCanReportTo(
   { db, caller }: MemberContext,

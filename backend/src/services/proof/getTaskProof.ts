@@ -1,10 +1,11 @@
 /** The record of one task: its answers and photos, who did what, and when. */
 import { sql } from 'kysely';
 
+import { createTaskNotFoundError } from '../../errors.js';
 import type { TaskProof } from '../../schemas/proof.js';
 import type { FieldChange, TaskEvent } from '../../schemas/taskEvents.js';
 import type { MemberContext } from '../context.js';
-import { createTaskNotFoundError, getTask } from '../tasks/getTask.js';
+import { getTask } from '../tasks/getTask.js';
 import { createExportStamp, formatLocalTime, selectMemberName } from './proofFields.js';
 import { readProofPhotos } from './proofPhotos.js';
 import { listProofRows } from './proofRows.js';

@@ -4,8 +4,8 @@ import { sql, type RawBuilder } from 'kysely';
 import { isItemFlagged } from '../../policies/checklist.js';
 import { describeFault, type ReportedAnswer } from '../../policies/faults.js';
 import type { ChecklistItem } from '../../schemas/checklists.js';
+import { CHECKLIST_ITEM_COLUMNS } from '../checklists/checklistItems.js';
 import type { Viewer } from '../members/team.js';
-import { CHECKLIST_ITEM_COLUMNS } from '../tasks/getTask.js';
 import { selectMemberName } from './proofFields.js';
 
 interface ReportedFailure extends ReportedAnswer {

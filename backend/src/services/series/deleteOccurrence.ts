@@ -2,9 +2,9 @@
 import { sql } from 'kysely';
 
 import type { SeriesScope } from '../../schemas/recurrence.js';
-import { HAS_NO_ACTIVITY } from '../generation/retireTasks.js';
 import { recordRemovedChecks } from '../proof/removedChecks.js';
 import { deleteMatchingTasks } from '../tasks/deleteMatchingTasks.js';
+import { HAS_NO_ACTIVITY } from '../tasks/taskExpressions.js';
 import type { LockedTaskWrite } from '../tasks/writeTask.js';
 import { insertSkippedOccurrences } from './occurrences.js';
 import type { LockedSeries } from './seriesAccess.js';

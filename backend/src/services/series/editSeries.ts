@@ -7,7 +7,7 @@ import { getLocalDate, getPeriodStart, shiftDate } from '../../policies/calendar
 import type { PeriodType } from '../../schemas/recurrence.js';
 import type { UpdateTaskInput } from '../../schemas/tasks.js';
 import { listChecklistItems } from '../checklists/checklistItems.js';
-import { assertCanAssignTo } from '../tasks/taskAccess.js';
+import { assertCanAssignTo } from '../tasks/assignees.js';
 import type { LockedTaskWrite } from '../tasks/writeTask.js';
 import { findPreviousOccurrence, getNewestOccurrence, type DueOccurrence } from './occurrences.js';
 import { assertCanEditSeries, type LockedSeries } from './seriesAccess.js';

@@ -11,7 +11,7 @@ import type { Task } from '../../schemas/tasks.js';
 import type { UpdateSeriesInput } from '../../schemas/taskSeries.js';
 import type { MemberContext } from '../context.js';
 import { setTaskRecurrence } from '../generation/setTaskRecurrence.js';
-import { assertCanAssignTo } from '../tasks/taskAccess.js';
+import { assertCanAssignTo } from '../tasks/assignees.js';
 import type { LockedTask } from '../tasks/writeTask.js';
 import type { TransactionHooks } from '../transaction.js';
 import type { DueOccurrence } from './occurrences.js';

@@ -2,7 +2,7 @@
 import { getDueDate } from '../../policies/recurrence.js';
 import type { UpdateSeriesInput } from '../../schemas/taskSeries.js';
 import type { MemberContext } from '../context.js';
-import { assertActiveMembers } from '../members/team.js';
+import { assertActiveMembers } from '../members/activeMembers.js';
 import { runTransaction } from '../transaction.js';
 import { advanceSeries } from './advanceSeries.js';
 import { assignItemIds } from './laterTaskEdits.js';

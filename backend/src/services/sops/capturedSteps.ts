@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { createFieldError } from '../../errors.js';
 import type { CapturedStep } from '../../schemas/sops.js';
 import type { MemberContext } from '../context.js';
-import { assertTaskVisible } from '../tasks/taskAccess.js';
+import { assertTaskVisible } from '../tasks/taskVisibility.js';
 
 /** A step of any version counts, because a queued capture can arrive after the SOP was edited. */
 export async function assertStepExists(

@@ -9,13 +9,13 @@ import { buildItemInsert, createUnansweredItem } from '../checklists/checklistIt
 import { buildFollowerInsert } from '../collaboration/followers.js';
 import type { MemberContext } from '../context.js';
 import { claimIdempotencyKey, generateResourceId } from '../idempotency.js';
-import { assertActiveMembers } from '../members/team.js';
+import { assertActiveMembers } from '../members/activeMembers.js';
 import { attemptOptimisticWrite } from '../optimisticWrite.js';
 import { startSeries } from '../series/startSeries.js';
 import { runTransaction, type TransactionHooks } from '../transaction.js';
+import { assertCanAssignTo, isAssignableAndPresent } from './assignees.js';
 import { findTask } from './getTask.js';
 import { recordTaskEvent } from './recordTaskEvent.js';
-import { assertCanAssignTo, isAssignableAndPresent } from './taskAccess.js';
 import type { TaskKey } from './writeTask.js';
 
 const MAX_BACKDATED_DAY_COUNT = 90;

@@ -4,12 +4,13 @@ import { sql } from 'kysely';
 import type { Bind } from '../../db/compiledQueries.js';
 import { isAnyId } from '../../db/expressions.js';
 import { createPage } from '../../db/pagination.js';
-import { ApiError } from '../../errors.js';
+import { createTaskNotFoundError } from '../../errors.js';
 import type { TaskAttachment } from '../../schemas/attachments.js';
 import type { Comment } from '../../schemas/comments.js';
 import { DEFAULT_PAGE_SIZE } from '../../schemas/common.js';
 import type { TaskQuery } from '../../schemas/taskQueries.js';
 import type { Task } from '../../schemas/tasks.js';
+import { CHECKLIST_ITEM_COLUMNS } from '../checklists/checklistItems.js';
 import type { MemberContext } from '../context.js';
 import { FAULT_REPORTS, parseFaultReport } from '../faults/faultReports.js';
 import { compilePerAppRole } from '../members/viewerQueries.js';
@@ -20,13 +21,6 @@ import { addPermissions, selectTaskSummaries } from './taskSummaries.js';
 type JsonRow<Row> = {
   [Key in keyof Row]: Date extends Row[Key] ? Exclude<Row[Key], Date> | string : Row[Key];
 };
-
-/** The columns of a checklist item inside a JSON aggregate, where names are not converted. */
-export const CHECKLIST_ITEM_COLUMNS = sql`
-  id, "order", label, kind, required, min, max, unit, options, checked, result, note,
-  expected_min as "expectedMin", expected_max as "expectedMax", is_kpi_source as "isKpiSource",
-  number_value as "numberValue", text_value as "textValue", photo_key as "photoKey",
-  photo_source as "photoSource"`;
 
 const CHECKLIST_ITEMS = sql<Task['checklistItems']>`(select coalesce(json_agg(item), '[]') from (
   select ${CHECKLIST_ITEM_COLUMNS}
@@ -69,10 +63,6 @@ function parseCreatedAt<Row extends { createdAt: string }>(
   row: Row,
 ): Omit<Row, 'createdAt'> & { createdAt: Date } {
   return { ...row, createdAt: new Date(row.createdAt) };
-}
-
-export function createTaskNotFoundError(taskId: string): ApiError {
-  return new ApiError('TASK_NOT_FOUND', `task ${taskId} was not found`);
 }
 
 const selectTasks = compilePerAppRole((context, bind: Bind<{ taskIds: string[] }>) =>

@@ -8,9 +8,9 @@ import type { ReviewTaskInput } from '../../schemas/taskActions.js';
 import type { Task } from '../../schemas/tasks.js';
 import type { MemberContext } from '../context.js';
 import { insertKpiValue } from '../kpis/kpiValues.js';
+import { findActiveMember } from '../members/activeMembers.js';
 import { advanceAfterApproval } from '../series/advanceSeries.js';
 import { writeTaskAndSeries } from '../series/seriesAccess.js';
-import { findActiveMember } from '../members/membershipLocks.js';
 import { findTask } from './getTask.js';
 import { applyTaskChange, writeTask, type LockedTaskWrite } from './writeTask.js';
 

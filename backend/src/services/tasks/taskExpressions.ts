@@ -43,3 +43,22 @@ export function isTakeableBy(viewer: Viewer): RawBuilder<boolean> {
   return sql<boolean>`(tasks.status in ('open', 'overdue') and tasks.started_at is null
     and tasks.asset_id is not null and not tasks.is_private and tasks.assignee_id <> ${viewer.id})`;
 }
+
+/**
+ * After a lock wait, PostgreSQL reads the task's new row, but subqueries still read other rows as
+ * they were when the statement started. This predicate is false in that case.
+ */
+export const IS_SNAPSHOT_CURRENT = sql<boolean>`tasks.version = (
+  select version from tasks as snapshot_task
+  where snapshot_task.workspace_id = tasks.workspace_id and snapshot_task.id = tasks.id
+)`;
+
+/** Nobody has worked on the task or written on it, so deleting it loses nothing. */
+export const HAS_NO_ACTIVITY = sql<boolean>`(
+  tasks.status in ('open', 'overdue') and tasks.started_at is null and ${IS_SNAPSHOT_CURRENT}
+  and not exists (
+    select from task_events
+    where workspace_id = tasks.workspace_id and task_id = tasks.id
+      and type in ('item_answered', 'attachment_added', 'commented', 'query_raised')
+  )
+)`;

@@ -2,12 +2,10 @@
 import { z } from 'zod';
 
 import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
-import { getOverwrittenFields } from '../../policies/fieldMerge.js';
 import type { PageQuery } from '../../schemas/common.js';
-import type { FieldChange, TaskEvent } from '../../schemas/taskEvents.js';
+import type { TaskEvent } from '../../schemas/taskEvents.js';
 import type { MemberContext } from '../context.js';
-import { assertTaskVisible } from './taskAccess.js';
-import type { TaskWrite } from './writeTask.js';
+import { assertTaskVisible } from './taskVisibility.js';
 
 /** Lists the events newest first. */
 export async function listTaskEvents(
@@ -27,27 +25,4 @@ export async function listTaskEvents(
     .limit(limit + 1)
     .execute();
   return createPage(events, limit, (event) => event.version);
-}
-
-interface FieldWrite {
-  baseVersion: number | undefined;
-  changes: FieldChange[];
-  /** Set when the fields belong to a checklist item. */
-  itemId?: string;
-}
-
-/** Call before the write's own event is recorded. */
-export async function findOverwrittenFields(
-  { db, session, task }: TaskWrite,
-  { baseVersion, changes, itemId }: FieldWrite,
-): Promise<string[]> {
-  if (baseVersion === undefined || baseVersion >= task.version) return [];
-  let query = db
-    .selectFrom('taskEvents')
-    .select(['sessionId', 'changes'])
-    .where('workspaceId', '=', task.workspaceId)
-    .where('taskId', '=', task.id)
-    .where('version', '>', baseVersion);
-  if (itemId) query = query.where('subjectId', '=', itemId);
-  return getOverwrittenFields(changes, await query.orderBy('version').execute(), session.id);
 }

@@ -15,10 +15,10 @@ import { recordMovedCheck } from '../proof/removedChecks.js';
 import { editSeries, type RecurrenceColumns } from '../series/editSeries.js';
 import { assignItemIds, listLaterTaskEdits } from '../series/laterTaskEdits.js';
 import { writeTaskAndSeries, type LockedSeries } from '../series/seriesAccess.js';
+import { assertCanAssignTo } from './assignees.js';
+import { findOverwrittenFields } from './findOverwrittenFields.js';
 import { findTask } from './getTask.js';
 import { findSopVersion } from './startTask.js';
-import { assertCanAssignTo } from './taskAccess.js';
-import { findOverwrittenFields } from './taskHistory.js';
 import { applyTaskChange, writeTask, type LockedTaskWrite } from './writeTask.js';
 
 const EDITABLE_COLUMNS = [

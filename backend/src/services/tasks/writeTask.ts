@@ -5,6 +5,7 @@ import { sql, type Selectable, type SelectQueryBuilder, type Updateable } from '
 import type { Bind } from '../../db/compiledQueries.js';
 import type { Statement } from '../../db/statements.js';
 import type { DB, Tasks } from '../../db/tables.generated.js';
+import { createTaskNotFoundError } from '../../errors.js';
 import type { NewTaskEvent } from '../../policies/notificationRecipients.js';
 import type { Task } from '../../schemas/tasks.js';
 import type { TaskVersions, TaskWriteInput } from '../../schemas/taskWrites.js';
@@ -15,10 +16,9 @@ import { compilePerAppRole } from '../members/viewerQueries.js';
 import { getDebounceValues } from '../notifications/checklistNotifications.js';
 import { attemptOptimisticWrite } from '../optimisticWrite.js';
 import { runTransaction, type TransactionHooks } from '../transaction.js';
-import { createTaskNotFoundError, findTask } from './getTask.js';
+import { findTask } from './getTask.js';
 import { recordTaskEvent } from './recordTaskEvent.js';
-import { FOLLOWER_IDS, isVisibleTo } from './taskExpressions.js';
-import { IS_SNAPSHOT_CURRENT } from './taskSnapshot.js';
+import { FOLLOWER_IDS, IS_SNAPSHOT_CURRENT, isVisibleTo } from './taskExpressions.js';
 
 export type TaskKey = Pick<LockedTask, 'workspaceId' | 'id'>;
 

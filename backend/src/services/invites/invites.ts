@@ -1,4 +1,4 @@
-/** Creates, lists, revokes and redeems invite codes. */
+/** Creates, lists and revokes invite codes. */
 import { randomInt } from 'node:crypto';
 
 import { addHours } from 'date-fns/addHours';
@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { toJsonb } from '../../db/expressions.js';
 import { createPage, decodeCursor, type Page } from '../../db/pagination.js';
-import { ApiError, createFieldError } from '../../errors.js';
+import { ApiError } from '../../errors.js';
 import { timestampInputSchema } from '../../schemas/common.js';
 import {
   inviteCodeSchema,
@@ -15,14 +15,11 @@ import {
   type Invite,
   type InviteListQuery,
 } from '../../schemas/members.js';
-import type { JoinWorkspaceInput, Workspace } from '../../schemas/workspaces.js';
-import type { AccountContext, Dependencies, MemberContext } from '../context.js';
+import type { MemberContext } from '../context.js';
 import { lockJobRole } from '../jobRoles/lockJobRole.js';
 import { runTransaction } from '../transaction.js';
-import { lockWorkspace } from '../workspaces/workspaces.js';
-import { addMember } from './addMember.js';
-import { assignInvitedReports, resolveInviteManager } from './invitedManagers.js';
-import { lockWorkspaceAsAdmin } from './membershipLocks.js';
+import { lockWorkspaceAsAdmin } from '../workspaces/workspaces.js';
+import { resolveInviteManager } from './invitedManagers.js';
 
 /** Leaves out the look-alikes 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V. */
 const CODE_ALPHABET = 'ACDEFGHJKMNPRTWXY34679';
@@ -107,53 +104,5 @@ export function revokeInvite(context: MemberContext, code: string): Promise<void
       .where('usedBy', 'is', null)
       .returning('code')
       .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', 'code is not an unused invite'));
-  });
-}
-
-/** A used invite keeps its name while the membership lasts, so that an import recognizes it. */
-export async function eraseInvitedName(
-  { db, caller }: MemberContext,
-  memberId: string,
-): Promise<void> {
-  await db
-    .updateTable('invites')
-    .set({ displayName: null })
-    .where('workspaceId', '=', caller.workspaceId)
-    .where('usedBy', '=', memberId)
-    .execute();
-}
-
-function getUsableInvite(
-  { db, clock }: Dependencies,
-  code: string,
-): Promise<Invite & { workspaceId: string }> {
-  return db
-    .selectFrom('invites')
-    .selectAll()
-    .where('code', '=', code)
-    .where('usedBy', 'is', null)
-    .where('expiresAt', '>', clock.now())
-    .executeTakeFirstOrThrow(() =>
-      createFieldError('INVALID_INVITE', 'code', 'code is unknown, used, revoked or expired'),
-    );
-}
-
-export async function joinWorkspace(
-  context: AccountContext,
-  { code, displayName }: JoinWorkspaceInput,
-): Promise<Workspace> {
-  const { workspaceId } = await getUsableInvite(context, code);
-  return runTransaction(context, async (transaction) => {
-    const { db } = transaction;
-    const workspace = await lockWorkspace(db, workspaceId);
-    // Read again under the lock: another request may have used, changed or revoked the invite.
-    const invite = await getUsableInvite(transaction, code);
-    const member = await addMember(transaction, {
-      ...invite,
-      displayName: displayName ?? invite.displayName,
-    });
-    await db.updateTable('invites').set({ usedBy: member.id }).where('code', '=', code).execute();
-    await assignInvitedReports({ ...transaction, caller: member }, code);
-    return workspace;
   });
 }

@@ -3,8 +3,8 @@ import { applyAbsences } from '../absences/applyAbsences.js';
 import type { Dependencies } from '../context.js';
 import { createNotifications } from '../notifications/createNotifications.js';
 import { buildTaskNotifications } from '../notifications/taskNotifications.js';
+import { publishTaskUpdate, type ChangedTask } from '../tasks/changedTasks.js';
 import type { TransactionHooks } from '../transaction.js';
-import { publishTaskUpdate, type ChangedTask } from './changedTasks.js';
 
 /** Call once the tasks, their followers and their `created` events are inserted. */
 export async function announceGeneratedTasks(

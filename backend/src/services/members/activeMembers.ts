@@ -1,8 +1,8 @@
-/** The locks and checks that precede a change of membership. */
-import { ApiError, createNotFoundError } from '../../errors.js';
+/** Looks up active members of the caller's workspace. */
+import { isAnyOf } from '../../db/expressions.js';
+import { ApiError, createFieldError, createNotFoundError } from '../../errors.js';
 import type { Caller } from '../../policies/members.js';
 import type { MemberContext } from '../context.js';
-import { lockWorkspace } from '../workspaces/workspaces.js';
 
 export function findActiveMember(
   { db, caller }: MemberContext,
@@ -23,16 +23,6 @@ export async function getActiveMember(context: MemberContext, memberId: string):
   return member;
 }
 
-/** The caller may have been demoted or removed while the request waited for the lock. */
-export async function lockWorkspaceAsAdmin(transaction: MemberContext): Promise<void> {
-  const { db, caller } = transaction;
-  await lockWorkspace(db, caller.workspaceId);
-  const member = await findActiveMember(transaction, caller.id);
-  if (member?.appRole !== 'admin') {
-    throw new ApiError('FORBIDDEN', `member ${caller.id} is no longer an Admin`);
-  }
-}
-
 /** Returns the id of the longest-serving Admin other than `memberId`, or throws LAST_ADMIN. */
 export async function requireOtherAdmin(
   { db, caller }: MemberContext,
@@ -50,4 +40,28 @@ export async function requireOtherAdmin(
     .executeTakeFirst();
   if (!admin) throw new ApiError('LAST_ADMIN', `member ${memberId} is the workspace's only Admin`);
   return admin.id;
+}
+
+/** Throws a 422 for `field` unless every id is an active member of the caller's workspace. */
+export async function assertActiveMembers(
+  { db, caller }: MemberContext,
+  field: string,
+  memberIds: string[],
+): Promise<void> {
+  if (memberIds.length === 0) return;
+  const members = await db
+    .selectFrom('members')
+    .select('id')
+    .where('workspaceId', '=', caller.workspaceId)
+    .where(isAnyOf('id', memberIds))
+    .where('active', '=', true)
+    .execute();
+  const invalidId = memberIds.find((id) => !members.some((member) => member.id === id));
+  if (invalidId) {
+    throw createFieldError(
+      'MEMBER_NOT_ACTIVE',
+      field,
+      `${field}: ${invalidId} is not an active member`,
+    );
+  }
 }

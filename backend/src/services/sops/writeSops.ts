@@ -1,4 +1,5 @@
 /** Creates an SOP, and saves an edit as its next version. */
+import { assertCurrentVersion } from '../../policies/versions.js';
 import type {
   CreateSopInput,
   Sop,
@@ -6,7 +7,6 @@ import type {
   SopStepInput,
   UpdateSopInput,
 } from '../../schemas/sops.js';
-import { assertCurrentVersion } from '../../policies/versions.js';
 import type { MemberContext } from '../context.js';
 import { runTransaction } from '../transaction.js';
 import { getSop, lockSop } from './readSops.js';

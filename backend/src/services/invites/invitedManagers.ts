@@ -5,9 +5,9 @@ import { isAnyOf, toJsonb } from '../../db/expressions.js';
 import { createFieldError } from '../../errors.js';
 import type { CreateInviteInput, Invite } from '../../schemas/members.js';
 import type { MemberContext } from '../context.js';
+import { updateKpiTaskCreators } from '../members/handOverTasks.js';
+import { getChainThroughManager, rewriteManagerChains } from '../members/managerChains.js';
 import type { TransactionHooks } from '../transaction.js';
-import { updateKpiTaskCreators } from './handOverTasks.js';
-import { getChainThroughManager, rewriteManagerChains } from './managerChains.js';
 
 /** Validates the manager of a new invite. A used `managerInviteCode` resolves to its member. */
 export async function resolveInviteManager(

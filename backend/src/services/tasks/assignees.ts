@@ -1,30 +1,10 @@
-/** Checks on who may see a task and who may be given one. */
+/** Locks the future assignee of a task, and checks that the caller may assign to them. */
 import { sql, type RawBuilder } from 'kysely';
 
-import type { Database } from '../../db/database.js';
 import { createFieldError } from '../../errors.js';
 import { hasRecentAbsence } from '../absences/absenceExpressions.js';
 import type { MemberContext } from '../context.js';
-import { isManagedBy, type Viewer } from '../members/team.js';
-import { createTaskNotFoundError } from './getTask.js';
-import { isVisibleTo } from './taskExpressions.js';
-
-export async function canSeeTask(db: Database, viewer: Viewer, taskId: string): Promise<boolean> {
-  const task = await db
-    .selectFrom('tasks')
-    .select('id')
-    .where('id', '=', taskId)
-    .where(isVisibleTo(viewer))
-    .executeTakeFirst();
-  return task !== undefined;
-}
-
-export async function assertTaskVisible(
-  { db, caller }: MemberContext,
-  taskId: string,
-): Promise<void> {
-  if (!(await canSeeTask(db, caller, taskId))) throw createTaskNotFoundError(taskId);
-}
+import { isManagedBy } from '../members/team.js';
 
 interface Assignee {
   isManaged: boolean;

@@ -1,4 +1,4 @@
-/** Limits the requests per client address that send a message or try a secret. */
+/** Limits the requests per client address that send a message or verify a secret. */
 import { secondsInHour } from 'date-fns/constants';
 import type { RequestHandler } from 'express';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';

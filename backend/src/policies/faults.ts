@@ -1,4 +1,4 @@
-/** Decides which failed checks are the same fault, and words them. */
+/** Decides which failed checks are the same fault, and formats their description. */
 import { v5 as uuidV5 } from 'uuid';
 
 import type { ChecklistItem } from '../schemas/checklists.js';

@@ -15,7 +15,7 @@ import {
 import { getKpiDashboard } from '../services/kpis/getKpiDashboard.js';
 import { getKpiReport } from '../services/kpis/getKpiReport.js';
 import { getTeamPerformance } from '../services/kpis/getTeamPerformance.js';
-import { getKpiReportRows } from '../services/kpis/kpiReportCsv.js';
+import { getKpiReportCsvRows } from '../services/kpis/kpiReportCsv.js';
 import { correctKpiValue, getTaskKpiPoint } from '../services/kpis/kpiValues.js';
 
 export const kpiResultRoutes = [
@@ -52,7 +52,7 @@ export const kpiResultRoutes = [
       responseContentTypes: [CSV_CONTENT_TYPE],
     },
     async (context, { query, response }) => {
-      sendCsv(response, 'kpi-report.csv', await getKpiReportRows(context, query));
+      sendCsv(response, 'kpi-report.csv', await getKpiReportCsvRows(context, query));
     },
   ),
   defineRoute(

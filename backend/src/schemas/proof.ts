@@ -29,7 +29,7 @@ const proofOutcomeSchema = z
   ])
   .meta({ id: 'ProofOutcome' });
 
-const exportStampSchema = z.object({
+const exportMetadataSchema = z.object({
   timeZone: z.string(),
   exportedAt: localTimeSchema,
   exportedBy: z.string(),
@@ -47,12 +47,9 @@ const proofRowSchema = z
     outcomeLabel: z.string(),
     assetName: z.string().nullable(),
     assigneeName: z.string(),
-    actorName: z
-      .string()
-      .nullable()
-      .meta({
-        description: 'Who submitted the task, recorded it as not done, or deleted or moved it.',
-      }),
+    actorName: z.string().nullable().meta({
+      description: 'Who submitted the task, recorded it as not done, or deleted or moved it.',
+    }),
     performedAt: localTimeSchema.nullable(),
     receivedAt: localTimeSchema.nullable(),
     note: z.string().nullable(),
@@ -66,11 +63,9 @@ const proofRowSchema = z
       description: `Up to ${MAX_PROOF_VALUE_COUNT} numbers and checks that did not pass.`,
     }),
     valueCount: z.int(),
-    amendments: z
-      .array(z.string())
-      .meta({
-        description: 'Sentences on later changes to its failures, assignee, due time or asset.',
-      }),
+    amendments: z.array(z.string()).meta({
+      description: 'Sentences on later changes to its failures, assignee, due time or asset.',
+    }),
     photoSources: z.array(photoSourceSchema.nullable()),
   })
   .meta({ id: 'ProofRow' });
@@ -92,7 +87,7 @@ export const proofReportFiltersSchema = z
     when: ({ issues }) => issues.length === 0,
   });
 
-export const proofReportSchema = exportStampSchema
+export const proofReportSchema = exportMetadataSchema
   .extend({
     subjectName: z.string(),
     from: z.string(),
@@ -118,7 +113,7 @@ const proofPhotoSchema = z
   .object({ caption: z.string(), source: photoSourceSchema.nullable(), dataUri: z.string() })
   .meta({ id: 'ProofPhoto' });
 
-export const taskProofSchema = exportStampSchema
+export const taskProofSchema = exportMetadataSchema
   .extend({
     summary: proofRowSchema,
     description: z.string(),
@@ -135,7 +130,7 @@ export const taskProofSchema = exportStampSchema
   .meta({ id: 'TaskProof' });
 
 export type ProofOutcome = z.output<typeof proofOutcomeSchema>;
-export type ExportStamp = z.output<typeof exportStampSchema>;
+export type ExportMetadata = z.output<typeof exportMetadataSchema>;
 export type ProofRow = z.output<typeof proofRowSchema>;
 export type ProofReportFilters = z.output<typeof proofReportFiltersSchema>;
 export type ProofReport = z.output<typeof proofReportSchema>;

@@ -39,7 +39,7 @@ export const IS_DUE_DURING_ABSENCE = sql<boolean>`
   tasks.due_at >= absence.starts_at and tasks.due_at < absence.ends_at`;
 
 /** One absence of the member covers every date from `firstDate` to `lastDate`. */
-export function isAwayThroughout(
+export function isAbsentThroughout(
   memberId: Expression<unknown>,
   firstDate: string,
   lastDate: string,

@@ -16,7 +16,7 @@ const PERIOD_LENGTH = sql`case kpis.period
   when 'daily' then interval '1 day' when 'weekly' then interval '1 week' else interval '1 month'
 end`;
 
-const END_OF_FIRST_WORKING_DAY_BACK = sql`(
+const POSTPONED_DUE_AT = sql`(
   select (min(end_date + day_count) + time '23:59') at time zone time_zone
   from generate_series(1, 7) as day_count
   where extract(isodow from end_date + day_count) = any(working_days)
@@ -45,7 +45,7 @@ export async function postponeAbsentKpiTasks(
   const { rows: tasks } = await sql<ChangedTask>`
     with selected as (
       select tasks.workspace_id, tasks.id, reason, due_at as old_due_at,
-        ${END_OF_FIRST_WORKING_DAY_BACK} as new_due_at
+        ${POSTPONED_DUE_AT} as new_due_at
       from ${absences}
       join tasks on ${IS_UNSUBMITTED_TASK_OF_ABSENTEE} and ${IS_DUE_DURING_ABSENCE}
       where kpi_id is not null

@@ -1,4 +1,4 @@
-/** Leaves no task due to a member while they are away. Every step is idempotent. */
+/** Delegates, postpones or deletes the tasks that are due during an absence. It is idempotent. */
 import { sql } from 'kysely';
 
 import type { Dependencies } from '../context.js';

@@ -60,7 +60,7 @@ async function releaseSend(transaction: Dependencies, identifier: string): Promi
   await updateLimits(transaction, identifier, { sendTimes: sendTimes.slice(0, -1) });
 }
 
-/** A failed `send` is not counted, so that a sender's outage locks nobody out. */
+/** A failed `send` is not counted, so that a sender's outage does not exhaust the limit. */
 export async function sendWithinLimit(
   dependencies: Dependencies,
   identifier: string,

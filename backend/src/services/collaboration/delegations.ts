@@ -1,4 +1,4 @@
-/** Hands a task to another member. The previous assignee becomes a follower. */
+/** Delegates a task to another member. The previous assignee becomes a follower. */
 import { ApiError, createFieldError } from '../../errors.js';
 import { assertTaskPermission } from '../../policies/taskPermissions.js';
 import { assertStatusAllows } from '../../policies/taskStatus.js';

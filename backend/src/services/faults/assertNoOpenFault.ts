@@ -1,4 +1,4 @@
-/** Guards the changes to a follow-up that would take its fault off the asset without a repair. */
+/** Refuses a change that would remove an open fault from its asset without a repair. */
 import { ApiError } from '../../errors.js';
 import type { LockedTaskWrite } from '../tasks/writeTask.js';
 

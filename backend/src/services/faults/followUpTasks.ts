@@ -90,7 +90,7 @@ export async function recordFollowUpEvent(
 }
 
 /** Deletes the reports whose follow-up and source task have both been deleted. */
-export async function deleteOrphanedReports({ db, task }: TaskWrite): Promise<void> {
+export async function deleteOrphanedFaultReports({ db, task }: TaskWrite): Promise<void> {
   await db
     .deleteFrom('faultReports')
     .where('workspaceId', '=', task.workspaceId)

@@ -1,4 +1,4 @@
-/** Turns a flagged checklist answer into a report on a follow-up task, and keeps the two in step. */
+/** Creates a fault report from a flagged checklist answer, and updates it when the answer changes. */
 import { randomUUID } from 'node:crypto';
 
 import { isItemFlagged } from '../../policies/checklist.js';

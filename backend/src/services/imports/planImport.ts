@@ -28,7 +28,7 @@ export interface ImportPlan {
 }
 
 interface ImportTarget<Input> {
-  /** Rows and records with the same key are the same thing. */
+  /** Rows and records with the same key are duplicates. */
   getKey: (row: ValidRow<Input>) => string;
   existingKeys: Set<string>;
   insertRecords: (inputs: Input[]) => Promise<unknown>;
@@ -85,7 +85,7 @@ export function planImport<Input>(
     } else if (contentKeys.get(key) === contentKey) {
       duplicateRows.push(row);
     } else {
-      // The two rows may be different things, so skipping one could lose it.
+      // The two rows may be different records, so skipping one could lose it.
       errors.push({ line: row.line, code: 'NAME_CONFLICT', value: row.name });
     }
   }

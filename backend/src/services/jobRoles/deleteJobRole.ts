@@ -26,7 +26,7 @@ export async function getJobRoleUsage(context: MemberContext, id: string): Promi
   return { memberCount, inviteCount, kpiCount };
 }
 
-async function releaseReferences(
+async function detachJobRole(
   { db, caller, clock }: MemberContext,
   jobRoleId: string,
 ): Promise<void> {
@@ -58,6 +58,6 @@ export function deleteJobRole(context: MemberContext, id: string): Promise<void>
       .where((eb) => eb.and({ workspaceId: caller.workspaceId, id }))
       .execute();
     await replaceActivities(transaction, id, []);
-    await releaseReferences(transaction, id);
+    await detachJobRole(transaction, id);
   });
 }

@@ -33,7 +33,7 @@ function listMemberKpis(
     .execute();
 }
 
-/** A daily KPI reaches back far enough to contain 12 working days. */
+/** The range of a daily KPI is extended to contain 12 working days. */
 function getChartStart({ period }: KpiSummary, endDate: string, workingDays: number[]): string {
   const periodCount =
     period === 'daily'

@@ -7,9 +7,9 @@ import type { MemberContext } from '../context.js';
 import { listPointKeys, loadKpiPoints } from './kpiPoints.js';
 import { selectKpiSummaries } from './readKpis.js';
 import {
-  createSizeError,
+  createReportSizeError,
   isSelectedValue,
-  resolveSelection,
+  resolveReportSelection,
   type ReportSelection,
 } from './reportSelection.js';
 const MAX_CHART_COUNT = 300;
@@ -47,16 +47,16 @@ function trimToTaskRange(points: KpiPoint[]): KpiPoint[] {
 }
 
 export async function getKpiReport(context: MemberContext, query: ReportQuery): Promise<KpiReport> {
-  const selection = await resolveSelection(context, query);
+  const selection = await resolveReportSelection(context, query);
   const { from, to, workingDays } = selection;
   if (shiftDate(from, MAX_CHART_DAY_COUNT) <= to)
-    throw createSizeError(MAX_CHART_DAY_COUNT, 'days');
+    throw createReportSizeError(MAX_CHART_DAY_COUNT, 'days');
   const pairs = await listReportedKpis(context, selection);
-  if (pairs.length > MAX_CHART_COUNT) throw createSizeError(MAX_CHART_COUNT, 'charts');
+  if (pairs.length > MAX_CHART_COUNT) throw createReportSizeError(MAX_CHART_COUNT, 'charts');
 
   const charts = pairs.map((pair) => ({ ...pair, keys: listPointKeys(pair, from, to) }));
   const keys = charts.flatMap((chart) => chart.keys);
-  if (keys.length > MAX_POINT_COUNT) throw createSizeError(MAX_POINT_COUNT, 'chart points');
+  if (keys.length > MAX_POINT_COUNT) throw createReportSizeError(MAX_POINT_COUNT, 'chart points');
   const getPoint = await loadKpiPoints(context, keys);
 
   const members = selection.members.map((member) => ({

@@ -5,7 +5,7 @@ import type { Database } from '../../db/database.js';
 import type { Kpis } from '../../db/tables.generated.js';
 import { getPeriodEnd, getPeriodStart, shiftPeriod } from '../../policies/calendar.js';
 import { calculateKpiDueAt, isReportingPeriod, isSourceItem } from '../../policies/kpis.js';
-import { isAwayThroughout } from '../absences/absenceExpressions.js';
+import { isAbsentThroughout } from '../absences/absenceExpressions.js';
 import { createUnansweredItem } from '../checklists/checklistItems.js';
 import type { Dependencies } from '../context.js';
 import { insertGeneratedTasks } from '../generation/insertGeneratedTasks.js';
@@ -43,7 +43,7 @@ async function listKpiAssignees(
     select id as assignee_id, ${DIRECT_MANAGER_OR_ADMIN_ID} as creator_id
     from members
     where ${isKpiAssignee(kpi, memberId)}
-      and not ${isAwayThroughout(sql`members.id`, periodStart, periodEnd)}
+      and not ${isAbsentThroughout(sql`members.id`, periodStart, periodEnd)}
       and not exists (
         select from deleted_kpi_tasks
         where workspace_id = ${kpi.workspaceId} and kpi_id = ${kpi.id}

@@ -19,7 +19,7 @@ export interface ReportSelection {
   workingDays: number[];
 }
 
-export async function resolveSelection(
+export async function resolveReportSelection(
   context: MemberContext,
   query: ReportQuery,
 ): Promise<ReportSelection> {
@@ -47,7 +47,7 @@ export function isSelectedValue(
     and period_start between ${selectKpiPeriodStart(from)} and ${to}`;
 }
 
-export function createSizeError(maxCount: number, unitName: string): ApiError {
+export function createReportSizeError(maxCount: number, unitName: string): ApiError {
   return new ApiError(
     'REPORT_TOO_LARGE',
     `the report exceeds the limit of ${maxCount} ${unitName}`,

@@ -10,7 +10,7 @@ import { reconcileMemberKpiTasks } from '../kpis/reconcileMemberKpiTasks.js';
 import { handOverSeries } from '../series/handOverSeries.js';
 import type { TransactionHooks } from '../transaction.js';
 import { handOverTasks, updateKpiTaskCreators } from './handOverTasks.js';
-import { moveReports, rewriteManagerChains } from './managerChains.js';
+import { moveDirectReports, rewriteManagerChains } from './managerChains.js';
 
 /** Returns the account's id. `for update` waits for the writes that are assigning to the member. */
 async function clearActiveFlag({ db }: MemberContext, member: Caller): Promise<string | null> {
@@ -29,7 +29,7 @@ async function clearActiveFlag({ db }: MemberContext, member: Caller): Promise<s
   return authUid;
 }
 
-async function handOverReports(
+async function handOverDirectReports(
   transaction: MemberContext,
   member: Caller,
   successor: Caller,
@@ -44,7 +44,7 @@ async function handOverReports(
     .where('id', '=', managerId)
     .where(sql<boolean>`${member.id} = any(manager_chain_ids)`)
     .execute();
-  await moveReports(transaction, member.id, managerId);
+  await moveDirectReports(transaction, member.id, managerId);
   await rewriteManagerChains(transaction);
 }
 
@@ -58,7 +58,7 @@ export async function deactivateMember(
   // Commit callbacks run in order, so the sockets close before the handover's events are published.
   const sessionIds = await disconnectAccountAfterCommit(transaction, accountId);
 
-  await handOverReports(transaction, member, successor);
+  await handOverDirectReports(transaction, member, successor);
   await handOverSeries(transaction, {
     workspaceId: member.workspaceId,
     fromId: member.id,

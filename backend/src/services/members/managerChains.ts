@@ -31,7 +31,7 @@ export async function getChainThroughManager(
 }
 
 /** Gives the direct reports of `fromId`, and the unused invites that name them, another manager. */
-export async function moveReports(
+export async function moveDirectReports(
   { db, caller }: MemberContext,
   fromId: string,
   toId: string | null,

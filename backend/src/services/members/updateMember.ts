@@ -10,7 +10,11 @@ import { lockWorkspaceAsAdmin } from '../workspaces/workspaces.js';
 import { getActiveMember, requireOtherAdmin } from './activeMembers.js';
 import { getMember } from './directory.js';
 import { updateKpiTaskCreators } from './handOverTasks.js';
-import { getChainThroughManager, moveReports, rewriteManagerChains } from './managerChains.js';
+import {
+  getChainThroughManager,
+  moveDirectReports,
+  rewriteManagerChains,
+} from './managerChains.js';
 import { renameMember } from './renameMember.js';
 
 async function assertCanReportTo(
@@ -48,7 +52,7 @@ export function updateMember(
       .where('id', '=', memberId)
       .execute();
     // An employee cannot review work, so a demoted member's reports move up one level.
-    if (appRole === 'employee') await moveReports(transaction, memberId, managerId);
+    if (appRole === 'employee') await moveDirectReports(transaction, memberId, managerId);
     await rewriteManagerChains(transaction);
     if (appRole !== 'admin') await revokeMemberInvites(transaction, memberId, 'admin');
     if (appRole !== member.appRole || managerId !== member.managerId) {

@@ -6,7 +6,7 @@ import type { ProofReport, ProofReportFilters } from '../../schemas/proof.js';
 import { getAsset } from '../assets/readAssets.js';
 import type { MemberContext } from '../context.js';
 import { getSeries } from '../series/readSeries.js';
-import { createExportStamp } from './proofFields.js';
+import { getExportMetadata } from './proofFields.js';
 import { listProofRows } from './proofRows.js';
 
 async function getSubjectName(
@@ -23,14 +23,14 @@ export async function getProofReport(
 ): Promise<ProofReport> {
   const { assetId, seriesId, from, to } = filters;
   const subjectName = await getSubjectName(context, filters);
-  const stamp = await createExportStamp(context);
+  const metadata = await getExportMetadata(context);
   // A follow-up is the repair after a check, and not itself an expected check.
   const predicate = sql`
     ${seriesId ? sql`tasks.series_id = ${seriesId}` : sql`tasks.asset_id = ${assetId}`}
     and not is_follow_up
-    and tasks.due_at >= ${getStartOfDay(from, stamp.timeZone)}
-    and tasks.due_at < ${getStartOfDay(shiftDate(to, 1), stamp.timeZone)}`;
+    and tasks.due_at >= ${getStartOfDay(from, metadata.timeZone)}
+    and tasks.due_at < ${getStartOfDay(shiftDate(to, 1), metadata.timeZone)}`;
 
-  const rows = await listProofRows(context, predicate, stamp.timeZone);
-  return { ...stamp, subjectName, from, to, rows };
+  const rows = await listProofRows(context, predicate, metadata.timeZone);
+  return { ...metadata, subjectName, from, to, rows };
 }

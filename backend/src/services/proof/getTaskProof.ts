@@ -6,7 +6,7 @@ import type { TaskProof } from '../../schemas/proof.js';
 import type { FieldChange, TaskEvent } from '../../schemas/taskEvents.js';
 import type { MemberContext } from '../context.js';
 import { getTask } from '../tasks/getTask.js';
-import { createExportStamp, formatLocalTime, selectMemberName } from './proofFields.js';
+import { getExportMetadata, formatLocalDateTime, selectMemberName } from './proofFields.js';
 import { readProofPhotos } from './proofPhotos.js';
 import { listProofRows } from './proofRows.js';
 
@@ -42,8 +42,8 @@ async function listEvents(
   return events.map((event) => ({
     ...event,
     changedFields: event.changes.map(({ field }) => field),
-    performedAt: formatLocalTime(event.performedAt, timeZone),
-    receivedAt: formatLocalTime(event.receivedAt, timeZone),
+    performedAt: formatLocalDateTime(event.performedAt, timeZone),
+    receivedAt: formatLocalDateTime(event.receivedAt, timeZone),
   }));
 }
 
@@ -53,13 +53,13 @@ function isCorrection({ field, oldValue }: FieldChange): boolean {
 
 export async function getTaskProof(context: MemberContext, taskId: string): Promise<TaskProof> {
   const task = await getTask(context, taskId);
-  const stamp = await createExportStamp(context);
-  const [summary] = await listProofRows(context, sql`tasks.id = ${taskId}`, stamp.timeZone);
+  const metadata = await getExportMetadata(context);
+  const [summary] = await listProofRows(context, sql`tasks.id = ${taskId}`, metadata.timeZone);
   if (!summary) throw createTaskNotFoundError(taskId);
 
-  const events = await listEvents(context, taskId, stamp.timeZone);
+  const events = await listEvents(context, taskId, metadata.timeZone);
   return {
-    ...stamp,
+    ...metadata,
     summary,
     description: task.description,
     events: events.filter(({ type }) => type !== 'item_answered'),

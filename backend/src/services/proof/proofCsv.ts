@@ -1,4 +1,4 @@
-/** Lays a proof report out as the rows of a spreadsheet. */
+/** Converts a proof report to CSV rows. */
 import { formatReading, isItemFlagged } from '../../policies/checklist.js';
 import type { ChecklistItem } from '../../schemas/checklists.js';
 import type { ProofReport, ProofRow } from '../../schemas/proof.js';

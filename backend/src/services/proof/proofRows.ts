@@ -9,7 +9,7 @@ import {
   type ExpectedCheck,
 } from '../../policies/proofOutcome.js';
 import { MAX_PROOF_ROW_COUNT, MAX_PROOF_VALUE_COUNT, type ProofRow } from '../../schemas/proof.js';
-import { selectValues, VALUE_COUNT } from '../checklists/submittedValues.js';
+import { selectSubmittedValues, SUBMITTED_VALUE_COUNT } from '../checklists/submittedValues.js';
 import type { MemberContext } from '../context.js';
 import { isVisibleTo } from '../tasks/taskExpressions.js';
 import {
@@ -17,9 +17,9 @@ import {
   selectAmendmentColumns,
   type AmendmentColumns,
 } from './proofAmendments.js';
-import { formatLocalTime, selectMemberName } from './proofFields.js';
+import { formatLocalDateTime, selectMemberName } from './proofFields.js';
 
-export type StoredRow = Omit<
+export type StoredProofRow = Omit<
   ProofRow,
   | keyof ExpectedCheck
   | 'receivedAt'
@@ -76,11 +76,11 @@ const PHOTO_SOURCES = sql`array(
 )`;
 
 /** Includes the rows that the caller may not see. */
-export async function selectStoredRows(
+export async function listStoredProofRows(
   { db, caller }: MemberContext,
   predicate: RawBuilder<unknown>,
-): Promise<StoredRow[]> {
-  const { rows } = await sql<StoredRow>`
+): Promise<StoredProofRow[]> {
+  const { rows } = await sql<StoredProofRow>`
     select tasks.id as task_id, tasks.title, due_at, status, sop_version, flagged_item_count,
       submitted_at as performed_at, submission.received_at, submission.note,
       submission.type is not distinct from 'not_done' as is_not_done,
@@ -89,7 +89,7 @@ export async function selectStoredRows(
       ${selectMemberName(caller, sql`coalesce(submission.actor_id, removed_by)`)} as actor_name,
       case when status = 'approved' then ${selectMemberName(caller, sql`reviewer_id`)} end as approver_name,
       case when status = 'approved' then reviewed_at end as approved_at,
-      ${selectValues(MAX_PROOF_VALUE_COUNT)} as "values", ${VALUE_COUNT} as value_count,
+      ${selectSubmittedValues(MAX_PROOF_VALUE_COUNT)} as "values", ${SUBMITTED_VALUE_COUNT} as value_count,
       ${PHOTO_SOURCES} as photo_sources, ${LAPSED_DUE_AT} as lapsed_due_at,
       series_id, check_id, removed_version, ${selectAmendmentColumns(caller)}
     from ${EXPECTED_CHECKS} tasks
@@ -109,12 +109,13 @@ export async function selectStoredRows(
 }
 
 /** A check that was moved within one day keeps one row, the newest, which lists the moves. */
-function removeSupersededRows(rows: StoredRow[], timeZone: string): StoredRow[] {
+function removeSupersededRows(rows: StoredProofRow[], timeZone: string): StoredProofRow[] {
   const movedCheckIds = new Set(
     rows.filter(({ status }) => status === 'moved').map(({ checkId }) => checkId),
   );
-  const getKey = (row: StoredRow): string => `${row.checkId}/${getLocalDate(row.dueAt, timeZone)}`;
-  const getVersion = (row: StoredRow): number => row.removedVersion ?? Number.MAX_SAFE_INTEGER;
+  const getKey = (row: StoredProofRow): string =>
+    `${row.checkId}/${getLocalDate(row.dueAt, timeZone)}`;
+  const getVersion = (row: StoredProofRow): number => row.removedVersion ?? Number.MAX_SAFE_INTEGER;
   const newestRows = new Map(
     rows
       .filter(({ checkId }) => movedCheckIds.has(checkId))
@@ -133,7 +134,7 @@ export async function listProofRows(
   timeZone: string,
 ): Promise<ProofRow[]> {
   const now = context.clock.now();
-  const rows = await selectStoredRows(
+  const rows = await listStoredProofRows(
     context,
     sql`${isVisibleTo(context.caller)} and ${predicate}`,
   );
@@ -148,10 +149,10 @@ export async function listProofRows(
       outcomeLabel: PROOF_OUTCOME_LABELS[outcome],
       amendments: describeAmendments(row),
       isAwaitingReview: row.status === 'submitted',
-      dueAt: formatLocalTime(row.dueAt, timeZone),
-      performedAt: row.performedAt && formatLocalTime(row.performedAt, timeZone),
-      receivedAt: row.receivedAt && formatLocalTime(row.receivedAt, timeZone),
-      approvedAt: row.approvedAt && formatLocalTime(row.approvedAt, timeZone),
+      dueAt: formatLocalDateTime(row.dueAt, timeZone),
+      performedAt: row.performedAt && formatLocalDateTime(row.performedAt, timeZone),
+      receivedAt: row.receivedAt && formatLocalDateTime(row.receivedAt, timeZone),
+      approvedAt: row.approvedAt && formatLocalDateTime(row.approvedAt, timeZone),
     };
   });
 }

@@ -6,34 +6,33 @@ import { sql, type RawBuilder, type Updateable } from 'kysely';
 import type { RemovalReason, Tasks } from '../../db/tables.generated.js';
 import { describeFault } from '../../policies/faults.js';
 import { getProofOutcome, PROOF_OUTCOME_LABELS } from '../../policies/proofOutcome.js';
-import type { ExportStamp } from '../../schemas/proof.js';
 import type { MemberContext } from '../context.js';
 import type { LockedTaskWrite } from '../tasks/writeTask.js';
+import { getWorkspace } from '../workspaces/workspaces.js';
 import { DUE_ASSIGNEE_ID } from './proofAmendments.js';
-import { createExportStamp } from './proofFields.js';
-import { selectStoredRows, type StoredRow } from './proofRows.js';
+import { listStoredProofRows, type StoredProofRow } from './proofRows.js';
 
-/** A one-off task that is not yet due and has no submission or failure is only a plan. */
-function isOnRecord(row: StoredRow, now: Date): boolean {
+/** False for a one-off task that is not yet due and has no submission or failure. */
+function requiresProofRow(row: StoredProofRow, now: Date): boolean {
   return (
     row.seriesId !== null || row.failures.length > 0 || getProofOutcome(row, now) !== 'upcoming'
   );
 }
 
-function formatSentenceTime(instant: Date, timeZone: string): string {
+function formatAmendmentTime(instant: Date, timeZone: string): string {
   return format(new TZDate(instant, timeZone), 'd MMM yyyy, HH:mm');
 }
 
 function describeRemoval(
-  row: StoredRow,
+  row: StoredProofRow,
   reason: RemovalReason,
-  stamp: ExportStamp,
+  timeZone: string,
   now: Date,
 ): string {
-  const action = `${reason} it on ${formatSentenceTime(now, stamp.timeZone)}`;
+  const action = `${reason} it on ${formatAmendmentTime(now, timeZone)}`;
   const outcomeLabel = PROOF_OUTCOME_LABELS[getProofOutcome(row, now)];
   const assetText = row.assetName ? ` on ${row.assetName}` : '';
-  return `${action}. It was “${outcomeLabel}”, due ${formatSentenceTime(row.dueAt, stamp.timeZone)}${assetText}`;
+  return `${action}. It was “${outcomeLabel}”, due ${formatAmendmentTime(row.dueAt, timeZone)}${assetText}`;
 }
 
 /** Call before the change. `predicate` refers to `tasks`. */
@@ -48,10 +47,12 @@ export async function recordRemovedChecks(
     select id from tasks
     where workspace_id = ${caller.workspaceId} and fault_key is null and ${predicate}
   ))`;
-  const rows = (await selectStoredRows(context, isRemoved)).filter((row) => isOnRecord(row, now));
+  const rows = (await listStoredProofRows(context, isRemoved)).filter((row) =>
+    requiresProofRow(row, now),
+  );
   if (rows.length === 0) return;
 
-  const stamp = await createExportStamp(context);
+  const { timeZone } = await getWorkspace(db, caller.workspaceId);
   for (const row of rows) {
     const failureDescriptions = row.failures.map(
       (failure) => `The check ${describeFault(failure)}`,
@@ -63,7 +64,7 @@ export async function recordRemovedChecks(
         actor_id, created_at
       )
       select workspace_id, id, version, series_id, asset_id, kpi_id, title, due_at, assignee_id,
-        creator_id, is_private, ${reason}, ${describeRemoval(row, reason, stamp, now)},
+        creator_id, is_private, ${reason}, ${describeRemoval(row, reason, timeZone, now)},
         ${failureDescriptions}, ${DUE_ASSIGNEE_ID}, ${caller.id}, ${now}
       from tasks where workspace_id = ${caller.workspaceId} and id = ${row.taskId}`.execute(db);
   }

@@ -9,7 +9,7 @@ import {
   type ReviewTask,
   type ReviewTaskFilters,
 } from '../../schemas/review.js';
-import { selectValues, VALUE_COUNT } from '../checklists/submittedValues.js';
+import { selectSubmittedValues, SUBMITTED_VALUE_COUNT } from '../checklists/submittedValues.js';
 import type { MemberContext } from '../context.js';
 import { addPermissions, selectTaskSummaries } from '../tasks/taskSummaries.js';
 import { isAssignedToDirectReport, isReviewableBy } from './reviewScopes.js';
@@ -27,8 +27,8 @@ export async function listReviewTasks(
   let query = selectTaskSummaries(context)
     .select([
       NOTE_EXCERPT.as('noteExcerpt'),
-      selectValues(MAX_REVIEW_VALUE_COUNT).as('values'),
-      VALUE_COUNT.as('valueCount'),
+      selectSubmittedValues(MAX_REVIEW_VALUE_COUNT).as('values'),
+      SUBMITTED_VALUE_COUNT.as('valueCount'),
     ])
     .where('status', '=', sql.lit('submitted'))
     .where(SCOPE_PREDICATES[scope](context.caller));

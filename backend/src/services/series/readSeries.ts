@@ -30,7 +30,7 @@ function canSeeSeries(caller: Caller, series: SeriesWithRelations): boolean {
   return !series.isPrivate || isParticipant || canEditSeries(caller, series);
 }
 
-function toSeriesSummary(
+function createSeriesSummary(
   caller: Caller,
   series: SeriesWithRelations,
   { today, timeZone }: WorkspaceCalendar,
@@ -51,7 +51,7 @@ export async function getSeries(context: MemberContext, seriesId: string): Promi
   const calendar = await getCalendar(context, caller.workspaceId);
   return {
     ...series,
-    ...toSeriesSummary(caller, series, calendar),
+    ...createSeriesSummary(caller, series, calendar),
     checklistItems: series.checklistItems.map(createUnansweredItem),
   };
 }
@@ -72,5 +72,5 @@ export async function listIdleSeries(
     .orderBy('id')
     .limit(MAX_IDLE_SERIES_COUNT)
     .execute();
-  return { items: rows.map((series) => toSeriesSummary(caller, series, calendar)) };
+  return { items: rows.map((series) => createSeriesSummary(caller, series, calendar)) };
 }

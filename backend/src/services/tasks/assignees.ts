@@ -43,7 +43,7 @@ export async function lockAssignee(
 }
 
 /** SQL: `assertCanAssignTo` would pass, and would report no absence. */
-export function isAssignableAndPresent(
+export function isAssignableWithoutAbsence(
   context: MemberContext,
   assigneeId: string,
 ): RawBuilder<boolean> {

@@ -13,7 +13,7 @@ import { assertActiveMembers } from '../members/activeMembers.js';
 import { attemptOptimisticWrite } from '../optimisticWrite.js';
 import { startSeries } from '../series/startSeries.js';
 import { runTransaction, type TransactionHooks } from '../transaction.js';
-import { assertCanAssignTo, isAssignableAndPresent } from './assignees.js';
+import { assertCanAssignTo, isAssignableWithoutAbsence } from './assignees.js';
 import { findTask } from './getTask.js';
 import { recordTaskEvent } from './recordTaskEvent.js';
 import type { TaskKey } from './writeTask.js';
@@ -82,7 +82,7 @@ async function attemptInsert(
 ): Promise<TaskKey | undefined> {
   const { assigneeId = context.caller.id, recurrence = 'none' } = input;
   if (recurrence !== 'none') return undefined;
-  return attemptOptimisticWrite(context, isAssignableAndPresent(context, assigneeId), (write) =>
+  return attemptOptimisticWrite(context, isAssignableWithoutAbsence(context, assigneeId), (write) =>
     insertTask(write, id, input),
   );
 }

@@ -6,7 +6,7 @@ import { assertStatusAllows } from '../../policies/taskStatus.js';
 import type { SeriesScope } from '../../schemas/recurrence.js';
 import type { MemberContext } from '../context.js';
 import { assertNoOpenFault } from '../faults/assertNoOpenFault.js';
-import { deleteOrphanedReports } from '../faults/followUpTasks.js';
+import { deleteOrphanedFaultReports } from '../faults/followUpTasks.js';
 import { recordKpiTaskDeletion } from '../kpis/retireKpiTasks.js';
 import { recordDeletedCheck } from '../proof/removedChecks.js';
 import { deleteOccurrence } from '../series/deleteOccurrence.js';
@@ -26,7 +26,7 @@ export async function deleteTask(
 
     await recordDeletedCheck(write);
     await deleteMatchingTasks(write, task.workspaceId, sql`id = ${taskId}`);
-    await deleteOrphanedReports(write);
+    await deleteOrphanedFaultReports(write);
     await recordKpiTaskDeletion(write);
     if (task.seriesId) await deleteOccurrence(write, series, scope);
   });

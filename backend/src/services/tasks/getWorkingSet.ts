@@ -11,7 +11,7 @@ const MAX_UNFINISHED_COUNT = 1000;
 const MAX_APPROVED_COUNT = 300;
 const MAX_DELEGATION_COUNT = 300;
 const MAX_SERIES_COUNT = 1000;
-// Reaches back to Monday from any weekday in any time zone.
+// Includes the latest Monday on any weekday in any time zone.
 const RECENT_DAY_COUNT = 8;
 
 export function isInWorkingSetRange(clock: Clock): RawBuilder<boolean> {

@@ -5,7 +5,7 @@ import type { SetupProgress } from '../../schemas/setup.js';
 import type { MemberContext } from '../context.js';
 
 export function getSetupProgress({ db, caller, clock }: MemberContext): Promise<SetupProgress> {
-  // With `exists`, the planner may scan the whole table in the hope of an early match. Ordering by
+  // With `exists`, the planner may expect an early match and scan the whole table. Ordering by
   // `indexColumn` makes it read this workspace's part of the index.
   const hasRow = (table: string, indexColumn: string, condition = sql`true`): RawBuilder<boolean> =>
     sql`(

@@ -1,8 +1,15 @@
-/** Stand-ins for the external senders. Each records what it was given and prints one line. */
+/** Fakes of the external senders. Each records what it was given and prints one line. */
 import type { Integrations } from '../src/integrations/types.js';
-import { createFakePush, type FakePush } from './fakePushSender.js';
+import type { PushToken } from '../src/schemas/notifications.js';
 
-export interface FakeIntegrations extends Integrations, Pick<FakePush, 'pushes'> {
+export interface FakeIntegrations extends Integrations {
+  pushes: {
+    memberId: string;
+    title: string;
+    body: string;
+    taskId: string | null;
+    devices: PushToken[];
+  }[];
   smsMessages: { phone: string; text: string }[];
   emailLinks: { to: string; link: string }[];
 }
@@ -10,8 +17,16 @@ export interface FakeIntegrations extends Integrations, Pick<FakePush, 'pushes'>
 export function createFakeIntegrations(printLine: (line: string) => void): FakeIntegrations {
   const smsMessages: FakeIntegrations['smsMessages'] = [];
   const emailLinks: FakeIntegrations['emailLinks'] = [];
+  const pushes: FakeIntegrations['pushes'] = [];
   return {
-    ...createFakePush(printLine),
+    pushes,
+    pushSender: {
+      send(memberId, title, body, taskId, devices) {
+        pushes.push({ memberId, title, body, taskId, devices });
+        printLine(`Push to ${memberId}: ${JSON.stringify({ title, body, taskId, devices })}`);
+        return Promise.resolve();
+      },
+    },
     emailLinks,
     emailSender: {
       send({ to, text }) {

@@ -1,7 +1,8 @@
 /** The limit on sign-in requests per client address. */
 import { beforeAll, expect, it } from 'vitest';
 
-import { generatePhone, getOutcome } from '../support/signIn.js';
+import { getOutcome } from '../support/requests.js';
+import { generatePhone } from '../support/signIn.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace } from '../support/workspaces.js';
 

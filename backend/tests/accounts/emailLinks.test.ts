@@ -6,7 +6,8 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, it } from 'vitest';
 
-import { generateEmail, getOutcome, openSession } from '../support/signIn.js';
+import { getOutcome } from '../support/requests.js';
+import { generateEmail, openSession } from '../support/signIn.js';
 import { startTestServer } from '../support/testServer.js';
 
 const messagesByRecipient = new Map<string, string>();

@@ -7,7 +7,8 @@ import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createGoogleTokenVerifier } from '../../src/integrations/googleTokenVerifier.js';
 import { startLoopbackServer } from '../support/loopbackServer.js';
-import { generateEmail, getOutcome, openSession, signInByEmail } from '../support/signIn.js';
+import { getOutcome } from '../support/requests.js';
+import { generateEmail, openSession, signInByEmail } from '../support/signIn.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace } from '../support/workspaces.js';
 

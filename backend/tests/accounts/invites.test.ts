@@ -2,8 +2,9 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 import { expect, it } from 'vitest';
 
-import { createTestJobRole, getBody } from '../support/content.js';
-import { getOutcome, signInByEmail, signInByPhone } from '../support/signIn.js';
+import { createTestJobRole } from '../support/content.js';
+import { getBody, getOutcome } from '../support/requests.js';
+import { signInByEmail, signInByPhone } from '../support/signIn.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestMember, createTestWorkspace, type TestMember } from '../support/workspaces.js';
 

@@ -1,8 +1,8 @@
 /** Leaving a workspace and deleting an account. */
 import { describe, expect, it } from 'vitest';
 
-import { getBody } from '../support/content.js';
-import { getOutcome, signInByPhone } from '../support/signIn.js';
+import { getBody, getOutcome } from '../support/requests.js';
+import { signInByPhone } from '../support/signIn.js';
 import { connectTestSocket } from '../support/sockets.js';
 import { createTestTask, getTestTask, submitTestTask } from '../support/tasks.js';
 import { startTestServer } from '../support/testServer.js';

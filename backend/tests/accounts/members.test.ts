@@ -2,10 +2,10 @@
 import { describe, expect, it } from 'vitest';
 
 import type { Member } from '../../src/schemas/members.js';
-import { getBody } from '../support/content.js';
 import { createTestKpi, submitKpiValue } from '../support/kpis.js';
 import { listUnreadTypes } from '../support/notifications.js';
-import { generateEmail, getOutcome } from '../support/signIn.js';
+import { getBody, getOutcome } from '../support/requests.js';
+import { generateEmail } from '../support/signIn.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestMember, createTestWorkspace, type TestMember } from '../support/workspaces.js';
 

@@ -1,8 +1,8 @@
 /** A changed or erased name in the text that other members have already received. */
 import { describe, expect, it } from 'vitest';
 
-import { getBody } from '../support/content.js';
 import { listTestNotifications } from '../support/notifications.js';
+import { getBody } from '../support/requests.js';
 import { createTestTask, getTestTask, submitTestTask } from '../support/tasks.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace, type TestMember } from '../support/workspaces.js';
@@ -13,7 +13,7 @@ function renameSelf(member: TestMember, displayName: string) {
   return member.api.patch('/me').send({ displayName }).expect(200);
 }
 
-async function createTaskForSam() {
+async function createMentionFixture() {
   const workspace = await createTestWorkspace(server);
   const { manager, employee } = workspace;
   await renameSelf(employee, 'Sam');
@@ -32,7 +32,7 @@ async function getLatestNotificationBody(member: TestMember) {
 }
 
 it('updates a mention when an Admin renames its member', async () => {
-  const { admin, employee, postComment, getCommentBody } = await createTaskForSam();
+  const { admin, employee, postComment, getCommentBody } = await createMentionFixture();
   await postComment('Ask @Sam, then tell @Sam');
 
   await admin.api.patch(`/members/${employee.id}`).send({ displayName: 'Zoë $&' }).expect(200);
@@ -42,7 +42,7 @@ it('updates a mention when an Admin renames its member', async () => {
 
 describe('deleting an account', () => {
   it('erases its name from delivered notifications', async () => {
-    const { manager, employee, task } = await createTaskForSam();
+    const { manager, employee, task } = await createMentionFixture();
     await submitTestTask(employee, task.id);
 
     await employee.api.delete('/me').expect(204);
@@ -53,7 +53,7 @@ describe('deleting an account', () => {
   });
 
   it('erases a mention of an earlier name in a workspace that it has left', async () => {
-    const { employee, postComment, getCommentBody } = await createTaskForSam();
+    const { employee, postComment, getCommentBody } = await createMentionFixture();
     await postComment('Ask @Sam');
     await renameSelf(employee, 'Samantha');
     await employee.api.delete('/me/membership').expect(204);
@@ -64,7 +64,7 @@ describe('deleting an account', () => {
   });
 
   it('keeps the mention of another member whose name starts with the same text', async () => {
-    const { employee, colleague, postComment, getCommentBody } = await createTaskForSam();
+    const { employee, colleague, postComment, getCommentBody } = await createMentionFixture();
     await renameSelf(colleague, 'Sam Test');
     await postComment('@Sam Test and @Sam', [employee.id, colleague.id]);
 
@@ -74,7 +74,7 @@ describe('deleting an account', () => {
   });
 
   it("erases its mention from a notification's excerpt", async () => {
-    const { employee, colleague, postComment } = await createTaskForSam();
+    const { employee, colleague, postComment } = await createMentionFixture();
     await postComment('Ask @Sam', [employee.id, colleague.id]);
 
     await employee.api.delete('/me').expect(204);
@@ -83,7 +83,7 @@ describe('deleting an account', () => {
   });
 
   it('erases its name from the reason of a delegation to its cover', async () => {
-    const { employee, colleague, task } = await createTaskForSam();
+    const { employee, colleague, task } = await createMentionFixture();
     const absence = { startDate: '2027-03-08', endDate: '2027-03-14', coverId: colleague.id };
     await employee.api.post('/absences').send(absence).expect(201);
 

@@ -1,13 +1,8 @@
 /** Setting, changing and checking passwords. */
 import { expect, it } from 'vitest';
 
-import {
-  generateEmail,
-  getOutcome,
-  openSession,
-  signInByEmail,
-  signInByPhone,
-} from '../support/signIn.js';
+import { getOutcome } from '../support/requests.js';
+import { generateEmail, openSession, signInByEmail, signInByPhone } from '../support/signIn.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();

@@ -2,7 +2,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { deleteExpiredCredentials } from '../../src/services/auth/deleteExpiredCredentials.js';
-import { generatePhone, getOutcome, requestPhoneCode, signInByPhone } from '../support/signIn.js';
+import { getOutcome } from '../support/requests.js';
+import { generatePhone, requestPhoneCode, signInByPhone } from '../support/signIn.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();

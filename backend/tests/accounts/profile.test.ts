@@ -1,12 +1,11 @@
 /** Renaming oneself, and adding a phone number or email address. */
 import { describe, expect, it } from 'vitest';
 
-import { getBody } from '../support/content.js';
+import { getBody, getOutcome } from '../support/requests.js';
 import {
   generateEmail,
   generatePhone,
   getLatestLinkToken,
-  getOutcome,
   openSession,
   requestPhoneCode,
   signInByEmail,

@@ -2,11 +2,11 @@
 import { describe, expect, it } from 'vitest';
 
 import { deliverPushes } from '../../src/services/notifications/deliverPushes.js';
-import { getBody } from '../support/content.js';
 import { createTestKpi, listKpiTasks, runKpiJob, submitKpiValue } from '../support/kpis.js';
 import { listUnreadTypes } from '../support/notifications.js';
+import { getBody, getOutcome } from '../support/requests.js';
 import { createTestSeries, runSeriesJob } from '../support/series.js';
-import { getOutcome, signInByPhone } from '../support/signIn.js';
+import { signInByPhone } from '../support/signIn.js';
 import { connectTestSocket } from '../support/sockets.js';
 import {
   createTestTask,

@@ -3,7 +3,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { expect, it } from 'vitest';
 
 import { deleteExpiredCredentials } from '../../src/services/auth/deleteExpiredCredentials.js';
-import { getOutcome, signInByPhone } from '../support/signIn.js';
+import { getOutcome } from '../support/requests.js';
+import { signInByPhone } from '../support/signIn.js';
 import { connectTestSocket } from '../support/sockets.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace } from '../support/workspaces.js';

@@ -6,7 +6,8 @@ import { text } from 'node:stream/consumers';
 import { beforeEach, expect, it } from 'vitest';
 
 import { startLoopbackServer } from '../support/loopbackServer.js';
-import { generatePhone, getOutcome } from '../support/signIn.js';
+import { getOutcome } from '../support/requests.js';
+import { generatePhone } from '../support/signIn.js';
 import { startTestServer } from '../support/testServer.js';
 
 const WEBHOOK_SECRET = 'test-only-webhook-secret-test-only';

@@ -4,10 +4,11 @@ import { readdir } from 'node:fs/promises';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 
+import { createTestAsset } from '../support/assets.js';
 import { createTestJobRole, createTestSop } from '../support/content.js';
 import { createTestKpi, listKpiTasks } from '../support/kpis.js';
 import { uploadTestPhoto } from '../support/media.js';
-import { getOutcome } from '../support/signIn.js';
+import { getOutcome } from '../support/requests.js';
 import { answerTestItem, createTestTask } from '../support/tasks.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace } from '../support/workspaces.js';
@@ -23,8 +24,8 @@ async function createContent({ admin, manager }: TestWorkspace) {
     activityId: jobRole.activities[0].id,
     steps: [{ text: 'Tyres', mediaKey: await uploadTestPhoto(admin) }],
   });
-  await admin.api.post(`/sops/${sop.id}/request-acknowledgement`).send({});
-  await manager.api.post(`/sops/${sop.id}/acknowledge`).send({ version: sop.version });
+  await admin.api.post(`/sops/${sop.id}/request-acknowledgement`).send({ version: 1 }).expect(200);
+  await manager.api.post(`/sops/${sop.id}/acknowledge`).send({ version: 1 }).expect(200);
   const inputsByPath = {
     '/invites': { jobRoleId: jobRole.id, managerId: admin.id },
     '/playbook-pages': { section: 'Safety', title: 'Site rules', bodyHtml: '<p>Walk.</p>' },
@@ -34,11 +35,14 @@ async function createContent({ admin, manager }: TestWorkspace) {
     await admin.api.post(path).send(input).expect(201);
   }
   await admin.api.post('/starter-packs/shop/add').expect(204);
-  const asset = await admin.api.post('/assets').send({ name: 'Van 3', type: 'vehicle' });
-  return { sopId: sop.id, assetId: asset.body.id };
+  const asset = await createTestAsset(admin);
+  return { sopId: sop.id, assetId: asset.id };
 }
 
-async function createWork({ admin, manager, employee, colleague }: TestWorkspace, links: object) {
+async function createTaskRecords(
+  { admin, manager, employee, colleague }: TestWorkspace,
+  links: object,
+) {
   const checklistItems = [{ label: 'Brakes', kind: 'pass_fail' }];
   const fields = { ...links, assigneeId: employee.id, recurrence: 'daily', checklistItems };
   const task = await createTestTask(manager, fields);
@@ -65,7 +69,7 @@ async function createPopulatedWorkspace() {
   await workspace.approveValue(40);
   const [kpiTask] = await listKpiTasks(workspace.colleague);
   await workspace.manager.api.delete(`/tasks/${kpiTask.id}`).expect(204);
-  await createWork(workspace, await createContent(workspace));
+  await createTaskRecords(workspace, await createContent(workspace));
   return workspace;
 }
 

@@ -1,8 +1,8 @@
 /** Creating a workspace and changing its settings. */
 import { describe, expect, it } from 'vitest';
 
-import { getBody } from '../support/content.js';
-import { getOutcome, signInByPhone } from '../support/signIn.js';
+import { getBody, getOutcome } from '../support/requests.js';
+import { signInByPhone } from '../support/signIn.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace } from '../support/workspaces.js';
 

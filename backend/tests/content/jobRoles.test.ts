@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { createTestJobRole, createTestSop, getBody } from '../support/content.js';
+import { createTestJobRole, createTestSop } from '../support/content.js';
+import { getBody } from '../support/requests.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestMember, createTestWorkspace } from '../support/workspaces.js';
 

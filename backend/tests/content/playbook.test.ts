@@ -2,7 +2,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { MAX_PAGE_BYTES } from '../../src/schemas/playbook.js';
-import { getBody } from '../support/content.js';
+import { getBody } from '../support/requests.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace, type TestMember } from '../support/workspaces.js';
 

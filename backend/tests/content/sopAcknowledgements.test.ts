@@ -1,7 +1,8 @@
 /** Asking for an SOP to be read, and the record of who has. */
 import { describe, expect, it } from 'vitest';
 
-import { createTestJobRole, createTestSop, getBody, saveTestSop } from '../support/content.js';
+import { createTestJobRole, createTestSop, saveTestSop } from '../support/content.js';
+import { getBody } from '../support/requests.js';
 import { START_TIME, startTestServer } from '../support/testServer.js';
 import { createTestMember, createTestWorkspace, type TestMember } from '../support/workspaces.js';
 

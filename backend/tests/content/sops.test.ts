@@ -4,8 +4,9 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { uploadTestAudio } from '../support/audio.js';
-import { createTestJobRole, createTestSop, getBody, saveTestSop } from '../support/content.js';
+import { createTestJobRole, createTestSop, saveTestSop } from '../support/content.js';
 import { uploadTestPhoto } from '../support/media.js';
+import { getBody } from '../support/requests.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace } from '../support/workspaces.js';
 

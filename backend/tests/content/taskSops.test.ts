@@ -2,7 +2,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { uploadTestAudio } from '../support/audio.js';
-import { createTestJobRole, createTestSop, getBody, saveTestSop } from '../support/content.js';
+import { createTestJobRole, createTestSop, saveTestSop } from '../support/content.js';
+import { getBody } from '../support/requests.js';
 import { createTestTask, getTestTask, submitTestTask } from '../support/tasks.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace } from '../support/workspaces.js';

@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 
 import { uploadTestPhoto } from '../support/media.js';
 import { listTestNotifications } from '../support/notifications.js';
+import { getBody } from '../support/requests.js';
 import { answerTestItem, createTestTask, getTestTask, submitTestTask } from '../support/tasks.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace, type TestMember } from '../support/workspaces.js';
@@ -11,7 +12,7 @@ const server = await startTestServer();
 
 const FAILURE = { result: 'fail', note: 'Pedal is soft' };
 
-async function createFleet() {
+async function createAssetFixture() {
   const members = await createTestWorkspace(server);
   const asset = await members.admin.api
     .post('/assets')
@@ -33,7 +34,7 @@ async function createFleet() {
 }
 
 async function listFaults(member: TestMember) {
-  return (await member.api.get('/faults').expect(200)).body.items;
+  return (await getBody(member, '/faults')).items;
 }
 
 async function getFollowUp(member: TestMember) {
@@ -47,7 +48,7 @@ function listAlerts(member: TestMember) {
 }
 
 it('gives the manager one alert and one follow-up with a note and photo saved later', async () => {
-  const { admin, manager, employee, assetId, createCheck } = await createFleet();
+  const { admin, manager, employee, assetId, createCheck } = await createAssetFixture();
   const task = await createCheck(employee);
   const photoKey = await uploadTestPhoto(employee);
 
@@ -70,7 +71,7 @@ it('gives the manager one alert and one follow-up with a note and photo saved la
 });
 
 it('reports a reading outside the expected range, and none inside it', async () => {
-  const { manager, employee, createCheck } = await createFleet();
+  const { manager, employee, createCheck } = await createAssetFixture();
   const item = { label: 'Fridge', kind: 'number', expectedMin: 0, expectedMax: 5, unit: '°C' };
   const task = await createCheck(employee, { assetId: null, checklistItems: [item] });
 
@@ -82,7 +83,7 @@ it('reports a reading outside the expected range, and none inside it', async () 
 });
 
 it('alerts the Admins for a member without a manager, with every type turned off', async () => {
-  const { admin, otherManager, failNewCheck } = await createFleet();
+  const { admin, otherManager, failNewCheck } = await createAssetFixture();
   const notifyPrefs = {
     newTask: false,
     update: false,
@@ -99,7 +100,7 @@ it('alerts the Admins for a member without a manager, with every type turned off
 });
 
 it('adds concurrent failures of one check on one asset to one follow-up', async () => {
-  const { manager, employee, colleague, failNewCheck } = await createFleet();
+  const { manager, employee, colleague, failNewCheck } = await createAssetFixture();
 
   await Promise.all(
     [employee, colleague, employee, colleague].map((driver) => failNewCheck(driver)),
@@ -110,7 +111,7 @@ it('adds concurrent failures of one check on one asset to one follow-up', async 
 });
 
 it('opens a separate follow-up for another check on the same asset', async () => {
-  const { employee, failNewCheck } = await createFleet();
+  const { employee, failNewCheck } = await createAssetFixture();
 
   await failNewCheck(employee);
   await failNewCheck(employee, { checklistItems: [{ label: 'Lights', kind: 'pass_fail' }] });
@@ -119,7 +120,7 @@ it('opens a separate follow-up for another check on the same asset', async () =>
 });
 
 it('closes the fault on approval, and opens a new one only for a new failure', async () => {
-  const { admin, manager, employee, failNewCheck } = await createFleet();
+  const { admin, manager, employee, failNewCheck } = await createAssetFixture();
   const task = await failNewCheck(employee);
   const followUp = await getFollowUp(manager);
   await submitTestTask(manager, followUp.id);
@@ -133,7 +134,7 @@ it('closes the fault on approval, and opens a new one only for a new failure', a
 });
 
 it('keeps a withdrawn report on the follow-up, and restores it on a second failure', async () => {
-  const { manager, employee, failNewCheck } = await createFleet();
+  const { manager, employee, failNewCheck } = await createAssetFixture();
   const task = await failNewCheck(employee);
   const { id } = await getFollowUp(manager);
 
@@ -149,7 +150,7 @@ it('keeps a withdrawn report on the follow-up, and restores it on a second failu
 });
 
 it('keeps the fault when the reporter deletes the check or tries to delete the follow-up', async () => {
-  const { manager, employee, failNewCheck } = await createFleet();
+  const { manager, employee, failNewCheck } = await createAssetFixture();
   const task = await failNewCheck(employee);
 
   await employee.api.delete(`/tasks/${task.id}`).expect(204);
@@ -161,7 +162,7 @@ it('keeps the fault when the reporter deletes the check or tries to delete the f
 });
 
 it("shows a colleague that the asset has a fault, without a private task's details", async () => {
-  const { manager, employee, colleague, assetId, failNewCheck } = await createFleet();
+  const { manager, employee, colleague, assetId, failNewCheck } = await createAssetFixture();
 
   await failNewCheck(employee, { isPrivate: true });
 
@@ -170,7 +171,7 @@ it("shows a colleague that the asset has a fault, without a private task's detai
 });
 
 it('never adds the report of a private task to a public follow-up', async () => {
-  const { employee, colleague, failNewCheck } = await createFleet();
+  const { employee, colleague, failNewCheck } = await createAssetFixture();
   await failNewCheck(colleague);
   const { id } = await getFollowUp(colleague);
 
@@ -182,7 +183,7 @@ it('never adds the report of a private task to a public follow-up', async () => 
 });
 
 it('gives the follow-up and an alert to the cover of an absent manager', async () => {
-  const { manager, otherManager, employee, failNewCheck } = await createFleet();
+  const { manager, otherManager, employee, failNewCheck } = await createAssetFixture();
   const absence = { coverId: otherManager.id, startDate: '2027-03-01', endDate: '2027-03-07' };
   await manager.api.post('/absences').send(absence).expect(201);
 
@@ -193,7 +194,7 @@ it('gives the follow-up and an alert to the cover of an absent manager', async (
 });
 
 it('alerts the cover of a manager who returns before the follow-up is due', async () => {
-  const { manager, otherManager, employee, failNewCheck } = await createFleet();
+  const { manager, otherManager, employee, failNewCheck } = await createAssetFixture();
   const absence = { coverId: otherManager.id, startDate: '2027-03-01', endDate: '2027-03-01' };
   await manager.api.post('/absences').send(absence).expect(201);
 

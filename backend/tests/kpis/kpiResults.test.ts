@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { markOverdueTasks } from '../../src/services/tasks/markOverdueTasks.js';
 import { createTestKpi, runKpiJob, submitKpiValue } from '../support/kpis.js';
+import { getBody } from '../support/requests.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -104,7 +105,7 @@ describe('GET /team-performance', () => {
 
   it('is empty for a Manager of another team, and 403 for an Employee', async () => {
     const { otherManager, employee } = await createTestKpi(server);
-    expect((await otherManager.api.get('/team-performance').expect(200)).body.members).toEqual([]);
+    expect((await getBody(otherManager, '/team-performance')).members).toEqual([]);
     await employee.api.get('/team-performance').expect(403);
   });
 });

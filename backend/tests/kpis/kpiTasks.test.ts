@@ -2,6 +2,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createTestKpi, listKpiTasks, runKpiJob, submitKpiValue } from '../support/kpis.js';
+import { getBody } from '../support/requests.js';
 import { startTestServer } from '../support/testServer.js';
 import type { TestMember } from '../support/workspaces.js';
 
@@ -43,7 +44,7 @@ describe('a KPI task', () => {
     ]);
 
     expect(await listPeriodDates(employee)).toEqual(['03-04', '03-03', '03-02', '03-01']);
-    expect((await employee.api.get('/notifications').expect(200)).body.items).toHaveLength(4);
+    expect((await getBody(employee, '/notifications')).items).toHaveLength(4);
   });
 
   it('is not created for a day outside workingDays', async () => {
@@ -115,5 +116,28 @@ describe('a KPI task', () => {
     const { admin, employee } = await createTestKpi(server);
     const [task] = await listKpiTasks(employee);
     await admin.api.patch(`/tasks/${task.id}`).send({ recurrence: 'weekly' }).expect(403);
+  });
+});
+
+describe('a change of manager', () => {
+  it('increments the version of a KPI task whose assignee gets another manager', async () => {
+    const { admin, otherManager, employee } = await createTestKpi(server);
+
+    await admin.api
+      .patch(`/members/${employee.id}`)
+      .send({ managerId: otherManager.id })
+      .expect(200);
+
+    expect(await listKpiTasks(employee)).toMatchObject([
+      { creatorId: otherManager.id, version: 2 },
+    ]);
+  });
+
+  it('keeps the version of a KPI task whose creator stays the same', async () => {
+    const { admin, manager, employee } = await createTestKpi(server);
+
+    await admin.api.patch(`/members/${manager.id}`).send({ managerId: admin.id }).expect(200);
+
+    expect(await listKpiTasks(employee)).toMatchObject([{ creatorId: manager.id, version: 1 }]);
   });
 });

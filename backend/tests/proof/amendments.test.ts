@@ -1,11 +1,10 @@
 /** No edit, deletion or reassignment takes a failure, a missed check or a late one out of a proof. */
 import { expect, it } from 'vitest';
 
-import type { ProofRow } from '../../src/schemas/proof.js';
 import { createTestAsset } from '../support/assets.js';
-import { answerTestItem, createTestTask, submitTestTask } from '../support/tasks.js';
+import { createTestAssetTask, listTestProofRows } from '../support/proof.js';
+import { answerTestItem, submitTestTask } from '../support/tasks.js';
 import { startTestServer } from '../support/testServer.js';
-import { createTestWorkspace } from '../support/workspaces.js';
 
 const server = await startTestServer();
 
@@ -15,26 +14,18 @@ const FAILURE_TEXT = 'Test Employee reported that “Brakes” failed: Pedal is 
 
 /** A check on Van 3 that is due on 1 March at 17:00 UTC. */
 async function createVanCheck(fields: object = {}) {
-  const workspace = await createTestWorkspace(server);
-  const { admin, manager, employee } = workspace;
-  const van = await createTestAsset(admin, { name: 'Van 3' });
-  const task = await createTestTask(manager, {
-    assigneeId: employee.id,
-    assetId: van.id,
+  const workspace = await createTestAssetTask(server, {
     checklistItems: [{ label: 'Brakes', kind: 'pass_fail', required: false }],
     ...fields,
   });
+  const { admin, manager, task } = workspace;
   return {
     ...workspace,
-    task,
     editTask: (edit: object) => manager.api.patch(`/tasks/${task.id}`).send(edit).expect(200),
     deleteTask: () => manager.api.delete(`/tasks/${task.id}`).expect(204),
     getFollowUpPath: async () =>
       `/tasks/${(await manager.api.get('/faults')).body.items[0].followUp.taskId}`,
-    listMarchRows: async (assetId = van.id): Promise<ProofRow[]> => {
-      const query = { assetId, from: '2027-03-01', to: '2027-03-31' };
-      return (await admin.api.get('/proof-report').query(query).expect(200)).body.rows;
-    },
+    listMarchRows: (assetId = workspace.assetId) => listTestProofRows(admin, { assetId }),
   };
 }
 

@@ -2,61 +2,34 @@
 import papaparse from 'papaparse';
 import { expect, it } from 'vitest';
 
-import type { ProofRow } from '../../src/schemas/proof.js';
-import { generateSeriesTasks } from '../../src/services/series/advanceSeries.js';
-import { createTestAsset } from '../support/assets.js';
-import { answerTestItem, createTestTask, submitTestTask } from '../support/tasks.js';
+import { createTestAssetTask, listTestProofRows, MARCH_RANGE } from '../support/proof.js';
+import { runSeriesJob } from '../support/series.js';
+import { answerTestItem, submitTestTask } from '../support/tasks.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace, type TestMember } from '../support/workspaces.js';
 
 const server = await startTestServer();
 
-const MARCH = { from: '2027-03-01', to: '2027-03-31' };
-
-async function createVanCheck(fields: object = {}, timeZone = 'UTC') {
-  const workspace = await createTestWorkspace(server, timeZone);
-  const asset = await createTestAsset(workspace.admin, { name: 'Van 3' });
-  const task = await createTestTask(workspace.manager, {
-    assigneeId: workspace.employee.id,
-    assetId: asset.id,
-    ...fields,
-  });
-  return { ...workspace, task, assetId: asset.id };
-}
-
-async function listRows(member: TestMember, query: object): Promise<ProofRow[]> {
-  return (
-    await member.api
-      .get('/proof-report')
-      .query({ ...MARCH, ...query })
-      .expect(200)
-  ).body.rows;
-}
-
 async function listCsvRecords(member: TestMember, query: object) {
   const { text } = await member.api
     .get('/proof-report/csv')
-    .query({ ...MARCH, ...query })
+    .query({ ...MARCH_RANGE, ...query })
     .expect(200);
   return papaparse.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
 }
 
-async function generateTasksAt(isoTime: string) {
-  server.clock.setTime(isoTime);
-  await generateSeriesTasks(server.dependencies);
-}
-
 it('exports 31 rows for a daily check in March, with the missed day visible', async () => {
-  const { manager, employee, assetId } = await createVanCheck(
+  const { manager, employee, assetId } = await createTestAssetTask(
+    server,
     { recurrence: 'daily' },
     'Europe/Berlin',
   );
   for (let day = 1; day <= 31; day += 1) {
-    await generateTasksAt(new Date(Date.UTC(2027, 2, day, 10)).toISOString());
-    const todayRow = (await listRows(manager, { assetId })).at(-1);
+    await runSeriesJob(server, new Date(Date.UTC(2027, 2, day, 10)).toISOString());
+    const todayRow = (await listTestProofRows(manager, { assetId })).at(-1);
     if (day !== 17) await submitTestTask(employee, String(todayRow?.taskId));
   }
-  await generateTasksAt('2027-04-02T09:00:00Z');
+  await runSeriesJob(server, '2027-04-02T09:00:00Z');
 
   const records = await listCsvRecords(manager, { assetId });
 
@@ -68,16 +41,16 @@ it('exports 31 rows for a daily check in March, with the missed day visible', as
 });
 
 it('shows late, not done, returned, deleted and paused occurrences of a series', async () => {
-  const { manager, employee, task } = await createVanCheck({ recurrence: 'daily' });
+  const { manager, employee, task } = await createTestAssetTask(server, { recurrence: 'daily' });
   const { seriesId } = task;
   await manager.api
     .put(`/task-series/${seriesId}/pause`)
     .send({ from: '2027-03-05', until: '2027-03-05' })
     .expect(200);
-  await generateTasksAt('2027-03-06T09:00:00Z');
-  const [lateId, notDoneId, returnedId, deletedId] = (await listRows(manager, { seriesId })).map(
-    (row) => row.taskId,
-  );
+  await runSeriesJob(server, '2027-03-06T09:00:00Z');
+  const [lateId, notDoneId, returnedId, deletedId] = (
+    await listTestProofRows(manager, { seriesId })
+  ).map((row) => row.taskId);
   await submitTestTask(employee, String(lateId));
   await manager.api
     .post(`/tasks/${notDoneId}/not-done`)
@@ -87,7 +60,7 @@ it('shows late, not done, returned, deleted and paused occurrences of a series',
   await manager.api.post(`/tasks/${returnedId}/return`).send({ note: 'Redo' }).expect(200);
   await manager.api.delete(`/tasks/${deletedId}`).expect(204);
 
-  expect(await listRows(manager, { seriesId })).toMatchObject([
+  expect(await listTestProofRows(manager, { seriesId })).toMatchObject([
     { outcome: 'late', actorName: 'Test Employee', isAwaitingReview: true },
     { outcome: 'not_done', actorName: 'Test Manager', note: 'In the garage' },
     { outcome: 'returned', approverName: null },
@@ -98,12 +71,12 @@ it('shows late, not done, returned, deleted and paused occurrences of a series',
 });
 
 it('counts a check that was done in time and synced after its due time as done', async () => {
-  const { manager, employee, task, assetId } = await createVanCheck();
+  const { manager, employee, task, assetId } = await createTestAssetTask(server);
   server.clock.setTime('2027-03-01T20:00:00Z');
   await submitTestTask(employee, task.id, { performedAt: '2027-03-01T09:05:00Z' });
   await manager.api.post(`/tasks/${task.id}/approve`).expect(200);
 
-  expect(await listRows(manager, { assetId })).toMatchObject([
+  expect(await listTestProofRows(manager, { assetId })).toMatchObject([
     {
       outcome: 'done',
       performedAt: '2027-03-01 09:05',
@@ -114,7 +87,7 @@ it('counts a check that was done in time and synced after its due time as done',
 });
 
 it('writes a flagged reading with its action and no follow-up row, and a formula as text', async () => {
-  const { manager, employee, task, assetId } = await createVanCheck({
+  const { manager, employee, task, assetId } = await createTestAssetTask(server, {
     title: '=1+1',
     checklistItems: [{ label: 'Fridge', kind: 'number', unit: '°C', expectedMax: 5 }],
   });
@@ -130,26 +103,28 @@ it('writes a flagged reading with its action and no follow-up row, and a formula
 });
 
 it('leaves out a private series and its deleted occurrences for a colleague', async () => {
-  const { manager, colleague, task, assetId } = await createVanCheck({
+  const { manager, colleague, task, assetId } = await createTestAssetTask(server, {
     recurrence: 'daily',
     isPrivate: true,
   });
-  await generateTasksAt('2027-03-02T09:00:00Z');
+  await runSeriesJob(server, '2027-03-02T09:00:00Z');
   await manager.api.delete(`/tasks/${task.id}`).expect(204);
 
-  expect(await listRows(manager, { assetId })).toHaveLength(2);
-  expect(await listRows(colleague, { assetId })).toEqual([]);
+  expect(await listTestProofRows(manager, { assetId })).toHaveLength(2);
+  expect(await listTestProofRows(colleague, { assetId })).toEqual([]);
   await colleague.api
     .get('/proof-report')
-    .query({ ...MARCH, seriesId: task.seriesId })
+    .query({ ...MARCH_RANGE, seriesId: task.seriesId })
     .expect(404);
 });
 
 it("returns 404 for another workspace's asset", async () => {
-  const { assetId } = await createVanCheck();
+  const { assetId } = await createTestAssetTask(server);
   const { admin } = await createTestWorkspace(server);
 
-  expect((await admin.api.get('/proof-report').query({ ...MARCH, assetId })).status).toBe(404);
+  expect((await admin.api.get('/proof-report').query({ ...MARCH_RANGE, assetId })).status).toBe(
+    404,
+  );
 });
 
 it.each([
@@ -159,9 +134,11 @@ it.each([
   ['a malformed date', { from: '1 March' }, 422],
   ['neither assetId nor seriesId', { assetId: undefined }, 422],
 ])('answers a request with %s', async (_description, query, expectedStatus) => {
-  const { manager, assetId } = await createVanCheck();
+  const { manager, assetId } = await createTestAssetTask(server);
 
-  const response = await manager.api.get('/proof-report').query({ ...MARCH, assetId, ...query });
+  const response = await manager.api
+    .get('/proof-report')
+    .query({ ...MARCH_RANGE, assetId, ...query });
 
   expect(response.status).toBe(expectedStatus);
 });

@@ -3,14 +3,15 @@ import sharp from 'sharp';
 import { expect, it } from 'vitest';
 
 import { createTestImage, uploadTestFile, uploadTestPhoto } from '../support/media.js';
+import { getBody } from '../support/requests.js';
 import { answerTestItem, createTestTask, submitTestTask } from '../support/tasks.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace, type TestMember } from '../support/workspaces.js';
 
 const server = await startTestServer();
 
-async function getProof(member: TestMember, taskId: string) {
-  return (await member.api.get(`/tasks/${taskId}/proof`).expect(200)).body;
+function getProof(member: TestMember, taskId: string) {
+  return getBody(member, `/tasks/${taskId}/proof`);
 }
 
 it('names who answered and approved, with times in the workspace zone', async () => {

@@ -1,6 +1,7 @@
 /** Pausing, resuming and stopping a series. */
 import { describe, expect, it } from 'vitest';
 
+import { getBody } from '../support/requests.js';
 import { createTestSeries, runSeriesJob } from '../support/series.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -23,7 +24,7 @@ describe('/task-series/:id/pause', () => {
       { periodStart: '2027-03-02', reason: 'paused' },
       { periodStart: '2027-03-03', reason: 'paused' },
     ]);
-    expect((await manager.api.get(seriesPath).expect(200)).body.pause).toBeNull();
+    expect((await getBody(manager, seriesPath)).pause).toBeNull();
   });
 
   it('removes an untouched task, and restores it on resume', async () => {

@@ -8,7 +8,7 @@ import { createTestMember, createTestWorkspace, type TestMember } from '../suppo
 
 const server = await startTestServer();
 
-async function createDepot() {
+async function createImportFixture() {
   const workspace = await createTestWorkspace(server, 'Europe/Berlin');
   const response = await workspace.admin.api
     .post('/job-roles')
@@ -36,7 +36,7 @@ async function joinWithFirstInvite(admin: TestMember, phone: string) {
 
 describe('invite import', () => {
   it('resolves the app role, job role and manager by name', async () => {
-    const { admin, manager, jobRoleId } = await createDepot();
+    const { admin, manager, jobRoleId } = await createImportFixture();
     await uploadCsv(
       admin,
       'invites',
@@ -53,14 +53,14 @@ describe('invite import', () => {
     'Name,Surname\nAnn,Lee',
     'Full name,First name,Last name\nAnn Lee,Ann,Lee',
   ])('reads the full name from %j', async (content) => {
-    const { admin } = await createDepot();
+    const { admin } = await createImportFixture();
     expect((await uploadCsv(admin, 'invites/preview', content)).body.newRows).toMatchObject([
       { name: 'Ann Lee' },
     ]);
   });
 
   it('reads a Role cell as a job role, or else as an app role', async () => {
-    const { admin, jobRoleId } = await createDepot();
+    const { admin, jobRoleId } = await createImportFixture();
     await uploadCsv(admin, 'invites', 'Name,Role\nAnn,Driver\nBo,Manager');
     expect(await listInvites(admin)).toMatchObject([
       { appRole: 'employee', jobRoleId },
@@ -71,14 +71,14 @@ describe('invite import', () => {
   it.each(['Ann,Employee\nBo,Manager', 'App role\nEmployee\nManager'])(
     'does not take the value Employee for a header in %j',
     async (content) => {
-      const { admin } = await createDepot();
+      const { admin } = await createImportFixture();
       const response = await uploadCsv(admin, 'invites', content);
       expect(response.body.error.code).toBe('CSV_HEADER_MISSING');
     },
   );
 
   it('reports unknown and ambiguous references', async () => {
-    const { admin, workspaceId } = await createDepot();
+    const { admin, workspaceId } = await createImportFixture();
     await createTestMember(server, workspaceId, {
       displayName: 'Other Manager',
       appRole: 'manager',
@@ -94,7 +94,7 @@ describe('invite import', () => {
   });
 
   it('skips members and open invites', async () => {
-    const { admin } = await createDepot();
+    const { admin } = await createImportFixture();
     await Promise.all(
       [1, 2].map(() => uploadCsv(admin, 'invites', 'Name\nAnn Lee\nTest Employee').expect(200)),
     );
@@ -102,7 +102,7 @@ describe('invite import', () => {
   });
 
   it('skips a person who joined under another name', async () => {
-    const { admin } = await createDepot();
+    const { admin } = await createImportFixture();
     await uploadCsv(admin, 'invites', 'Name\nAnn Lee');
     await joinWithFirstInvite(admin, '+12025550150');
     await uploadCsv(admin, 'invites', 'Name\nAnn Lee').expect(200);
@@ -110,7 +110,7 @@ describe('invite import', () => {
   });
 
   it('erases the name on a used invite with the account', async () => {
-    const { admin } = await createDepot();
+    const { admin } = await createImportFixture();
     await uploadCsv(admin, 'invites', 'Name\nAnn Lee');
     const api = await joinWithFirstInvite(admin, '+12025550151');
     await api.delete('/me').expect(204);
@@ -118,7 +118,7 @@ describe('invite import', () => {
   });
 
   it('invites a person again after their code has expired', async () => {
-    const { admin } = await createDepot();
+    const { admin } = await createImportFixture();
     await uploadCsv(admin, 'invites', 'Name\nAnn Lee');
     server.clock.setTime('2027-03-09T09:00:00Z');
     expect((await uploadCsv(admin, 'invites', 'Name\nAnn Lee')).body.newRowCount).toBe(1);
@@ -127,7 +127,7 @@ describe('invite import', () => {
 
 describe('invite export', () => {
   it('lists each code, with a formula escaped and the expiry in the workspace time zone', async () => {
-    const { admin } = await createDepot();
+    const { admin } = await createImportFixture();
     await uploadCsv(admin, 'invites', 'Name,Job role,Manager\n=1+1,Driver,Test Manager');
     expect((await admin.api.get('/invites/csv')).text).toMatch(
       /Name,Code,App role,Job role,Manager,Expires\r\n'=1\+1,\w{4}-\w{4},Employee,Driver,Test Manager,2027-03-08 10:00\r\n$/,
@@ -135,7 +135,7 @@ describe('invite export', () => {
   });
 
   it('adds nothing when it is imported', async () => {
-    const { admin } = await createDepot();
+    const { admin } = await createImportFixture();
     await uploadCsv(admin, 'invites', 'Name\n=1+1\n"Müller, Zoë"');
     const { text } = await admin.api.get('/invites/csv');
     expect((await uploadCsv(admin, 'invites', text)).body).toMatchObject({

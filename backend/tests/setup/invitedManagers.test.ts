@@ -2,8 +2,8 @@
 import { expect, it } from 'vitest';
 
 import type { Invite } from '../../src/schemas/members.js';
-import { getBody } from '../support/content.js';
 import { uploadCsv } from '../support/imports.js';
+import { getBody } from '../support/requests.js';
 import { signInByPhone } from '../support/signIn.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace } from '../support/workspaces.js';

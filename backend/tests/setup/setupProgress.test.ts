@@ -1,14 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
 import { createTestAsset } from '../support/assets.js';
+import { getBody } from '../support/requests.js';
 import { createTestTask, submitTestTask } from '../support/tasks.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestWorkspace, type TestMember } from '../support/workspaces.js';
 
 const server = await startTestServer();
 
-async function getProgress(admin: TestMember) {
-  return (await admin.api.get('/setup-progress').expect(200)).body;
+function getProgress(admin: TestMember) {
+  return getBody(admin, '/setup-progress');
 }
 
 async function createSoleAdmin() {

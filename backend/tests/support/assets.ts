@@ -1,10 +1,7 @@
 /** Creates assets over the API. */
+import { createRecord } from './requests.js';
 import type { TestMember } from './workspaces.js';
 
-export async function createTestAsset(admin: TestMember, fields: object = {}) {
-  const response = await admin.api
-    .post('/assets')
-    .send({ name: 'Van 3', type: 'vehicle', ...fields })
-    .expect(201);
-  return response.body;
+export function createTestAsset(admin: TestMember, fields: object = {}) {
+  return createRecord(admin, '/assets', { name: 'Van 3', type: 'vehicle', ...fields });
 }

@@ -1,12 +1,13 @@
 /** Creates KPIs, runs their job, and reports values over the API. */
 import { generateKpiTasks } from '../../src/services/kpis/kpiTasks.js';
+import { getBody } from './requests.js';
 import { answerTestItem, getTestTask, submitTestTask } from './tasks.js';
 import type { TestServer } from './testServer.js';
 import { createTestWorkspace, type TestMember } from './workspaces.js';
 
 /** Newest first. */
 export async function listKpiTasks(member: TestMember) {
-  return (await member.api.get('/tasks?scope=assigned&order=desc').expect(200)).body.items;
+  return (await getBody(member, '/tasks?scope=assigned&order=desc')).items;
 }
 
 /** Submits `numberValue` on the member's newest task, and returns the task's id. */

@@ -16,12 +16,6 @@ export function generateEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-/** For example `429 SIGN_IN_COOLDOWN`, or `200` for a success. */
-export async function getOutcome(request: PromiseLike<Response>) {
-  const { status, body } = await request;
-  return body.error ? `${status} ${body.error.code}` : String(status);
-}
-
 export async function openSession(server: TestServer, signInRequest: PromiseLike<Response>) {
   const token: string = (await signInRequest).body.token;
   const api = server.createClient(token);

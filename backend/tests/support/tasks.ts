@@ -1,19 +1,16 @@
 /** Creates tasks and moves them through their statuses, over the API. */
+import { createRecord, getBody } from './requests.js';
 import type { TestMember } from './workspaces.js';
 
 /** 17:00 on the day at which the test clock starts. */
 export const DUE_AT = '2027-03-01T17:00:00.000Z';
 
-export async function createTestTask(creator: TestMember, fields: object = {}) {
-  const response = await creator.api
-    .post('/tasks')
-    .send({ title: 'Forklift check', dueAt: DUE_AT, ...fields })
-    .expect(201);
-  return response.body;
+export function createTestTask(creator: TestMember, fields: object = {}) {
+  return createRecord(creator, '/tasks', { title: 'Forklift check', dueAt: DUE_AT, ...fields });
 }
 
-export async function getTestTask(member: TestMember, taskId: string) {
-  return (await member.api.get(`/tasks/${taskId}`).expect(200)).body;
+export function getTestTask(member: TestMember, taskId: string) {
+  return getBody(member, `/tasks/${taskId}`);
 }
 
 export async function submitTestTask(assignee: TestMember, taskId: string, fields: object = {}) {
@@ -33,5 +30,5 @@ export function answerTestItem(
 }
 
 export async function listTestEvents(member: TestMember, taskId: string) {
-  return (await member.api.get(`/tasks/${taskId}/events`).expect(200)).body.items;
+  return (await getBody(member, `/tasks/${taskId}/events`)).items;
 }

@@ -13,7 +13,7 @@ import { createIntegrations } from '../../src/integrations/createIntegrations.js
 import type { Integrations } from '../../src/integrations/types.js';
 import { startServer } from '../../src/startServer.js';
 
-/** A Monday. The clock stands still at this time at the start of each test. */
+/** A Monday. The clock is fixed at this time at the start of each test. */
 export const START_TIME = '2027-03-01T09:00:00.000Z';
 
 interface TestServerOptions {

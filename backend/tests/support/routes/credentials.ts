@@ -1,19 +1,16 @@
 /** Creates an account without a membership, and an unused secret for each sign-in route. */
+import { getLatestLinkToken, requestPhoneCode } from '../signIn.js';
 import type { TestServer } from '../testServer.js';
 
-export async function createCredentials({ createClient, fakes }: TestServer) {
+export async function createCredentials(server: TestServer) {
+  const { createClient } = server;
   const phone = '+12025550123';
   const email = 'sam@example.com';
   const password = 'a long password';
 
-  async function requestCode() {
-    await createClient().post('/auth/phone/start').send({ phone }).expect(200);
-    return /\d{6}/.exec(fakes.smsMessages.at(-1)?.text ?? '')?.[0];
-  }
-
   async function requestLinkToken(path: string, sessionToken?: string) {
     await createClient(sessionToken).post(path).send({ email }).expect(204);
-    return new URL(fakes.emailLinks.at(-1)?.link ?? '').searchParams.get('token');
+    return getLatestLinkToken(server);
   }
 
   async function signIn(path: string, body: object): Promise<string> {
@@ -31,7 +28,7 @@ export async function createCredentials({ createClient, fakes }: TestServer) {
     password,
     googleAccountToken,
     emailAccountToken,
-    code: await requestCode(),
+    code: await requestPhoneCode(server, phone),
     signInLinkToken: await requestLinkToken('/auth/email/start'),
     confirmationLinkToken: await requestLinkToken('/me/email/start', googleAccountToken),
   };

@@ -1,8 +1,9 @@
 /** Creates a workspace with one record of every kind that a request can refer to. */
 import { createTestAsset } from '../assets.js';
-import { createTestJobRole, createTestSop, getBody } from '../content.js';
+import { createTestJobRole, createTestSop } from '../content.js';
 import { submitKpiValue } from '../kpis.js';
 import { uploadTestPhoto } from '../media.js';
+import { createRecord, getBody } from '../requests.js';
 import { answerTestItem, createTestTask, submitTestTask } from '../tasks.js';
 import type { TestServer } from '../testServer.js';
 import { createTestMember, createTestWorkspace, type TestMember } from '../workspaces.js';
@@ -17,10 +18,6 @@ interface FixtureOptions {
   label: string;
   /** Makes every task private, and replaces `label` in everything that belongs to a task. */
   privateLabel?: string;
-}
-
-async function createRecord(member: TestMember, path: string, body: object) {
-  return (await member.api.post(path).send(body).expect(201)).body;
 }
 
 async function createContent(admin: TestMember, text: string) {

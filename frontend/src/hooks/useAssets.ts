@@ -1,6 +1,6 @@
-/** The workspace's assets, held whole so that scanning and searching work offline. */
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { QueryClient, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+/** The workspace's assets, cached in full so that scanning and searching work offline. */
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import type { Asset, CreateAssetInput, UpdateAssetInput } from '../api';
@@ -12,6 +12,7 @@ import type { QueryDefinition } from '../sync/cache/queryClient';
 import type { PrefetchContext } from '../sync/cache/ReferencePrefetcher';
 import { indexById } from '../utils/indexById';
 import { useApi } from './useApi';
+import { useApiMutation, type Mutation } from './useApiMutation';
 import { useRecordLookup } from './useRecordLookup';
 
 export const ASSETS_KEY = ['assets'] as const;
@@ -72,14 +73,12 @@ export function useAssetLookup(): (assetId: string | null) => Asset | undefined 
 /** Creates an asset when `assetId` is undefined. */
 export function useSaveAsset(
   assetId: string | undefined,
-): UseMutationResult<Asset, Error, CreateAssetInput & UpdateAssetInput> {
-  const api = useApi();
-  const queryClient = useQueryClient();
+): Mutation<CreateAssetInput & UpdateAssetInput, Asset> {
   const { generateUuid } = useDevice();
   const idempotencyKeyRef = useRef<string>(null);
 
   /** A retry can return the asset of an earlier attempt, which lacks the edits made since. */
-  async function createAssetOnce(input: CreateAssetInput): Promise<Asset> {
+  async function createAssetOnce(api: ApiClient, input: CreateAssetInput): Promise<Asset> {
     const isRetry = idempotencyKeyRef.current !== null;
     const idempotencyKey = idempotencyKeyRef.current ?? generateUuid();
     idempotencyKeyRef.current = idempotencyKey;
@@ -87,8 +86,7 @@ export function useSaveAsset(
     return isRetry ? updateAsset(api, asset.id, input) : asset;
   }
 
-  return useMutation({
-    mutationFn: (input) => (assetId ? updateAsset(api, assetId, input) : createAssetOnce(input)),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ASSETS_KEY }),
-  });
+  return useApiMutation(ASSETS_KEY, (api, input) =>
+    assetId ? updateAsset(api, assetId, input) : createAssetOnce(api, input),
+  );
 }

@@ -1,4 +1,4 @@
-/** The workspace's open faults, held whole so that a scan without a connection shows them. */
+/** The workspace's open faults, cached in full so that a scan without a connection shows them. */
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Fault } from '../api';

@@ -5,7 +5,6 @@ import {
   useQuery,
   useQueryClient,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
 } from '@tanstack/react-query';
 
 import type { CreateInviteInput, Invite } from '../api';
@@ -17,6 +16,7 @@ import { createCsvFile } from '../utils/exportFiles';
 import { formatInviteCode } from '../utils/invites';
 import { showToast } from '../utils/toast';
 import { useApi } from './useApi';
+import { useApiMutation, type Mutation } from './useApiMutation';
 import { useConfirmedDelete, type ConfirmedDelete } from './useConfirmedDelete';
 
 export const INVITES_KEY = ['invites'] as const;
@@ -42,13 +42,8 @@ export function useManagerInvites(): Invite[] {
   return invites;
 }
 
-export function useCreateInvite(): UseMutationResult<Invite, Error, CreateInviteInput> {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (input) => createInvite(api, input),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: INVITES_KEY }),
-  });
+export function useCreateInvite(): Mutation<CreateInviteInput, Invite> {
+  return useApiMutation(INVITES_KEY, (api, input) => createInvite(api, input));
 }
 
 export function useRevokeInvite(): ConfirmedDelete<Invite> {
@@ -66,7 +61,7 @@ export function useRevokeInvite(): ConfirmedDelete<Invite> {
 }
 
 /** Opens the share sheet with every open invite as CSV. */
-export function useExportInvites(): UseMutationResult<void, Error, void> {
+export function useExportInvites(): Mutation<void> {
   const api = useApi();
   const { sharing } = useDevice();
   return useMutation({

@@ -1,11 +1,5 @@
 /** The playbook's pages, and the Admin's writes to them. */
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { PlaybookPage, PlaybookPageSummary } from '../api';
@@ -26,6 +20,7 @@ import type { PlaybookPageValues } from '../utils/playbookForm';
 import type { PlaybookSection } from '../utils/playbookSections';
 import { saveDocument } from './saveDocument';
 import { useApi } from './useApi';
+import { useApiMutation, type Mutation } from './useApiMutation';
 import { useConfirmedDelete, type ConfirmedDelete } from './useConfirmedDelete';
 
 const PAGE_LIST_KEY = ['playbookPages'] as const;
@@ -63,7 +58,7 @@ export function usePlaybookPage(pageId: string): UseQueryResult<PlaybookPage> {
 /** Creates a page when `existingPageId` is undefined. */
 export function useSavePlaybookPage(
   existingPageId: string | undefined,
-): UseMutationResult<PlaybookPage, Error, PlaybookPageValues> {
+): Mutation<PlaybookPageValues, PlaybookPage> {
   const api = useApi();
   const queryClient = useQueryClient();
   const { generateUuid } = useDevice();
@@ -99,14 +94,10 @@ export function useDeletePlaybookPage(onDeleted: () => void): ConfirmedDelete<Pl
   });
 }
 
-export function useSavePlaybookOutline(): UseMutationResult<void, Error, PlaybookSection[]> {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (sections) =>
-      replacePlaybookOutline(api, {
-        sections: sections.map(({ name, pages }) => ({ name, pageIds: pages.map(({ id }) => id) })),
-      }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: PAGE_LIST_KEY }),
-  });
+export function useSavePlaybookOutline(): Mutation<PlaybookSection[]> {
+  return useApiMutation(PAGE_LIST_KEY, (api, sections) =>
+    replacePlaybookOutline(api, {
+      sections: sections.map(({ name, pages }) => ({ name, pageIds: pages.map(({ id }) => id) })),
+    }),
+  );
 }

@@ -17,7 +17,7 @@ function renderInput(input: ReactElement) {
 }
 
 describe('DecimalField', () => {
-  test('commits once, when it is left', async () => {
+  it('commits once, when it is left', async () => {
     const onCommit = jest.fn();
     renderInput(<DecimalField label="Load" value={null} onCommit={onCommit} />);
 
@@ -26,7 +26,7 @@ describe('DecimalField', () => {
     expect(onCommit.mock.calls).toEqual([[12.5]]);
   });
 
-  test('keeps a number above max in the field and commits no prefix of it', async () => {
+  it('keeps a number above max in the field and commits no prefix of it', async () => {
     const onCommit = jest.fn();
     renderInput(<DecimalField label="Load" value={null} min={0} max={100} onCommit={onCommit} />);
 
@@ -37,7 +37,7 @@ describe('DecimalField', () => {
     expect(onCommit).not.toHaveBeenCalled();
   });
 
-  test('negates the value with the sign toggle', async () => {
+  it('negates the value with the sign toggle', async () => {
     const onCommit = jest.fn();
     renderInput(<DecimalField label="Freezer" value={18} onCommit={onCommit} />);
 
@@ -53,7 +53,7 @@ describe('MultiSelectField', () => {
     label: `Café ${index}`,
   }));
 
-  test('mounts only the first rows of 10,000 options', async () => {
+  it('mounts only the first rows of 10,000 options', async () => {
     renderInput(
       <MultiSelectField label="Assets" options={options} value={[]} onChange={jest.fn()} />,
     );
@@ -63,7 +63,7 @@ describe('MultiSelectField', () => {
     expect(screen.getAllByRole('checkbox').length).toBeLessThan(50);
   });
 
-  test('adds all options that match the search, ignoring case and accents', async () => {
+  it('adds all options that match the search, ignoring case and accents', async () => {
     const onChange = jest.fn();
     renderInput(
       <MultiSelectField label="Assets" options={options} value={[1]} onChange={onChange} />,
@@ -93,7 +93,7 @@ describe('SelectField whose optionsQuery has no data', () => {
     return { refetch };
   }
 
-  test('shows a skeleton instead of emptyText while the query loads', async () => {
+  it('shows a skeleton instead of emptyText while the query loads', async () => {
     renderSelectField(null);
 
     await pressButton('Job role');
@@ -102,7 +102,7 @@ describe('SelectField whose optionsQuery has no data', () => {
     expect(screen.queryByText('No job roles yet.')).toBeNull();
   });
 
-  test('offers a retry instead of emptyText after the query fails', async () => {
+  it('offers a retry instead of emptyText after the query fails', async () => {
     const { refetch } = renderSelectField(new Error('Request failed'));
 
     await pressButton('Job role');
@@ -112,7 +112,7 @@ describe('SelectField whose optionsQuery has no data', () => {
     expect(screen.queryByText('No job roles yet.')).toBeNull();
   });
 
-  test('does not show the placeholder for a selected value', () => {
+  it('does not show the placeholder for a selected value', () => {
     renderSelectField(null, 'job-role-id');
 
     expect(screen.getByText('Name not loaded yet')).toBeOnTheScreen();
@@ -134,7 +134,7 @@ describe('ChecklistEditor', () => {
     return screen.getAllByText(/^Check \d/).map((label) => label.props.children);
   }
 
-  test('reorders and deletes items', async () => {
+  it('reorders and deletes items', async () => {
     renderInput(<StatefulEditor itemCount={3} />);
 
     await pressButton('Reorder');
@@ -144,7 +144,7 @@ describe('ChecklistEditor', () => {
     expect(getItemLabels()).toEqual(['Check 3', 'Check 2']);
   });
 
-  test('shows 500 items one page at a time and disables Add item', async () => {
+  it('shows 500 items one page at a time and disables Add item', async () => {
     renderInput(<StatefulEditor itemCount={500} />);
 
     await pressControl('tab', '476–500');
@@ -154,7 +154,7 @@ describe('ChecklistEditor', () => {
     expect(screen.getByRole('button', { name: 'Add item' })).toBeDisabled();
   });
 
-  test('keeps a typed item when its sheet is dismissed and opened again', async () => {
+  it('keeps a typed item when its sheet is dismissed and opened again', async () => {
     renderInput(<StatefulEditor itemCount={0} />);
     await pressButton('Add item');
     fireEvent.changeText(screen.getByLabelText('What to check'), 'Brakes');
@@ -165,7 +165,7 @@ describe('ChecklistEditor', () => {
     expect(screen.getByLabelText('What to check')).toHaveDisplayValue('Brakes');
   });
 
-  test('saves an item after a change of kind hides its invalid field', async () => {
+  it('saves an item after a change of kind hides its invalid field', async () => {
     renderInput(<StatefulEditor itemCount={1} />);
     await pressButton('Check 1');
     await pressControl('radio', 'Choice');

@@ -2,7 +2,7 @@
 import { screen } from '@testing-library/react-native';
 import { endOfDay } from 'date-fns/endOfDay';
 
-import { fillField, pressButton, pressControl } from '../support/interactions';
+import { fillField, openMenuItem, pressButton, pressControl } from '../support/interactions';
 import { setOnline, signInAs, waitUntilOutboxEmpty } from '../support/renderApp';
 import { createTestWorkspace, type TestMember } from '../support/workspace';
 
@@ -15,13 +15,12 @@ async function fetchOnlyTask(member: TestMember) {
 }
 
 async function openTemplates() {
-  await pressButton('Open menu');
-  await pressButton('Admin area');
+  await openMenuItem('Admin area');
   await pressButton('Checklist templates');
 }
 
 describe('new task', () => {
-  test('saves its people, privacy and a checklist from a template', async () => {
+  it('saves its people, privacy and a checklist from a template', async () => {
     const { admin, manager, employee, colleague } = await createTestWorkspace();
     await admin.api.post('/checklist-templates', TEMPLATE);
     const app = await signInAs(manager);
@@ -47,7 +46,7 @@ describe('new task', () => {
     });
   });
 
-  test('shows the error of a short title, then saves once it is corrected', async () => {
+  it('shows the error of a short title, then saves once it is corrected', async () => {
     const { employee } = await createTestWorkspace();
     const app = await signInAs(employee);
     await pressButton('New task');
@@ -62,7 +61,7 @@ describe('new task', () => {
     expect(await fetchOnlyTask(employee)).toMatchObject({ title: 'Go to the depot' });
   });
 
-  test('keeps the typed title when the member declines to discard it', async () => {
+  it('keeps the typed title when the member declines to discard it', async () => {
     const { device } = await signInAs((await createTestWorkspace()).employee);
     device.dialogs.confirm.mockResolvedValueOnce(false);
     await pressButton('New task');
@@ -74,7 +73,7 @@ describe('new task', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Sweep bay 2');
   });
 
-  test('creates one task for each chosen asset while offline', async () => {
+  it('creates one task for each chosen asset while offline', async () => {
     const { admin } = await createTestWorkspace();
     const assetIds = [];
     for (const name of ['Van 1', 'Van 2']) {
@@ -99,7 +98,7 @@ describe('new task', () => {
     }
   });
 
-  test('offers an Employee only themselves and their direct manager as assignee', async () => {
+  it('offers an Employee only themselves and their direct manager as assignee', async () => {
     const { manager, employee } = await createTestWorkspace();
     await signInAs(employee);
     await pressButton('New task');
@@ -111,7 +110,7 @@ describe('new task', () => {
     expect(names).toEqual([employee.displayName, manager.displayName]);
   });
 
-  test('describes a weekly rule in words and saves it', async () => {
+  it('describes a weekly rule in words and saves it', async () => {
     const { employee } = await createTestWorkspace();
     const app = await signInAs(employee);
     await pressButton('New task');
@@ -148,7 +147,7 @@ describe('edited task', () => {
     return { app, manager, task };
   }
 
-  test('keeps a field that another device changed meanwhile', async () => {
+  it('keeps a field that another device changed meanwhile', async () => {
     const { app, manager, task } = await openEditor();
     await fillField('Title', 'Van 3 check');
     await manager.api.patch(`/tasks/${task.id}`, { description: 'Check the tyres' });
@@ -162,7 +161,7 @@ describe('edited task', () => {
     });
   });
 
-  test.each([
+  it.each([
     ['this', 'Van check'],
     ['future', 'Van 3 check'],
   ])('with the scope "%s" titles the next occurrence "%s"', async (scope, expectedTitle) => {
@@ -178,7 +177,7 @@ describe('edited task', () => {
 });
 
 describe('checklist template', () => {
-  test('keeps its items while offline and saves them after reconnecting', async () => {
+  it('keeps its items while offline and saves them after reconnecting', async () => {
     const { admin } = await createTestWorkspace();
     const app = await signInAs(admin);
     await openTemplates();
@@ -203,7 +202,7 @@ describe('checklist template', () => {
     ]);
   });
 
-  test('is created once when Save is repeated after a lost reply', async () => {
+  it('is created once when Save is repeated after a lost reply', async () => {
     const { admin } = await createTestWorkspace();
     const app = await signInAs(admin);
     await openTemplates();
@@ -223,7 +222,7 @@ describe('checklist template', () => {
     expect((await admin.api.get('/checklist-templates')).data.items).toHaveLength(1);
   });
 
-  test('leaves the list after it is deleted', async () => {
+  it('leaves the list after it is deleted', async () => {
     const { admin } = await createTestWorkspace();
     await admin.api.post('/checklist-templates', TEMPLATE);
     await signInAs(admin);

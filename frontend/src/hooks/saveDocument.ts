@@ -18,7 +18,7 @@ export async function saveDocument<Result>(
     return await create();
   } catch (error) {
     if (!hasErrorCode(error, 'ALREADY_EXISTS')) throw error;
-    // Either the reply to an earlier attempt was lost, or another record has the same name.
+    // Either the response to an earlier attempt was lost, or another record has the same name.
     return update(FIRST_VERSION).catch((updateError: unknown) => {
       throw hasErrorCode(updateError, 'NOT_FOUND') ? error : updateError;
     });

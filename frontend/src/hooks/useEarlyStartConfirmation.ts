@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef } from 'react';
 
 import type { Task } from '../api';
 import { useDevice } from '../context/DeviceContext';
-import { formatDay, formatIsoDate, lowerRelativeDay } from '../utils/formatters';
+import { formatDay, formatIsoDate, lowercaseRelativeDay } from '../utils/formatters';
 
 /** A KPI task exists only once its period has begun, whatever the date in the phone's time zone. */
 function isEarlyStart({ kpiId, startedAt, periodStart }: Task): boolean {
@@ -24,7 +24,7 @@ export function useEarlyStartConfirmation(task: Task): () => Promise<boolean> {
   return useCallback(() => {
     if (!isEarlyStart(taskRef.current)) return Promise.resolve(true);
 
-    const dueDay = lowerRelativeDay(formatDay(taskRef.current.dueAt));
+    const dueDay = lowercaseRelativeDay(formatDay(taskRef.current.dueAt));
     // One tap can leave a field and tick an item. Both answers wait for the same dialog.
     openDialogRef.current ??= dialogs
       .confirm({ title: `This one is for ${dueDay}. Start anyway?`, confirmLabel: 'Start' })

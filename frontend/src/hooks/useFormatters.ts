@@ -4,8 +4,12 @@ import { useMemo } from 'react';
 
 import { useDevice } from '../context/DeviceContext';
 import type { DeviceLocale } from '../device/locale';
-import { formatClockTime, formatDay } from '../utils/formatters';
-import type { DateInput } from '../utils/formatters';
+import {
+  formatClockTime,
+  formatDay,
+  type DateInput,
+  type NumberFormatter,
+} from '../utils/formatters';
 
 interface Formatters {
   /** "17:00" */
@@ -13,7 +17,7 @@ interface Formatters {
   /** "Today, 17:00" */
   formatDateTime: (input: DateInput) => string;
   /** "1,250.5 kg" */
-  formatNumber: (value: number, unit?: string | null) => string;
+  formatNumber: NumberFormatter;
   /** "0 to 5 °C", "up to 5 °C", "0 °C or more", or null without a bound. */
   formatRange: (min: number | null, max: number | null, unit?: string | null) => string | null;
 }
@@ -35,7 +39,7 @@ function getNumberFormat(languageTag: string): Intl.NumberFormat {
 }
 
 function createFormatters({ languageTag, uses24HourClock }: DeviceLocale): Formatters {
-  const formatNumber: Formatters['formatNumber'] = (value, unit) => {
+  const formatNumber: NumberFormatter = (value, unit) => {
     const text = getNumberFormat(languageTag).format(value);
     if (unit === '%') return `${text}%`;
     return unit ? `${text} ${unit}` : text;

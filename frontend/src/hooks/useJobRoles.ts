@@ -1,11 +1,5 @@
 /** The workspace's job roles, and the member's own. */
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import type { CreateJobRoleInput, JobRole, MyRole } from '../api';
 import {
@@ -21,6 +15,7 @@ import { describeJobRoleUsage } from '../utils/usageDescriptions';
 import { invalidateRolesAndSops, JOB_ROLES_KEY } from './contentQueryKeys';
 import { saveDocument } from './saveDocument';
 import { useApi } from './useApi';
+import type { Mutation } from './useApiMutation';
 import { useConfirmedDelete, type ConfirmedDelete } from './useConfirmedDelete';
 import { useCurrentMember } from './useSession';
 
@@ -46,7 +41,7 @@ export function useMyRole(): UseQueryResult<MyRole> {
 export function useSaveJobRole(
   jobRoleId: string | undefined,
   newId: string,
-): UseMutationResult<JobRole, Error, CreateJobRoleInput> {
+): Mutation<CreateJobRoleInput, JobRole> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({

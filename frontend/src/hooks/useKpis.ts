@@ -1,12 +1,13 @@
 /** The workspace's KPI definitions. */
 
 import { useMutation, useQuery } from '@tanstack/react-query';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { CreateKpiInput, Kpi, KpiSummary, UpdateKpiInput } from '../api';
 import { createKpi, getKpi, listKpis, updateKpi } from '../services/kpiService';
 import { fetchAllPages } from '../services/pagination';
 import { useApi } from './useApi';
+import type { Mutation } from './useApiMutation';
 import { useSynchronize } from './useSynchronize';
 
 const KPIS_KEY = ['kpis'] as const;
@@ -35,7 +36,7 @@ export function useKpi(kpiId: string): UseQueryResult<Kpi> {
 /** Creates a KPI when `kpiId` is undefined. */
 export function useSaveKpi(
   kpiId: string | undefined,
-): UseMutationResult<Kpi, Error, CreateKpiInput & UpdateKpiInput> {
+): Mutation<CreateKpiInput & UpdateKpiInput, Kpi> {
   const api = useApi();
   const synchronize = useSynchronize();
   return useMutation({

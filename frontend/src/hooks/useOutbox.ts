@@ -5,7 +5,7 @@ import { getMessageForCode } from '../services/errorMessages';
 import type { OutboxOperation } from '../sync/outbox/operation';
 import type { OperationsByTaskId } from '../sync/outbox/Outbox';
 import { useMemberRuntime } from './useMemberRuntime';
-import { useStorageErrorHandler } from './useTaskActions';
+import { useStorageErrorHandler } from './useStorageErrorHandler';
 
 export type SyncStatus = 'synced' | 'pending' | 'failed';
 

@@ -10,7 +10,7 @@ import { showToast } from '../utils/toast';
 import { useMemberRuntime } from './useMemberRuntime';
 import { useTaskOperations } from './useOutbox';
 import { useCurrentMember } from './useSession';
-import { useStorageErrorHandler } from './useTaskActions';
+import { useStorageErrorHandler } from './useStorageErrorHandler';
 
 interface SyncRecovery {
   canCopy: boolean;

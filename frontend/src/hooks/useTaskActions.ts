@@ -1,22 +1,11 @@
 /** The task writes of the signed-in member. All of them go through the outbox. */
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 
-import { useDevice } from '../context/DeviceContext';
 import { createTaskActions, ItemNotFoundError, type TaskActions } from '../sync/outbox/taskActions';
 import { showToast } from '../utils/toast';
 import { useMemberRuntime } from './useMemberRuntime';
 import { useCurrentMember } from './useSession';
-
-export function useStorageErrorHandler(): (error: unknown) => void {
-  const { crashReporter } = useDevice();
-  return useCallback(
-    (error) => {
-      crashReporter.reportError(error);
-      showToast('error', 'Not saved', 'Check that your phone has free space, then try again.');
-    },
-    [crashReporter],
-  );
-}
+import { useStorageErrorHandler } from './useStorageErrorHandler';
 
 /** The object and its functions keep their identity, so they can be passed to memoized rows. */
 export function useTaskActions(): TaskActions {

@@ -2,8 +2,7 @@
 
 import type { ChecklistItem } from '../api';
 import { CHECK_RESULT_LABELS, isItemFlagged } from './checklistRules';
-
-type NumberFormatter = (value: number, unit: string | null) => string;
+import type { NumberFormatter } from './formatters';
 
 /** Returns null for an unanswered item. */
 export function formatAnswer(item: ChecklistItem, formatNumber: NumberFormatter): string | null {

@@ -8,6 +8,8 @@ import { parseISO } from 'date-fns/parseISO';
 /** A Date, an ISO timestamp, or a `yyyy-MM-dd` date, which is read as a local date. */
 export type DateInput = Date | string;
 
+export type NumberFormatter = (value: number, unit?: string | null) => string;
+
 const RELATIVE_DAY_LABELS: Partial<Record<number, string>> = {
   [-1]: 'Yesterday',
   0: 'Today',
@@ -60,6 +62,6 @@ export function formatBadgeCount(count: number): string {
 }
 
 /** Adapts the result of `formatDay` or `formatDateTime` to the middle of a sentence. */
-export function lowerRelativeDay(text: string): string {
+export function lowercaseRelativeDay(text: string): string {
   return text.replace(/^(Yesterday|Today|Tomorrow)/, (label) => label.toLowerCase());
 }

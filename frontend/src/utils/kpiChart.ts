@@ -12,8 +12,8 @@ import {
   getLabelInterval,
 } from './chartGeometry';
 import type { ChartGeometry, ChartSize } from './chartGeometry';
+import type { NumberFormatter } from './formatters';
 import { formatShortPeriod, getPointTone } from './kpiDisplay';
-import type { NumberFormatter } from './kpiDisplay';
 
 interface KpiChartOptions extends ChartSize {
   theme: Theme;

@@ -5,9 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { KpiBand, KpiPoint, KpiSummary, KpiTrend, PeriodType } from '../api';
 import type { Tone } from '../styles/theme';
-import { formatDate, formatDay, lowerRelativeDay } from './formatters';
-
-export type NumberFormatter = (value: number, unit?: string) => string;
+import { formatDate, formatDay, lowercaseRelativeDay, type NumberFormatter } from './formatters';
 
 export const PERIOD_LABELS: Record<PeriodType, string> = {
   daily: 'Daily',
@@ -58,7 +56,7 @@ export function formatRelativePeriod(period: PeriodType, periodStart: string): s
 export function describeReportedPeriod(period: PeriodType, periodStart: string): string {
   return period === 'weekly'
     ? `for the week of ${formatShortPeriod(period, periodStart)}`
-    : `for ${lowerRelativeDay(formatRelativePeriod(period, periodStart))}`;
+    : `for ${lowercaseRelativeDay(formatRelativePeriod(period, periodStart))}`;
 }
 
 /** "8 Jan" or "Jan 2027" */

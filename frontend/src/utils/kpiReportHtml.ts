@@ -3,7 +3,7 @@
 import type { KpiPoint, KpiReport, KpiSummary, KpiTrend } from '../api';
 import { createTheme } from '../styles/theme';
 import type { Theme } from '../styles/theme';
-import { formatDate } from './formatters';
+import { formatDate, type NumberFormatter } from './formatters';
 import { html } from './html';
 import type { HtmlFragment } from './html';
 import { renderKpiChart } from './kpiChart';
@@ -14,7 +14,6 @@ import {
   getPointTone,
   summarizeTrend,
 } from './kpiDisplay';
-import type { NumberFormatter } from './kpiDisplay';
 import { renderReportDocument } from './reportDocument';
 
 const CHART_SIZE = { width: 660, height: 150 };

@@ -14,6 +14,6 @@ export function isSubmittedLate({ submittedAt, dueAt }: TaskSummary): boolean {
 }
 
 /** A failure, a flagged reading and Not done must be opened to be approved. */
-export function canApproveTogether(task: TaskSummary): boolean {
+export function canBulkApprove(task: TaskSummary): boolean {
   return task.flaggedItemCount === 0 && !task.isNotDone;
 }

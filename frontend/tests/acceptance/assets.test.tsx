@@ -41,13 +41,13 @@ it('opens a new asset with its open tasks when its generated QR code is scanned'
   expect(await screen.findByText('Replace wiper')).toBeOnTheScreen();
 });
 
-it('creates one asset, with the latest values, when the first reply is lost', async () => {
+it('creates one asset, with the latest values, when the first response is lost', async () => {
   const { admin } = await createTestWorkspace();
   const { proxy } = await signInAs(admin);
   await openMenuItem('Assets');
   await pressButton('New asset');
   await fillField('Name', 'Van 3');
-  const faults: 'dropReply'[] = ['dropReply'];
+  const faults: 'dropResponse'[] = ['dropResponse'];
   proxy.injectFaults(({ method, path }) =>
     method === 'POST' && path === '/assets' ? faults.pop() : undefined,
   );

@@ -4,7 +4,7 @@ import { addDays } from 'date-fns/addDays';
 
 import { formatIsoDate } from '../../src/utils/formatters';
 import { assignTask, fetchTask } from '../support/assignedTasks';
-import { fillField, pressButton, pressControl } from '../support/interactions';
+import { fillField, openMenuItem, pressButton, pressControl } from '../support/interactions';
 import {
   createWorkspaceWithJobRole,
   createWorkspaceWithKpi,
@@ -112,8 +112,7 @@ describe('a recurring task', () => {
 describe('the KPI editor', () => {
   async function openKpiList(admin: TestMember) {
     await signInAs(admin);
-    await pressButton('Open menu');
-    await pressButton('Admin area');
+    await openMenuItem('Admin area');
     await pressButton('KPIs');
   }
 

@@ -17,7 +17,7 @@ async function openViewer(sopFields?: object) {
 }
 
 describe('SOP editor', () => {
-  it('saves one SOP from a pasted list, with its media, when the first reply is lost', async () => {
+  it('saves one SOP from a pasted list, with its media, when the first response is lost', async () => {
     const { manager } = await createTestWorkspace();
     const { proxy } = await signInAs(manager);
     await openSopLibrary();
@@ -35,7 +35,7 @@ describe('SOP editor', () => {
     await pressButton('Stop recording');
     await pressButton('Done');
 
-    const faults: 'dropReply'[] = ['dropReply'];
+    const faults: 'dropResponse'[] = ['dropResponse'];
     proxy.injectFaults(({ method, path }) =>
       method === 'POST' && path === '/sops' ? faults.pop() : undefined,
     );
@@ -52,11 +52,11 @@ describe('SOP editor', () => {
     ]);
   });
 
-  it('saves a further change after a save whose reply was lost', async () => {
+  it('saves a further change after a save whose response was lost', async () => {
     const { manager, sop, app } = await openViewer();
     await pressButton('Edit SOP');
     await fillField('Title', 'First title');
-    const faults: 'dropReply'[] = ['dropReply'];
+    const faults: 'dropResponse'[] = ['dropResponse'];
     app.proxy.injectFaults(({ method }) => (method === 'PATCH' ? faults.pop() : undefined));
     await pressButton('Save SOP');
     await screen.findByText(/connection/);

@@ -202,7 +202,7 @@ describe('checklist template', () => {
     ]);
   });
 
-  it('is created once when Save is repeated after a lost reply', async () => {
+  it('is created once when Save is repeated after a lost response', async () => {
     const { admin } = await createTestWorkspace();
     const app = await signInAs(admin);
     await openTemplates();
@@ -211,7 +211,7 @@ describe('checklist template', () => {
     await pressButton('Add item');
     await fillField('What to check', 'Horn works');
     await pressButton('Save item');
-    const faults = ['dropReply' as const];
+    const faults = ['dropResponse' as const];
     app.proxy.injectFaults(({ method }) => (method === 'POST' ? faults.pop() : undefined));
 
     await pressButton('Save template');

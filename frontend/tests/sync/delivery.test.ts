@@ -1,4 +1,4 @@
-/** The outbox against the real server, under lost replies, outages and restarts. */
+/** The outbox against the real server, under lost responses, outages and restarts. */
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { fetchTask } from '../support/assignedTasks';
@@ -16,20 +16,20 @@ import {
 } from '../support/syncScenario';
 import { createTestWorkspace } from '../support/workspace';
 
-/** Drops the first reply to each write. Returns the set to which their paths are added. */
-function dropFirstReplies(app: HeadlessApp) {
+/** Drops the first response to each write. Returns the set to which their paths are added. */
+function dropFirstResponses(app: HeadlessApp) {
   const droppedPaths = new Set<string>();
   app.proxy.injectFaults(({ method, path }) => {
     if (method === 'GET' || droppedPaths.has(path)) return undefined;
     droppedPaths.add(path);
-    return 'dropReply';
+    return 'dropResponse';
   });
   return droppedPaths;
 }
 
-it('applies a create, comment, photo and submit once each when their replies are lost', async () => {
+it('applies a create, comment, photo and submit once each when their responses are lost', async () => {
   const { app, employee, manager } = await setUpAssignedTask();
-  const droppedPaths = dropFirstReplies(app);
+  const droppedPaths = dropFirstResponses(app);
 
   const input = { title: 'Spill in bay 2', dueAt: '2100-01-01T00:00:00Z' };
   const task = await app.readTask((await app.actions.createTask(input))!);
@@ -51,9 +51,9 @@ it('applies a create, comment, photo and submit once each when their replies are
   expect(await fetchNotifications(manager, 'mention')).toHaveLength(1);
 });
 
-it('sends one notification for an assignment and for a submission whose replies are lost', async () => {
+it('sends one notification for an assignment and for a submission whose responses are lost', async () => {
   const { app, manager, task } = await setUpAssignedTask();
-  dropFirstReplies(app);
+  dropFirstResponses(app);
 
   await app.actions.createTask({ title: 'Order oil', dueAt: task.dueAt, assigneeId: manager.id });
   await submitWithNumber(app, task, 42);

@@ -1,4 +1,4 @@
-/** Random work on two phones, with dropped requests, dropped replies and kills, on the real server. */
+/** Random work on two phones, with dropped requests, dropped responses and kills, on the real server. */
 import { setTimeout as delay } from 'node:timers/promises';
 
 import fc from 'fast-check';
@@ -16,7 +16,7 @@ const stepArbitrary = fc.record({
   writeName: fc.constantFrom(...WRITE_NAMES),
   taskIndex: fc.nat(7),
   /** Applied to the device's next requests, in order. */
-  faults: fc.array(fc.constantFrom(undefined, 'dropRequest', 'dropReply'), { maxLength: 3 }),
+  faults: fc.array(fc.constantFrom(undefined, 'dropRequest', 'dropResponse'), { maxLength: 3 }),
   nextEvent: fc.constantFrom('none', 'synchronize', 'synchronize', 'goOffline', 'kill'),
   writeCountBeforeKill: fc.nat(4),
 });

@@ -8,7 +8,7 @@ import type { ReviewTask } from '../../api';
 import { useDevice } from '../../context/DeviceContext';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import { formatCount } from '../../utils/formatters';
-import { canApproveTogether } from '../../utils/submissions';
+import { canBulkApprove } from '../../utils/submissions';
 import { showToast } from '../../utils/toast';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -29,7 +29,7 @@ export default function BulkApprovalBar({
   const { haptics } = useDevice();
   const { approveTask } = useTaskActions();
   const [isSaving, setIsSaving] = useState(false);
-  const selectableTasks = tasks.filter(canApproveTogether);
+  const selectableTasks = tasks.filter(canBulkApprove);
   const excludedCount = tasks.length - selectableTasks.length;
   const isAllSelected = selectedTasks.length === selectableTasks.length;
   if (selectableTasks.length === 0) return null;

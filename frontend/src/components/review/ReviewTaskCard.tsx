@@ -9,10 +9,11 @@ import { useAssetLookup } from '../../hooks/useAssets';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMemberLookup } from '../../hooks/useMembers';
 import { useReportedPeriod } from '../../hooks/useReportedPeriod';
+import type { Tone } from '../../styles/theme';
 import { SPACING } from '../../styles/tokens';
 import { formatAnswer } from '../../utils/checklistAnswers';
 import { formatCount } from '../../utils/formatters';
-import { canApproveTogether, isSubmittedLate } from '../../utils/submissions';
+import { canBulkApprove, isSubmittedLate } from '../../utils/submissions';
 import AnswerLine from '../checklistPanel/AnswerLine';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
@@ -28,7 +29,7 @@ interface ReviewTaskCardProps {
   onToggle: () => void;
 }
 
-function getBadges(task: ReviewTask): { label: string; tone: 'error' | 'warning' }[] {
+function getBadges(task: ReviewTask): { label: string; tone: Tone }[] {
   const badges = [
     { label: 'Not done', tone: 'violet', isShown: task.isNotDone },
     {
@@ -47,7 +48,7 @@ function SelectionControl({
   onToggle,
   label,
 }: ReviewTaskCardProps & { label: string }): ReactElement {
-  if (!canApproveTogether(task)) {
+  if (!canBulkApprove(task)) {
     return (
       <View style={styles.selection}>
         {task.isNotDone ? (
@@ -90,7 +91,7 @@ export default function ReviewTaskCard({
   const byline = [...names, formatDateTime(task.submittedAt ?? task.dueAt)].join(' · ');
   const badges = getBadges(task);
   const hiddenValueCount = task.valueCount - task.values.length;
-  const spokenValues = task.values.map((item) =>
+  const valueLabels = task.values.map((item) =>
     [item.label, formatAnswer(item, formatNumber)].join(' '),
   );
 
@@ -107,7 +108,7 @@ export default function ReviewTaskCard({
           title,
           byline,
           ...badges.map(({ label }) => label),
-          ...spokenValues,
+          ...valueLabels,
         ].join(', ')}
         accessibilityHint={task.noteExcerpt ?? undefined}
         onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}

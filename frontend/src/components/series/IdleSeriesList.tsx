@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAssetLookup } from '../../hooks/useAssets';
 import { useMemberLookup } from '../../hooks/useMembers';
 import { useIdleSeries } from '../../hooks/useSeries';
-import { formatDay, lowerRelativeDay } from '../../utils/formatters';
+import { formatDay, lowercaseRelativeDay } from '../../utils/formatters';
 import { describePause } from '../../utils/recurrence';
 import ListCard from '../common/ListCard';
 import LoadErrorBanner from '../common/LoadErrorBanner';
@@ -27,7 +27,7 @@ function IdleSeriesCard({ series }: { series: TaskSeriesSummary }): ReactElement
   const [isOpen, setIsOpen] = useState(false);
   const { pause, nextDueAt } = series;
   const details = [
-    pause ? describePause(pause) : `Next due ${lowerRelativeDay(formatDay(nextDueAt))}`,
+    pause ? describePause(pause) : `Next due ${lowercaseRelativeDay(formatDay(nextDueAt))}`,
     findAsset(series.assetId)?.name ?? getMemberName(series.assigneeId),
   ];
 

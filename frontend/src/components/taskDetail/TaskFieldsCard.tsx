@@ -7,7 +7,7 @@ import type { Task } from '../../api';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMemberLookup } from '../../hooks/useMembers';
 import { useReportedPeriod } from '../../hooks/useReportedPeriod';
-import { lowerRelativeDay } from '../../utils/formatters';
+import { lowercaseRelativeDay } from '../../utils/formatters';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
 import Badge from '../common/Badge';
@@ -41,7 +41,7 @@ export default function TaskFieldsCard({ task }: TaskFieldsCardProps): ReactElem
           tone={task.status === 'overdue' ? 'error' : 'primary'}
           style={styles.dueTime}
         >
-          {`Due ${lowerRelativeDay(formatDateTime(task.dueAt))}`}
+          {`Due ${lowercaseRelativeDay(formatDateTime(task.dueAt))}`}
         </AppText>
         {task.isPrivate && <Badge icon="lock-closed" label="Private" />}
         <TaskStatusBadge task={task} />

@@ -27,7 +27,7 @@ export default function ImportScreen({ navigation, route }: ScreenProps<'Import'
   const canImport = file && report?.errorCount === 0 && report.newRowCount > 0;
 
   function handleImported({ newRowCount }: ImportReport): void {
-    // No row is new when the reply to an earlier attempt was lost.
+    // No row is new when the response to an earlier attempt was lost.
     const summary =
       newRowCount > 0 ? `${formatCount(newRowCount, recordName)} imported` : 'Already imported';
     showToast('success', summary, successHint);

@@ -21,7 +21,7 @@ export function formatLocalTime(localTime: string | null): string {
 }
 
 /** A document leaves the phone, so its numbers follow no locale. */
-function formatReading(value: number, unit: string | null): string {
+function formatReading(value: number, unit?: string | null): string {
   return `${formatDecimal(value, '.')} ${unit ?? ''}`.trim();
 }
 

@@ -16,8 +16,8 @@ interface ProxiedRequest {
   path: string;
 }
 
-/** `dropReply` lets the server commit, then closes the connection. An object is the proxy's own answer. */
-type NetworkFault = 'dropRequest' | 'dropReply' | 'hang' | { status: number; html: string };
+/** `dropResponse` lets the server commit, then closes the connection. An object is the proxy's own response. */
+type NetworkFault = 'dropRequest' | 'dropResponse' | 'hang' | { status: number; html: string };
 
 type FaultSelector = (request: ProxiedRequest) => NetworkFault | undefined;
 
@@ -25,7 +25,7 @@ function forwardRequest(
   apiUrl: string,
   request: IncomingMessage,
   response: ServerResponse,
-  shouldDropReply: boolean,
+  shouldDropResponse: boolean,
 ) {
   const options = {
     method: request.method,
@@ -33,10 +33,15 @@ function forwardRequest(
     path: request.url,
     agent: false,
   };
-  const upstream = sendRequest(apiUrl, options, (reply) => {
-    if (shouldDropReply) response.destroy();
+  const upstream = sendRequest(apiUrl, options, (upstreamResponse) => {
+    if (shouldDropResponse) response.destroy();
     else
-      reply.pipe(response.writeHead(reply.statusCode!, { ...reply.headers, connection: 'close' }));
+      upstreamResponse.pipe(
+        response.writeHead(upstreamResponse.statusCode!, {
+          ...upstreamResponse.headers,
+          connection: 'close',
+        }),
+      );
   });
   upstream.on('error', () => response.destroy());
   response.on('close', () => upstream.destroy());
@@ -66,7 +71,7 @@ export async function startNetworkProxy(apiUrl: string) {
     if (typeof fault === 'object')
       response.writeHead(fault.status, { 'Content-Type': 'text/html' }).end(fault.html);
     else if (fault === 'dropRequest') response.destroy();
-    else if (fault !== 'hang') forwardRequest(apiUrl, request, response, fault === 'dropReply');
+    else if (fault !== 'hang') forwardRequest(apiUrl, request, response, fault === 'dropResponse');
   });
   server.on('upgrade', (request, socket) => forwardUpgrade(apiUrl, request, socket));
   server.on('connection', (socket) => {

@@ -66,5 +66,5 @@ export default function SelectTrigger({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, paddingVertical: SPACING.md },
+  value: { flex: 1, marginVertical: SPACING.md },
 });

@@ -44,7 +44,7 @@ export default withForm({
                       label={`Name of activity ${index + 1}`}
                       isLabelHidden
                       autoFocus={field.state.value === ''}
-                      placeholder="Start of shift"
+                      placeholder="For example, Start of shift"
                     />
                   )}
                 </form.AppField>

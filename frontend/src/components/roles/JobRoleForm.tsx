@@ -51,7 +51,7 @@ export default function JobRoleForm({ jobRole, otherJobRoles }: JobRoleFormProps
       }
     >
       <form.AppField name="name" validators={{ onDynamic: validateName }}>
-        {(field) => <field.TextField label="Name" placeholder="Forklift operator" />}
+        {(field) => <field.TextField label="Name" placeholder="For example, Forklift operator" />}
       </form.AppField>
       <ResponsibilityFields form={form} />
       <ActivityFields form={form} />

@@ -33,7 +33,7 @@ export default withForm({
                       label={`Skill ${index + 1}`}
                       isLabelHidden
                       autoFocus={field.state.value === ''}
-                      placeholder="Manual handling"
+                      placeholder="For example, First aid"
                       trailing={
                         <IconButton
                           icon="trash-outline"

@@ -35,12 +35,12 @@ export default function CaptureTaskPicker({
 }: CaptureTaskPickerProps): ReactElement {
   const { createTask } = useTaskActions();
   const { formatDateTime } = useFormatters();
-  const { data: tasks = [] } = useWorkingSet();
+  const tasksQuery = useWorkingSet();
   const [isOpen, setIsOpen] = useState(false);
 
   /** Tasks that link to this SOP come first. */
   function listTaskOptions(): SelectOption[] {
-    return tasks
+    return (tasksQuery.data ?? [])
       .filter((task) => isActionAllowed(task, 'fill'))
       .sort(
         (a, b) => Number(b.sopId === sopId) - Number(a.sopId === sopId) || compareDueTimes(a, b),
@@ -73,6 +73,7 @@ export default function CaptureTaskPicker({
           isOpen
           title="Which task is it for?"
           options={[...listTaskOptions(), NEW_TASK_OPTION]}
+          optionsQuery={tasksQuery}
           selectedValues={[]}
           onSelect={(taskId) => void handleSelect(taskId)}
           onClose={() => setIsOpen(false)}

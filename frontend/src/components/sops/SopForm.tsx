@@ -45,7 +45,7 @@ export default function SopForm({ sop }: SopFormProps): ReactElement {
   const header = (
     <Column gap="lg">
       <form.AppField name="title">
-        {(field) => <field.TextField label="Title" placeholder="Change a forklift battery" />}
+        {(field) => <field.TextField label="Title" placeholder="For example, Deal with a spill" />}
       </form.AppField>
       <form.AppField name="activityId">
         {(field) => <ActivitySelectField value={field.state.value} onChange={field.handleChange} />}

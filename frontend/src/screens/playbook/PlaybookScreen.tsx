@@ -90,7 +90,7 @@ export default function PlaybookScreen(): ReactElement {
       >
         <SearchField label="Search page titles" value={searchText} onChangeText={setSearchText} />
       </ScreenHeader>
-      <OfflineBanner message="You are offline. Pages that you have opened before still open." />
+      <OfflineBanner message="You are offline. You can read the pages that you opened before." />
       <QueryBoundary query={pagesQuery}>
         {(pages) => (
           <List

@@ -41,7 +41,7 @@ export default function SopVersionsScreen({
                 icon="time-outline"
                 tone={index === 0 ? 'success' : 'neutral'}
                 title={`Version ${version}`}
-                subtitle={`${getMemberName(createdBy)} · ${formatDateTime(createdAt)}`}
+                subtitle={`${formatDateTime(createdAt)} · ${getMemberName(createdBy)}`}
                 trailing={index === 0 ? <Badge tone="success" label="Current" /> : undefined}
                 spokenDetail={index === 0 ? 'Current' : undefined}
                 onPress={() => openVersion(version)}

@@ -3,7 +3,7 @@ import type { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createAdapter } from '@socket.io/postgres-adapter';
-import type pg from 'pg';
+import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { createPool } from '../db/database.js';
@@ -51,7 +51,8 @@ function limitToOneListener(pool: pg.Pool): pg.Pool {
       throw error;
     }
   }
-  return { connect: connectListener, query: pool.query.bind(pool) } as pg.Pool;
+  // The adapter calls only these two methods, so the new pool opens no connection of its own.
+  return Object.assign(new pg.Pool(), { connect: connectListener, query: pool.query.bind(pool) });
 }
 
 /** Calls `onListening` after the adapter's first LISTEN, and after each reconnection. */

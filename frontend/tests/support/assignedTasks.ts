@@ -3,7 +3,11 @@ import type { ChecklistAnswerInput, CreateTaskInput, Task } from '../../src/api'
 import type { TestMember } from './workspace';
 
 /** Due at the end of today, so that it is listed under Today and is not overdue. */
-export async function assignTask(creator: TestMember, assignee: TestMember, fields: Partial<CreateTaskInput> = {}) {
+export async function assignTask(
+  creator: TestMember,
+  assignee: TestMember,
+  fields: Partial<CreateTaskInput> = {},
+) {
   const { data } = await creator.api.post<Task>('/tasks', {
     title: 'Forklift check',
     assigneeId: assignee.id,
@@ -18,11 +22,19 @@ export async function fetchTask(member: TestMember, taskId: string) {
 }
 
 /** `answers` are in checklist order. */
-export async function completeTask(assignee: TestMember, task: Task, answers: ChecklistAnswerInput[] = [], performedAt?: string) {
+export async function completeTask(
+  assignee: TestMember,
+  task: Task,
+  answers: ChecklistAnswerInput[] = [],
+  performedAt?: string,
+) {
   await assignee.api.post(`/tasks/${task.id}/start`, { performedAt });
   for (const [index, answer] of answers.entries()) {
     const itemId = task.checklistItems[index]!.id;
-    await assignee.api.patch(`/tasks/${task.id}/checklist-items/${itemId}`, { ...answer, performedAt });
+    await assignee.api.patch(`/tasks/${task.id}/checklist-items/${itemId}`, {
+      ...answer,
+      performedAt,
+    });
   }
   await assignee.api.post(`/tasks/${task.id}/submit`, { performedAt });
 }

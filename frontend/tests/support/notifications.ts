@@ -5,7 +5,9 @@ import type { Notification, NotificationType } from '../../src/api';
 import type { TestMember } from './workspace';
 
 export async function fetchNotifications(member: TestMember, type?: NotificationType) {
-  const response = await member.api.get<{ items: Notification[] }>('/notifications', { params: { type } });
+  const response = await member.api.get<{ items: Notification[] }>('/notifications', {
+    params: { type },
+  });
   return response.data.items;
 }
 

@@ -3,7 +3,14 @@ import { compareSteps } from '../../src/utils/sopChanges';
 
 /** Each letter is a step. An upper-case letter is the same step with other text. */
 function createSteps(letters: string) {
-  return letters.split('').map((text, order) => ({ id: text.toLowerCase(), order, text, mediaKey: null, mediaType: null, mediaDurationMs: null }));
+  return letters.split('').map((text, order) => ({
+    id: text.toLowerCase(),
+    order,
+    text,
+    mediaKey: null,
+    mediaType: null,
+    mediaDurationMs: null,
+  }));
 }
 
 describe('compareSteps', () => {
@@ -15,7 +22,9 @@ describe('compareSteps', () => {
     ['bcda', ['a moved']],
     ['dabc', ['d moved']],
   ])('reports abcd to %s as %j', (letters, expectedChanges) => {
-    const changes = compareSteps(createSteps('abcd'), createSteps(letters)).flatMap(({ step, change }) => (change ? `${step.id} ${change}` : []));
+    const changes = compareSteps(createSteps('abcd'), createSteps(letters)).flatMap(
+      ({ step, change }) => (change ? `${step.id} ${change}` : []),
+    );
 
     expect(changes).toEqual(expectedChanges);
   });

@@ -30,7 +30,8 @@ create table notifications (
 
 create index notifications_member_id_index on notifications (member_id, sequence_number);
 create index notifications_type_index on notifications (member_id, type, sequence_number);
-create index notifications_unread_index on notifications (member_id, type) where not read;
+create index notifications_unread_index on notifications (workspace_id, member_id, type)
+  where not read;
 create unique index notifications_unread_update_index on notifications (member_id, task_id)
   where type = 'update' and not read;
 -- The notifications that quote a mention or a cover reason, which a change of name rewrites.

@@ -108,36 +108,49 @@ export async function searchTasks(
   );
 }
 
+export interface TaskTextFilter {
+  /** A predicate on `tasks`. */
+  condition: RawBuilder<boolean>;
+  isIdList: boolean;
+  matchesKpiTasks: boolean;
+  matchesNonKpiTasks: boolean;
+}
+
 /**
- * Returns a predicate on `tasks`. Few matches are fetched and sorted. Many matches are tested row by
- * row, so that a list can follow its own index and stop at its limit.
+ * Few matches are fetched and sorted. Many matches are tested row by row, so that a list can follow
+ * its own index and stop at its limit.
  */
 export async function buildTaskTextFilter(
   context: MemberContext,
   text: string,
-): Promise<{ condition: RawBuilder<boolean>; isIdList: boolean; isKpiOnly: boolean }> {
+): Promise<TaskTextFilter> {
+  const { caller, db } = context;
+  const recurringGroups = selectRecurringGroups(context, text, MAX_SORTED_TASK_COUNT + 1);
   const oneOffGroups = selectByRareWords(context, ONE_OFF_GROUPS, text);
-  const groups = sql`(
-    ${selectRecurringGroups(context, text, MAX_SORTED_TASK_COUNT + 1)}
-    union all ${oneOffGroups}
-  )`;
-  const nonKpiGroups = sql`(
-    ${selectMatchingRows(context, SERIES_GROUPS, text)} union all ${oneOffGroups}
-  )`;
-  const { rows: tasks } = await sql<{ id: string; isKpiOnly: boolean }>`
-    select task.id, not exists ${selectVisibleGroups(context.caller, nonKpiGroups)} as is_kpi_only
-    from ${selectVisibleGroups(context.caller, groups)} as search_group, lateral (
-      select id from tasks where search_group_id = search_group.id offset 0
+  const { rows: tasks } = await sql<{ id: string; hasKpiGroup: boolean; hasNonKpiGroup: boolean }>`
+    with recurring_groups as ${selectVisibleGroups(caller, recurringGroups)},
+      search_groups as (table recurring_groups union all ${selectVisibleGroups(caller, oneOffGroups)})
+    select task.id,
+      exists (select from recurring_groups where kpi_id is not null) as has_kpi_group,
+      exists (select from search_groups where kpi_id is null) as has_non_kpi_group
+    from search_groups, lateral (
+      select id from tasks where search_group_id = search_groups.id offset 0
     ) as task
-    limit ${sql.lit(MAX_SORTED_TASK_COUNT + 1)}`.execute(context.db);
+    limit ${sql.lit(MAX_SORTED_TASK_COUNT + 1)}`.execute(db);
   const taskIds = tasks.map((task) => task.id);
+  const matchesKpiTasks = tasks.some((task) => task.hasKpiGroup);
+  const matchesNonKpiTasks = tasks.some((task) => task.hasNonKpiGroup);
   const isIdList = taskIds.length <= MAX_SORTED_TASK_COUNT;
   const isGroupMatch = sql<boolean>`(
     select ${matchesText(context, text)} from task_search_groups where id = tasks.search_group_id
   )`;
+  const isMatch = matchesNonKpiTasks
+    ? isGroupMatch
+    : sql<boolean>`tasks.kpi_id is not null and ${isGroupMatch}`;
   return {
-    condition: isIdList ? isAnyOf('tasks.id', taskIds) : isGroupMatch,
+    condition: isIdList ? isAnyOf('tasks.id', taskIds) : isMatch,
     isIdList,
-    isKpiOnly: tasks.every((task) => task.isKpiOnly),
+    matchesKpiTasks,
+    matchesNonKpiTasks,
   };
 }

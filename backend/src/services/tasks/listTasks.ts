@@ -37,14 +37,11 @@ export async function listTasks(
   context: MemberContext,
   query: TaskListQuery,
 ): Promise<Page<TaskSummary>> {
-  const { scope, text, order, limit } = query;
+  const { text, order, limit } = query;
   const textFilter = text ? await buildTaskTextFilter(context, text) : undefined;
   const filter = buildFilter(context, query, textFilter?.condition);
-  const isKeyLookup = scope === 'everyone' && textFilter?.isIdList;
   const rows = await selectTaskSummaries(context)
-    .where(
-      isKeyLookup ? filter : buildScopeFilter(context.caller, query, filter, textFilter?.isKpiOnly),
-    )
+    .where(buildScopeFilter(context.caller, query, filter, textFilter))
     .orderBy('dueAt', order)
     .orderBy('id', order)
     .limit(limit + 1)

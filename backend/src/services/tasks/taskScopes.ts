@@ -7,6 +7,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Caller } from '../../policies/members.js';
 import type { TaskListQuery } from '../../schemas/taskLists.js';
 import { isManagedBy } from '../members/team.js';
+import type { TaskTextFilter } from '../search/searchTasks.js';
 import { isVisibleTo } from './taskExpressions.js';
 
 interface PageRequest {
@@ -68,18 +69,28 @@ function isInAnyPage(pages: TaskKeys[]): RawBuilder<boolean> {
   return sql`tasks.id = any(array(select id from (${sql.join(pages, sql` union all `)}) pages))`;
 }
 
-/** Returns a predicate that keeps at least the first `limit + 1` tasks that match `filter`. */
+/** False if the filters exclude KPI tasks, or restrict them to one assignee or to a list of ids. */
+function scansWorkspaceKpiTasks(
+  { assigneeId, assetId, status }: TaskListQuery,
+  textFilter: TaskTextFilter | undefined,
+): boolean {
+  if (assigneeId || assetId || status === 'takeable') return false;
+  return !textFilter || (textFilter.matchesKpiTasks && !textFilter.isIdList);
+}
+
+/** Returns a predicate that keeps at least the first `limit + 1` visible tasks that match `filter`. */
 export function buildScopeFilter(
   caller: Caller,
-  { scope, order, limit }: TaskListQuery,
+  query: TaskListQuery,
   filter: RawBuilder<boolean>,
-  isKpiOnly = false,
+  textFilter: TaskTextFilter | undefined,
 ): RawBuilder<boolean> {
+  const { scope, order, limit } = query;
   const request = { caller, filter, direction: sql.raw(order), rowCount: limit + 1 };
   if (scope === 'assigned') return sql`${filter} and assignee_id = ${caller.id}`;
   if (scope === 'following') return isInAnyPage([selectFollowedPage(request)]);
   if (caller.appRole === 'admin') return filter;
-  return isInAnyPage(
-    scope === 'team' ? [selectTeamPage(request)] : selectVisiblePages(request, isKpiOnly),
-  );
+  if (scope === 'team') return isInAnyPage([selectTeamPage(request)]);
+  if (!scansWorkspaceKpiTasks(query, textFilter)) return filter;
+  return isInAnyPage(selectVisiblePages(request, textFilter?.matchesNonKpiTasks === false));
 }

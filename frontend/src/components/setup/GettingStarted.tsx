@@ -69,7 +69,11 @@ export default function GettingStarted(): ReactElement | null {
   const { data: progress, error, refetch } = useSetupProgress();
   if (!progress) {
     return isConnectionError(error) ? null : (
-      <ErrorBanner error={error} onRetry={() => void refetch()} />
+      <ErrorBanner
+        title="Could not load Getting started"
+        error={error}
+        onRetry={() => void refetch()}
+      />
     );
   }
   if (SETUP_STEPS.every(({ field, isOptional }) => progress[field] || isOptional)) return null;

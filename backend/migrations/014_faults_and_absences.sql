@@ -44,3 +44,6 @@ create table absences (
 
 create index absences_member_id_index on absences (member_id, end_date);
 create index absences_end_date_index on absences (end_date, workspace_id);
+
+create index delegations_absence_id_index on delegations (workspace_id, absence_id)
+  where absence_id is not null;

@@ -82,9 +82,9 @@ export async function returnCoveredTasks(
       ${absence.id}::uuid as absence_id, 'The time away was cancelled' as reason
     from tasks
     where workspace_id = ${context.caller.workspaceId} and assignee_id = ${absence.coverId}
-      and status = 'open' and exists (
-        select from delegations
-        where workspace_id = tasks.workspace_id and task_id = tasks.id and absence_id = ${absence.id}
-      )`;
+      and status = 'open' and id = any(array(
+        select task_id from delegations
+        where workspace_id = ${context.caller.workspaceId} and absence_id = ${absence.id}
+      ))`;
   await delegateSelectedTasks(context, selection);
 }
